@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+import { AttachmentSchema } from '../attachments';
+import { type ReportType, TypedContentSchema } from './report-content';
+
+/** What became of a report on the server. It is separate from the phone's delivery state. */
+export const REPORT_STATUSES = [
+  'received',
+  'open',
+  'in_progress',
+  'closed',
+  'approved',
+  'returned',
+  'replaced',
+  'voided',
+] as const;
+export type ReportStatus = (typeof REPORT_STATUSES)[number];
+
+/** Reports with these statuses stay readable, but count nowhere. */
+export const WITHDRAWN_STATUSES: ReportStatus[] = ['replaced', 'voided'];
+
+export function getInitialStatus(type: ReportType): ReportStatus {
+  return type === 'qhsse_event' || type === 'ncr' ? 'open' : 'received';
+}
+
+/** A report's current revision, as the server lists it. */
+export const ReportSchema = v.intersect([
+  TypedContentSchema,
+  v.object({
+    id: v.string(),
+    projectId: v.string(),
+    reportNumber: v.string(),
+    revision: v.number(),
+    authorId: v.string(),
+    authorName: v.string(),
+    submittedAt: v.string(),
+    receivedAt: v.string(),
+    date: v.string(),
+    locationId: v.nullable(v.string()),
+    labels: v.record(v.string(), v.string()),
+    attachments: v.array(AttachmentSchema),
+    status: v.picklist(REPORT_STATUSES),
+    replacesReportId: v.nullable(v.string()),
+    /** On a work log, the daily HSE reports that cover its hours. */
+    dailyReportIds: v.array(v.string()),
+  }),
+]);
+export type Report = v.InferOutput<typeof ReportSchema>;

@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import { InspectionSchema, ManifestSchema, PlannedActivitySchema } from './plans';
+import { LocationSchema, ProjectMemberSchema } from './projects';
+import { EventSummarySchema } from './reports/qhsse-event';
+import { ReportSchema } from './reports/report';
+
+/** A first sync covers this many past days, the future, and whatever is still open. */
+export const FIRST_SYNC_DAYS = 90;
+
+/** The item schema of each `GET /projects/:projectId/<list>`, in the order in which phones sync them. */
+export const SYNC_ITEM_SCHEMAS = {
+  locations: LocationSchema,
+  members: ProjectMemberSchema,
+  activities: PlannedActivitySchema,
+  manifests: ManifestSchema,
+  inspections: InspectionSchema,
+  'event-summaries': EventSummarySchema,
+  reports: ReportSchema,
+};
+export type SyncListName = keyof typeof SYNC_ITEM_SCHEMAS;
+export const SYNC_LIST_NAMES = Object.keys(SYNC_ITEM_SCHEMAS) as SyncListName[];
+
+export interface SyncPage {
+  items: { id: string }[];
+  removedIds: string[];
+  cursor: string;
+  hasMore: boolean;
+  /** The cursor is outdated and the page is empty: start again without `since`. */
+  requiresFullSync: boolean;
+}
+
+export const SyncQuerySchema = v.object({ since: v.optional(v.pipe(v.string(), v.maxLength(1000))) });
+
+export function createSyncPageSchema(listName: SyncListName): v.GenericSchema<unknown, SyncPage> {
+  return v.object({
+    items: v.array(SYNC_ITEM_SCHEMAS[listName]),
+    removedIds: v.array(v.string()),
+    cursor: v.string(),
+    hasMore: v.boolean(),
+    requiresFullSync: v.boolean(),
+  });
+}
