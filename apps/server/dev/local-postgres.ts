@@ -1,0 +1,49 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
+
+/** Returns the URL of `databaseName` on the server in DATABASE_URL, or else on the local server's Unix socket. */
+export function buildDatabaseUrl(databaseName: string): string {
+  const socketDirectory = existsSync(DEBIAN_SOCKET_DIRECTORY) ? DEBIAN_SOCKET_DIRECTORY : '/tmp';
+  const url = new URL(process.env.DATABASE_URL ?? `postgresql:///?host=${socketDirectory}&user=${userInfo().username}`);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+async function connectMaintenanceClient(): Promise<pg.Client> {
+  const client = new pg.Client(buildDatabaseUrl('postgres'));
+  try {
+    await client.connect();
+  } catch (error) {
+    throw new Error(
+      'Cannot connect to PostgreSQL: start it, or set DATABASE_URL to postgresql://user:password@host/database for a user who can create databases.',
+      { cause: error },
+    );
+  }
+  return client;
+}
+
+export async function createDatabaseIfMissing(databaseName: string, templateName = 'template0'): Promise<void> {
+  const client = await connectMaintenanceClient();
+  try {
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [databaseName]);
+    if (rowCount === 0) {
+      await client.query(
+        `create database ${pg.escapeIdentifier(databaseName)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
+      );
+    }
+  } finally {
+    await client.end();
+  }
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  const client = await connectMaintenanceClient();
+  try {
+    await client.query(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+import type { Database } from './database';
+
+// The clock term keeps phones' cursors valid after an older backup is restored.
+const NEXT_CHANGE_SEQUENCE = sql<number>`greatest(change_sequence + 1, (extract(epoch from clock_timestamp()) * 1000000)::bigint)`;
+
+/**
+ * Returns the `change_sequence` for every synced row that `transaction` writes in the project. It
+ * locks the project's counter until commit, so sequence order is commit order. To avoid deadlocks,
+ * call it before any other write, and for several projects in the order of their ids.
+ */
+export async function advanceChangeSequence(transaction: Database, projectId: string): Promise<number> {
+  const { changeSequence } = await transaction
+    .updateTable('projectCounters')
+    .set({ changeSequence: NEXT_CHANGE_SEQUENCE })
+    .where('projectId', '=', projectId)
+    .returning('changeSequence')
+    .executeTakeFirstOrThrow();
+  return changeSequence;
+}
+
+/** Runs `writeRows` in a transaction that holds one project's counter. */
+export function writeToProject<Result>(
+  database: Database,
+  projectId: string,
+  writeRows: (transaction: Database, changeSequence: number) => Promise<Result>,
+): Promise<Result> {
+  return database
+    .transaction()
+    .execute(async (transaction) => writeRows(transaction, await advanceChangeSequence(transaction, projectId)));
+}

@@ -1,0 +1,44 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { AccessLogTables } from './tables/access-log';
+import type { AccountTables } from './tables/accounts';
+import type { AttachmentTables } from './tables/attachments';
+import type { FollowUpTables } from './tables/follow-up';
+import type { PlanTables } from './tables/plans';
+import type { ProjectTables } from './tables/projects';
+import type { ReportTables } from './tables/reports';
+import type { WeatherTables } from './tables/weather';
+
+export interface Tables
+  extends
+    AccountTables,
+    ProjectTables,
+    PlanTables,
+    ReportTables,
+    AttachmentTables,
+    WeatherTables,
+    AccessLogTables,
+    FollowUpTables {}
+
+/** The connection pool or a transaction on it. */
+export type Database = Kysely<Tables>;
+
+/** Makes columns arrive in the API's formats. By default pg moves a `date` to local midnight and leaves `bigint` as text. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, TIME, TIMESTAMPTZ, INT8, NUMERIC } = pg.types.builtins;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(DATE, (text) => text);
+  types.setTypeParser(TIME, (text) => text.slice(0, 'HH:mm'.length));
+  types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(NUMERIC, Number);
+  return types;
+}
+
+export function connectDatabase(databaseUrl: string): Database {
+  const pool = new pg.Pool({ connectionString: databaseUrl, types: createTypeParsers() });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

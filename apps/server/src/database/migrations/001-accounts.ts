@@ -1,0 +1,34 @@
+export const accountsMigration = `
+  create table organisations (
+    id uuid primary key default gen_random_uuid(),
+    name text not null
+  );
+
+  -- A user without an email can be on manifests and teams, but cannot sign in.
+  create table users (
+    id uuid primary key default gen_random_uuid(),
+    org_id uuid not null references organisations,
+    email text unique check (email = lower(email)),
+    display_name text not null,
+    locale text not null default 'en',
+    is_admin boolean not null default false,
+    is_active boolean not null default true
+  );
+  create index on users (org_id);
+
+  create table sessions (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null references users,
+    created_at timestamptz not null default now(),
+    last_used_at timestamptz not null default now(),
+    revoked_at timestamptz
+  );
+  create index on sessions (user_id);
+
+  create table sign_in_codes (
+    user_id uuid primary key references users,
+    code_hash text,
+    expires_at timestamptz not null,
+    attempt_count integer not null default 0
+  );
+`;

@@ -1,0 +1,1 @@
+export const accessLogMigration = `select 1`; // TODO

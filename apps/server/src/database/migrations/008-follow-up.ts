@@ -1,0 +1,1 @@
+export const followUpMigration = `select 1`; // TODO

@@ -1,0 +1,1 @@
+export type AccessLogTables = Record<never, never>; // TODO

@@ -1,0 +1,48 @@
+import type { Attachment } from '@field-reporting/domain/attachments';
+import type { DailyHse } from '@field-reporting/domain/reports/daily-hse';
+import type { PointAnswer } from '@field-reporting/domain/reports/inspection-report';
+import type { Ncr } from '@field-reporting/domain/reports/ncr';
+import type { QhsseEvent } from '@field-reporting/domain/reports/qhsse-event';
+import type { Labels } from '@field-reporting/domain/reports/references';
+import type { ReportStatus } from '@field-reporting/domain/reports/report';
+import type { ReportContent, ReportType } from '@field-reporting/domain/reports/report-content';
+import type { WorkLog } from '@field-reporting/domain/reports/work-log';
+import type { Generated, JSONColumnType } from 'kysely';
+
+interface ReportKeyColumns {
+  reportId: string;
+  projectId: string;
+}
+
+export interface ReportTables {
+  reports: {
+    id: string;
+    projectId: string;
+    authorId: string;
+    type: ReportType;
+    reportNumber: string;
+    revision: number;
+    date: string;
+    locationId: string | null;
+    status: ReportStatus;
+    replacesReportId: string | null;
+    readerIds: string[];
+    formerReaderIds: Generated<string[]>;
+    changeSequence: number;
+  };
+  reportRevisions: {
+    reportId: string;
+    revision: number;
+    submittedAt: string;
+    receivedAt: Generated<string>;
+    content: JSONColumnType<ReportContent>;
+    labels: JSONColumnType<Labels>;
+    attachments: JSONColumnType<Attachment[]>;
+  };
+  qhsseEvents: ReportKeyColumns &
+    Omit<QhsseEvent, 'locationId' | 'gps'> & { gpsLat: number | null; gpsLon: number | null };
+  dailyHseReports: ReportKeyColumns & Required<Omit<DailyHse, 'date'>>;
+  ncrs: ReportKeyColumns & Ncr;
+  inspectionResults: ReportKeyColumns & Omit<PointAnswer, 'id'> & { inspectionPointId: string };
+  workLogs: ReportKeyColumns & Omit<WorkLog, 'date' | 'locationId'> & { workedMinutes: number };
+}

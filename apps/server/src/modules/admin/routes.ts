@@ -1,0 +1,6 @@
+import type { App } from '../../http/validation';
+import type { Dependencies } from '../dependencies';
+
+export function registerAdminRoutes(_app: App, _dependencies: Dependencies): void {
+  // TODO
+}

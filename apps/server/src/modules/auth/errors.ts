@@ -1,0 +1,29 @@
+import type { ErrorDefinition } from '../../http/api-error';
+
+export const ACCOUNT_NOT_FOUND: ErrorDefinition = {
+  code: 'account_not_found',
+  status: 404,
+  en: 'No account for this organisation',
+  es: 'No hay ninguna cuenta para esta organización',
+};
+
+export const INVALID_CODE: ErrorDefinition = {
+  code: 'invalid_code',
+  status: 401,
+  en: 'This code is wrong or has expired. Check it, or ask for a new one.',
+  es: 'El código no es correcto o ha caducado. Revísalo o pide otro.',
+};
+
+export const UNAUTHENTICATED: ErrorDefinition = {
+  code: 'unauthenticated',
+  status: 401,
+  en: 'Sign in again.',
+  es: 'Vuelve a iniciar sesión.',
+};
+
+export const NOT_A_MEMBER: ErrorDefinition = {
+  code: 'not_a_member',
+  status: 403,
+  en: 'You are not a member of this project. Ask your administrator for access.',
+  es: 'No eres miembro de este proyecto. Pide acceso a tu administrador.',
+};

@@ -1,0 +1,45 @@
+import { ApiError } from '../../http/api-error';
+import { FORBIDDEN } from '../../http/errors';
+import { ProjectParamsSchema } from '../../http/params';
+import { type App, parseInput } from '../../http/validation';
+import type { Dependencies } from '../dependencies';
+import { type Caller, type Member, requireMember } from './caller';
+import { UNAUTHENTICATED } from './errors';
+import { requireActiveSession } from './sessions';
+import { verifyToken } from './tokens';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set in a scope that has `addSignInGuard`. */
+    caller: Caller;
+    /** Set in a scope that has `addMembershipGuard`. */
+    member: Member;
+  }
+}
+
+/** Makes every route in `scope` require the access token of an active session. */
+export function addSignInGuard(scope: App, { database, jwtSecret }: Dependencies): void {
+  scope.decorateRequest('caller');
+  scope.addHook('onRequest', async (request) => {
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw new ApiError(UNAUTHENTICATED, 'The Authorization header has no bearer token');
+    request.caller = await requireActiveSession(database, await verifyToken(jwtSecret, 'access', token));
+  });
+}
+
+/** Makes every route in `scope` require membership of the project in its `:projectId`. */
+export function addMembershipGuard(scope: App): void {
+  scope.decorateRequest('member');
+  scope.addHook('onRequest', (request, _reply, done) => {
+    request.member = requireMember(request.caller, parseInput(ProjectParamsSchema, request.params).projectId);
+    done();
+  });
+}
+
+/** Makes every route in `scope` require an organisation admin. */
+export function addAdminGuard(scope: App): void {
+  scope.addHook('onRequest', ({ caller }, _reply, done) => {
+    if (!caller.isAdmin) throw new ApiError(FORBIDDEN, `User ${caller.userId} is not an organisation admin`);
+    done();
+  });
+}

@@ -1,0 +1,24 @@
+import type { ReportType } from '@field-reporting/domain/reports/report-content';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+
+const PREFIX_BY_TYPE: Record<ReportType, string> = {
+  qhsse_event: 'EVT',
+  daily_hse: 'HSE',
+  ncr: 'NCR',
+  inspection: 'INS',
+  work_log: 'LOG',
+};
+
+/** Returns the project's next number for `type`, such as `NCR-0007`. */
+export async function issueReportNumber(transaction: Database, projectId: string, type: ReportType): Promise<string> {
+  const { reportCounts } = await transaction
+    .updateTable('projectCounters')
+    .set({
+      reportCounts: sql`report_counts || jsonb_build_object(${type}::text, coalesce((report_counts ->> ${type})::integer, 0) + 1)`,
+    })
+    .where('projectId', '=', projectId)
+    .returning('reportCounts')
+    .executeTakeFirstOrThrow();
+  return `${PREFIX_BY_TYPE[type]}-${String(reportCounts[type]).padStart(4, '0')}`;
+}

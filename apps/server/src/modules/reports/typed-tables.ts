@@ -1,0 +1,59 @@
+import type { ReportType, TypedContent } from '@field-reporting/domain/reports/report-content';
+import { calculateWorkedMinutes } from '@field-reporting/domain/reports/work-log';
+import type { Database } from '../../database/database';
+import type { Member } from '../auth/caller';
+
+const TABLE_BY_TYPE = {
+  qhsse_event: 'qhsseEvents',
+  daily_hse: 'dailyHseReports',
+  ncr: 'ncrs',
+  inspection: 'inspectionResults',
+  work_log: 'workLogs',
+} as const;
+
+export async function deleteTypedRows(transaction: Database, reportId: string, type: ReportType): Promise<void> {
+  await transaction.deleteFrom(TABLE_BY_TYPE[type]).where('reportId', '=', reportId).execute();
+}
+
+/** Stores the content as columns. Its date and location are columns of `reports`. */
+export function insertTypedRows(
+  transaction: Database,
+  member: Member,
+  reportId: string,
+  { type, content }: TypedContent,
+): Promise<unknown> {
+  const key = { reportId, projectId: member.projectId };
+  switch (type) {
+    case 'qhsse_event': {
+      const { locationId, gps, ...columns } = content;
+      return transaction
+        .insertInto('qhsseEvents')
+        .values({ ...key, ...columns, gpsLat: gps?.lat, gpsLon: gps?.lon })
+        .execute();
+    }
+    case 'daily_hse': {
+      const { date, workLogIds = [], ...columns } = content;
+      return transaction
+        .insertInto('dailyHseReports')
+        .values({ ...key, ...columns, workLogIds })
+        .execute();
+    }
+    case 'ncr':
+      return transaction
+        .insertInto('ncrs')
+        .values({ ...key, ...content })
+        .execute();
+    case 'inspection': {
+      const rows = content.points.map(({ id, ...columns }) => ({ ...key, ...columns, inspectionPointId: id }));
+      return transaction.insertInto('inspectionResults').values(rows).execute();
+    }
+    case 'work_log': {
+      const { date, locationId, ...columns } = content;
+      const workedMinutes = calculateWorkedMinutes(content, member.timezone);
+      return transaction
+        .insertInto('workLogs')
+        .values({ ...key, ...columns, workedMinutes })
+        .execute();
+    }
+  }
+}

@@ -1,0 +1,20 @@
+import type { EventSummary } from '@field-reporting/domain/reports/qhsse-event';
+import { WITHDRAWN_STATUSES } from '@field-reporting/domain/reports/report';
+import { sql } from 'kysely';
+import type { SyncList } from '../sync-list';
+
+export const eventSummaryList: SyncList = {
+  table: 'reports',
+  idColumn: 'id',
+  requiredPermission: 'readEventSummaries',
+  isVisible: () => sql`type = 'qhsse_event' and status <> all(${WITHDRAWN_STATUSES})`,
+  wasEverVisible: () => sql`type = 'qhsse_event'`,
+  isInFirstSync: (fromDate) => sql`date >= ${fromDate}`,
+  loadItems: (database, _member, ids): Promise<EventSummary[]> =>
+    database
+      .selectFrom('reports')
+      .innerJoin('qhsseEvents', 'qhsseEvents.reportId', 'reports.id')
+      .select(['id', 'qhsseEvents.type', 'occurredAt', 'locationId'])
+      .where('id', 'in', ids)
+      .execute(),
+};
