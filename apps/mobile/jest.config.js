@@ -1,0 +1,39 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'kysely',
+  'jotai',
+  'jose',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/{acceptance,screens}/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/support/environment.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { configFile: require.resolve('./babel.config.js'), caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+// Tests that mount the app. Those of the services alone run on Vitest: see vitest.config.mts.
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/support/start-server.ts',
+  globalTeardown: '<rootDir>/test/support/stop-server.ts',
+  testTimeout: 120_000,
+};

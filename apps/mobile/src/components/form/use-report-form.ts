@@ -1,0 +1,173 @@
+import { createContentRules, type ReportType } from '@field-reporting/domain/reports/report-content';
+import { createDraftRules } from '@field-reporting/domain/validation/draft-rules';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import {
+  CommonActions,
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { findSnapshot } from '../../database/form-snapshots';
+import { findLocalReport } from '../../database/local-reports';
+import type { ReportInput } from '../../database/user-database';
+import { useLocale } from '../../i18n/use-locale';
+import { getCurrentTimestamp } from '../../services/current-time';
+import { discardChanges, saveDraft, saveSnapshot, submitReport } from '../../services/reports/drafts';
+import { useAdapters, useProject, useSession } from '../../state/contexts';
+import { useActionRunner } from '../../state/use-action-runner';
+import { useAutosave } from './use-autosave';
+
+export interface ReportValues<Content> {
+  content: Content;
+  attachmentIds: string[];
+  replacesReportId: string | null;
+}
+
+interface ReportFormOptions<Content> {
+  type: ReportType;
+  reportId: string;
+  /** Used when the report has neither a snapshot nor a draft. */
+  createContent: () => Content | Promise<Content>;
+}
+
+export interface ReportFormController<Content> {
+  reportId: string;
+  form: UseFormReturn<ReportValues<Content>>;
+  /** Runs work that will change the form, such as attaching a photo. It autosaves first, and Save and Submit wait for it. */
+  runFormTask: (runTask: () => Promise<void>) => Promise<void>;
+  handleSaveDraft: () => void;
+  handleSubmit: () => void;
+}
+
+/** The draft mechanism of every report form: restore, autosave, Save draft, Submit, and the question on leaving. */
+export function useReportForm<Content>({
+  type,
+  reportId,
+  createContent,
+}: ReportFormOptions<Content>): ReportFormController<Content> {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const session = useSession();
+  const { id: projectId, timezone } = useProject();
+  const { clock, dialogs, logError, playHaptic } = useAdapters();
+  const runAction = useActionRunner();
+  const [hasChanges, setHasChanges] = useState(false);
+  const isSavingDraftRef = useRef(false);
+  const isClosingRef = useRef(false);
+  const formTasksRef = useRef<Promise<unknown>>(Promise.resolve());
+
+  async function loadValues(): Promise<ReportValues<Content>> {
+    const snapshot = await findSnapshot(session.database, reportId);
+    setHasChanges(snapshot !== null);
+    const stored = snapshot ?? (await findLocalReport(session.database, reportId));
+    if (!stored) return { content: await createContent(), attachmentIds: [], replacesReportId: null };
+    return {
+      content: stored.content as Content,
+      attachmentIds: stored.attachmentIds,
+      replacesReportId: stored.replacesReportId,
+    };
+  }
+
+  const validateValues: Resolver<ReportValues<Content>> = (values, context, options) => {
+    const rules = createContentRules(type, { timezone, submittedAt: getCurrentTimestamp(clock) });
+    const schema: v.GenericSchema = v.looseObject({
+      content: isSavingDraftRef.current ? createDraftRules(rules) : rules,
+    });
+    return valibotResolver(schema as v.GenericSchema<ReportValues<Content>>, { lang: locale })(
+      values,
+      context,
+      options,
+    );
+  };
+
+  const form = useForm<ReportValues<Content>>({ defaultValues: loadValues, resolver: validateValues });
+
+  function getInput(): ReportInput {
+    return { id: reportId, projectId, type, ...form.getValues() } as ReportInput;
+  }
+
+  const autosave = useAutosave(() => saveSnapshot(session, getInput()).catch(logError));
+  const handleChange = useEffectEvent(() => {
+    if (isClosingRef.current) return;
+    setHasChanges(true);
+    autosave.scheduleSave();
+  });
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ name }) => name && handleChange() }),
+    [form],
+  );
+
+  /** Runs the write that ends this edit, once. If it fails, the form stays open with its input. */
+  async function closeForm(writeResult: () => Promise<void>, exitAction: NavigationAction): Promise<void> {
+    if (isClosingRef.current) return;
+    isClosingRef.current = true;
+    autosave.cancelSave();
+    try {
+      await writeResult();
+    } catch (error) {
+      isClosingRef.current = false;
+      autosave.scheduleSave();
+      throw error;
+    }
+    navigation.dispatch(exitAction);
+  }
+
+  async function saveDraftAndExit(exitAction: NavigationAction): Promise<void> {
+    await formTasksRef.current;
+    isSavingDraftRef.current = true;
+    await form.handleSubmit(() => closeForm(() => saveDraft(session, getInput(), timezone), exitAction))();
+  }
+
+  async function submitAndExit(): Promise<void> {
+    await formTasksRef.current;
+    isSavingDraftRef.current = false;
+    await form.handleSubmit(
+      async () => {
+        await closeForm(
+          () => submitReport(session, getInput(), timezone),
+          StackActions.replace('ReportDetail', { reportId }),
+        );
+        playHaptic('success');
+      },
+      () => playHaptic('error'),
+    )();
+  }
+
+  async function confirmExit(exitAction: NavigationAction): Promise<void> {
+    const choice = await dialogs.showDialog({
+      title: t('forms.unsavedTitle'),
+      choices: [
+        { value: 'discard', label: t('forms.discard'), isDestructive: true },
+        { value: 'save', label: t('forms.saveDraft') },
+      ],
+      cancelLabel: t('forms.keepEditing'),
+    });
+    if (choice === 'save') await saveDraftAndExit(exitAction);
+    if (choice === 'discard') await closeForm(() => discardChanges(session, reportId), exitAction);
+  }
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isClosingRef.current) navigation.dispatch(data.action);
+    else runAction(() => confirmExit(data.action));
+  });
+
+  function runFormTask(runTask: () => Promise<void>): Promise<void> {
+    const task = autosave.flushSave().then(runTask).then(autosave.flushSave);
+    formTasksRef.current = Promise.allSettled([formTasksRef.current, task]);
+    return task;
+  }
+
+  return {
+    reportId,
+    form,
+    runFormTask,
+    handleSaveDraft: () => runAction(() => saveDraftAndExit(CommonActions.goBack())),
+    handleSubmit: () => runAction(submitAndExit),
+  };
+}

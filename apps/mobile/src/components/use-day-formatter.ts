@@ -1,0 +1,19 @@
+import { addDays } from '@field-reporting/domain/time';
+import { DateTime } from 'luxon';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '../i18n/use-locale';
+import { useToday } from '../state/use-now';
+
+/** Returns a function that formats a `YYYY-MM-DD` date as "Today", "Yesterday", "Tomorrow" or "Fri 8 Jan". */
+export function useDayFormatter(): (date: string) => string {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const today = useToday();
+  return (date) => {
+    if (date === today) return t('common.today');
+    if (date === addDays(today, -1)) return t('common.yesterday');
+    if (date === addDays(today, 1)) return t('common.tomorrow');
+    const day = DateTime.fromISO(date, { zone: 'utc', locale });
+    return day.toFormat(today.startsWith(String(day.year)) ? 'ccc d LLL' : 'ccc d LLL yyyy');
+  };
+}

@@ -1,0 +1,115 @@
+import type { Attachment } from '@field-reporting/domain/attachments';
+import type { Inspection, Manifest, PlannedActivity } from '@field-reporting/domain/plans';
+import type { Location, Project, ProjectMember } from '@field-reporting/domain/projects';
+import type { DraftContent } from '@field-reporting/domain/reports/draft-content';
+import type { EventSummary } from '@field-reporting/domain/reports/qhsse-event';
+import type { Labels } from '@field-reporting/domain/reports/references';
+import type { Report, ReportStatus } from '@field-reporting/domain/reports/report';
+import type { ReportType } from '@field-reporting/domain/reports/report-content';
+import type { SyncListName } from '@field-reporting/domain/sync';
+import type { Weather } from '@field-reporting/domain/weather/weather';
+import type { Generated, GeneratedAlways, Kysely } from 'kysely';
+import type { Json } from './json-column';
+
+/** What a form hands over to be stored. */
+export type ReportInput = DraftContent & {
+  id: string;
+  projectId: string;
+  attachmentIds: string[];
+  replacesReportId: string | null;
+};
+
+export interface LocalAttachment extends Attachment {
+  reportId: string;
+  sha256: string;
+  /** Relative to the app's data directory. */
+  path: string;
+  /** Set once the server has the whole file. */
+  remoteKey: string | null;
+}
+
+/** Why an attempt failed. `userMessage` is the server's text, or null when the server did not answer. */
+export interface QueueError {
+  code: string;
+  userMessage: string | null;
+}
+
+export type QueueState = 'pending' | 'uploading' | 'failed' | 'sent';
+
+interface SyncedColumns<Item> {
+  projectId: string;
+  id: string;
+  /** 1 during a full sync, until the server lists the row again. */
+  isStale: number;
+  data: Json<Item>;
+}
+
+export interface UserTables {
+  /** A report without a queue item is a draft. */
+  localReports: {
+    id: string;
+    projectId: string;
+    type: ReportType;
+    date: string;
+    title: string;
+    locationId: string | null;
+    replacesReportId: string | null;
+    revision: Generated<number>;
+    submittedAt: string | null;
+    reportNumber: string | null;
+    createdAt: string;
+    updatedAt: string;
+    content: Json<DraftContent['content']>;
+    labels: Json<Labels>;
+    attachmentIds: Json<string[]>;
+  };
+  formSnapshots: { id: string; projectId: string; updatedAt: string; input: Json<ReportInput> };
+  attachments: LocalAttachment;
+  /** `id` is that of the report. */
+  queueItems: {
+    id: string;
+    projectId: string;
+    type: ReportType;
+    title: string;
+    isSerious: number;
+    /** Submit order, which a clock change cannot disturb. */
+    position: number;
+    state: QueueState;
+    attempts: number;
+    lastError: Json<QueueError> | null;
+    /** Null when only Retry sends the item again. */
+    nextTryAtMs: number | null;
+    sentAtMs: number | null;
+  };
+  projects: {
+    id: string;
+    isMember: number;
+    isCurrent: Generated<number>;
+    syncedSequence: number | null;
+    syncedAt: string | null;
+    data: Json<Project>;
+  };
+  syncCursors: { projectId: string; listName: SyncListName; cursor: string; isFullSync: number };
+  weatherCache: { projectId: string; checkedAtMs: number; data: Json<Weather> };
+  locations: SyncedColumns<Location>;
+  members: SyncedColumns<ProjectMember>;
+  activities: SyncedColumns<PlannedActivity> & { date: GeneratedAlways<string> };
+  manifests: SyncedColumns<Manifest> & { departAt: GeneratedAlways<string>; returnAt: GeneratedAlways<string> };
+  inspections: SyncedColumns<Inspection> & {
+    date: GeneratedAlways<string>;
+    locationId: GeneratedAlways<string>;
+    state: GeneratedAlways<Inspection['state']>;
+  };
+  eventSummaries: SyncedColumns<EventSummary> & { occurredAt: GeneratedAlways<string> };
+  reports: SyncedColumns<Report> & {
+    type: GeneratedAlways<ReportType>;
+    date: GeneratedAlways<string>;
+    submittedAt: GeneratedAlways<string>;
+    authorId: GeneratedAlways<string>;
+    locationId: GeneratedAlways<string | null>;
+    status: GeneratedAlways<ReportStatus>;
+  };
+}
+
+/** One user's database, or a transaction on it. */
+export type Database = Kysely<UserTables>;

@@ -1,0 +1,109 @@
+import type { Migration } from './open-database';
+
+/** A synced row is the server's item as JSON. Generated columns expose the fields that queries filter or sort by. */
+function createSyncedTable(tableName: string, fieldByColumn: Record<string, string> = {}): string {
+  const generatedColumns = Object.entries(fieldByColumn).map(
+    ([column, field]) => `${column} text as (data ->> '${field}') stored,`,
+  );
+  return `create table ${tableName} (
+    project_id text not null,
+    id text not null,
+    is_stale integer not null,
+    ${generatedColumns.join('\n')}
+    data text not null,
+    primary key (project_id, id)
+  )`;
+}
+
+// Local work has no foreign key to a synced table, so it survives any change on the server.
+const LOCAL_WORK: Migration = [
+  `create table local_reports (
+    id text primary key,
+    project_id text not null,
+    type text not null,
+    date text not null,
+    title text not null,
+    location_id text,
+    replaces_report_id text,
+    revision integer not null default 0,
+    submitted_at text,
+    report_number text,
+    created_at text not null,
+    updated_at text not null,
+    content text not null,
+    labels text not null,
+    attachment_ids text not null
+  )`,
+  `create index local_reports_by_date on local_reports (project_id, date, updated_at)`,
+  `create table form_snapshots (
+    id text primary key,
+    project_id text not null,
+    updated_at text not null,
+    input text not null
+  )`,
+  `create table attachments (
+    id text primary key,
+    report_id text not null,
+    kind text not null,
+    file_name text not null,
+    mime text not null,
+    size_bytes integer not null,
+    sha256 text not null,
+    path text not null,
+    remote_key text
+  )`,
+  `create index attachments_by_report on attachments (report_id)`,
+  `create table queue_items (
+    id text primary key,
+    project_id text not null,
+    type text not null,
+    title text not null,
+    is_serious integer not null,
+    position integer not null,
+    state text not null,
+    attempts integer not null,
+    last_error text,
+    next_try_at_ms integer,
+    sent_at_ms integer
+  )`,
+  `create index queue_items_by_state on queue_items (state)`,
+];
+
+const SYNCED_DATA: Migration = [
+  `create table projects (
+    id text primary key,
+    is_member integer not null,
+    is_current integer not null default 0,
+    synced_sequence integer,
+    synced_at text,
+    data text not null
+  )`,
+  `create table sync_cursors (
+    project_id text not null,
+    list_name text not null,
+    cursor text not null,
+    is_full_sync integer not null,
+    primary key (project_id, list_name)
+  )`,
+  `create table weather_cache (project_id text primary key, checked_at_ms integer not null, data text not null)`,
+  createSyncedTable('locations'),
+  createSyncedTable('members'),
+  createSyncedTable('activities', { date: 'date' }),
+  createSyncedTable('manifests', { depart_at: 'departAt', return_at: 'returnAt' }),
+  createSyncedTable('inspections', { date: 'date', location_id: 'locationId', state: 'state' }),
+  createSyncedTable('event_summaries', { occurred_at: 'occurredAt' }),
+  createSyncedTable('reports', {
+    type: 'type',
+    date: 'date',
+    submitted_at: 'submittedAt',
+    author_id: 'authorId',
+    location_id: 'locationId',
+    status: 'status',
+  }),
+  `create index reports_by_date on reports (project_id, date, submitted_at)`,
+  `create index inspections_by_date on inspections (project_id, date)`,
+  `create index event_summaries_by_time on event_summaries (project_id, occurred_at)`,
+];
+
+// A released migration never changes. Append a new one instead.
+export const USER_MIGRATIONS: Migration[] = [LOCAL_WORK, SYNCED_DATA];

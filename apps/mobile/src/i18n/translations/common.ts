@@ -1,0 +1,38 @@
+import { defineTranslations } from '@field-reporting/domain/locale';
+
+export const common = defineTranslations({
+  en: {
+    tabs: { Home: 'Home', Report: 'Report', Inspections: 'Inspections', Uploads: 'Uploads', Settings: 'Settings' },
+    cancel: 'Cancel',
+    close: 'Close',
+    done: 'Done',
+    search: 'Search',
+    retry: 'Retry',
+    edit: 'Edit',
+    delete: 'Delete',
+    openSettings: 'Open settings',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    tomorrow: 'Tomorrow',
+    saveFailed: 'Not saved',
+    saveFailedAdvice: 'The phone could not store this change. Free some space and try again.',
+    reportLocked: 'This report is already being sent, so it can no longer be changed.',
+  },
+  es: {
+    tabs: { Home: 'Inicio', Report: 'Informes', Inspections: 'Inspecciones', Uploads: 'Envíos', Settings: 'Ajustes' },
+    cancel: 'Cancelar',
+    close: 'Cerrar',
+    done: 'Listo',
+    search: 'Buscar',
+    retry: 'Reintentar',
+    edit: 'Editar',
+    delete: 'Eliminar',
+    openSettings: 'Abrir ajustes',
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    tomorrow: 'Mañana',
+    saveFailed: 'No se ha guardado',
+    saveFailedAdvice: 'El móvil no ha podido guardar este cambio. Libera espacio e inténtalo de nuevo.',
+    reportLocked: 'Este informe ya se está enviando, así que no se puede cambiar.',
+  },
+});

@@ -1,0 +1,36 @@
+import { defineTranslations } from '@field-reporting/domain/locale';
+
+export const forms = defineTranslations({
+  en: {
+    optional: 'Optional',
+    saveDraft: 'Save draft',
+    submit: 'Submit',
+    unsavedTitle: 'Save your changes?',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+    decrease: 'Decrease {{label}}',
+    increase: 'Increase {{label}}',
+    suggested: 'Today and recent',
+    all: 'All',
+    chooseLocation: 'Choose a location',
+    noOptions: 'Nothing found',
+    changeSearch: 'Try fewer letters.',
+    optionsArriveBySync: 'The list arrives when there is coverage. If it stays empty, ask your administrator.',
+  },
+  es: {
+    optional: 'Opcional',
+    saveDraft: 'Guardar borrador',
+    submit: 'Enviar',
+    unsavedTitle: '¿Guardar los cambios?',
+    discard: 'Descartar',
+    keepEditing: 'Seguir editando',
+    decrease: 'Reducir {{label}}',
+    increase: 'Aumentar {{label}}',
+    suggested: 'De hoy y recientes',
+    all: 'Todo',
+    chooseLocation: 'Elige una ubicación',
+    noOptions: 'Sin resultados',
+    changeSearch: 'Prueba con menos letras.',
+    optionsArriveBySync: 'La lista llega cuando hay cobertura. Si sigue vacía, avisa a tu administrador.',
+  },
+});

@@ -1,0 +1,55 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DailyHseFormScreen } from '../screens/daily-hse/daily-hse-form-screen';
+import { EventFormScreen } from '../screens/event/event-form-screen';
+import { InspectionScreen } from '../screens/inspections/inspection-screen';
+import { NcrFormScreen } from '../screens/ncr/ncr-form-screen';
+import { ReportDetailScreen } from '../screens/report-detail/report-detail-screen';
+import type { StackParams } from '../screens/route-params';
+import { WorkLogFormScreen } from '../screens/work-log/work-log-form-screen';
+import { useProject } from '../state/contexts';
+import { useTheme } from '../ui/theme';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function ProjectNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const project = useProject();
+  const navigationTheme = {
+    ...(isDark ? DarkTheme : DefaultTheme),
+    colors: { ...colors, card: colors.surface, border: colors.divider, notification: colors.danger },
+  };
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <Stack.Navigator>
+        <Stack.Screen name="Tabs" component={TabNavigator} options={{ title: project.name }} />
+        <Stack.Screen
+          name="EventForm"
+          component={EventFormScreen}
+          options={{ title: t('labels.reportType.qhsse_event') }}
+        />
+        <Stack.Screen
+          name="DailyHseForm"
+          component={DailyHseFormScreen}
+          options={{ title: t('labels.reportType.daily_hse') }}
+        />
+        <Stack.Screen name="NcrForm" component={NcrFormScreen} options={{ title: t('labels.reportType.ncr') }} />
+        <Stack.Screen
+          name="WorkLogForm"
+          component={WorkLogFormScreen}
+          options={{ title: t('labels.reportType.work_log') }}
+        />
+        <Stack.Screen
+          name="Inspection"
+          component={InspectionScreen}
+          options={{ title: t('labels.reportType.inspection') }}
+        />
+        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} options={{ title: t('common.tabs.Report') }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,40 @@
+import { StatusBar } from 'expo-status-bar';
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { ProjectPickerScreen } from '../screens/project-picker/project-picker-screen';
+import { SignInScreen } from '../screens/sign-in/sign-in-screen';
+import { currentProjectAtom, sessionAtom, themeAtom } from '../state/atoms';
+import { ProjectContext, SessionContext } from '../state/contexts';
+import { Column } from '../ui/layout';
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../ui/theme';
+import { ProjectNavigator } from './project-navigator';
+
+function CurrentScreen(): ReactElement {
+  const session = useAtomValue(sessionAtom);
+  const project = useAtomValue(currentProjectAtom);
+  if (!session) return <SignInScreen />;
+  return (
+    <SessionContext value={session}>
+      {/* The key starts each project on Home, with no screen state from the previous one. */}
+      <ProjectContext value={project}>
+        {project ? <ProjectNavigator key={project.id} /> : <ProjectPickerScreen />}
+      </ProjectContext>
+    </SessionContext>
+  );
+}
+
+export function Root(): ReactElement {
+  const systemScheme = useColorScheme();
+  const chosenTheme = useAtomValue(themeAtom);
+  const scheme = chosenTheme === 'system' ? systemScheme : chosenTheme;
+  const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <Column testID="app-root" isFlexible style={{ backgroundColor: theme.colors.background }}>
+        <CurrentScreen />
+      </Column>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Locale } from '@field-reporting/domain/locale';
+import type { ComponentType } from 'react';
+import type { ServiceAdapters } from './service-adapters';
+
+export interface Dialog<Choice extends string> {
+  title: string;
+  message?: string;
+  /** At most two, since Android shows three buttons. */
+  choices: { value: Choice; label: string; isDestructive?: boolean }[];
+  cancelLabel: string;
+}
+
+export interface Dialogs {
+  /** Resolves to null when the user cancels. */
+  showDialog<Choice extends string>(dialog: Dialog<Choice>): Promise<Choice | null>;
+}
+
+/** Values are wall-clock text, `YYYY-MM-DD` or `HH:mm`, so the phone's own time zone cannot move them. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: string;
+  maxDate?: string;
+  locale: Locale;
+  onChange: (value: string) => void;
+  onClose: () => void;
+}
+
+export interface Gps {
+  requestPermission(): Promise<boolean>;
+  getPosition(): Promise<{ lat: number; lon: number }>;
+}
+
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareFile(uri: string, mime: string): Promise<void>;
+}
+
+/** Every device function of the app. An entry point hands them to `<App>`. */
+export interface Adapters extends ServiceAdapters {
+  dialogs: Dialogs;
+  /** Mounted below its field for as long as the picker is open. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  gps: Gps;
+  sharing: Sharing;
+  openSystemSettings: () => Promise<void>;
+  playHaptic: (kind: 'selection' | 'success' | 'error') => void;
+  /** Makes native dialogs, pickers and the keyboard follow the chosen theme. */
+  applyNativeTheme: (theme: 'system' | 'light' | 'dark') => void;
+  hideSplashScreen: () => void;
+}

@@ -1,0 +1,3 @@
+export function DailyHseFormScreen(): null {
+  return null; // TODO
+}

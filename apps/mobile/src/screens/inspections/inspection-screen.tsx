@@ -1,0 +1,3 @@
+export function InspectionScreen(): null {
+  return null; // TODO
+}

@@ -1,0 +1,3 @@
+export function NcrFormScreen(): null {
+  return null; // TODO
+}

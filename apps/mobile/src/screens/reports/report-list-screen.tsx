@@ -1,0 +1,3 @@
+export function ReportListScreen(): null {
+  return null; // TODO
+}

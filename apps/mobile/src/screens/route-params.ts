@@ -1,0 +1,42 @@
+import type { ReportType } from '@field-reporting/domain/reports/report-content';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Report: undefined;
+  Inspections: undefined;
+  Uploads: undefined;
+  Settings: undefined;
+};
+
+/** A form opens the snapshot or draft with its `reportId`. If there is none, its other params fill in the new report. */
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  ProjectPicker: undefined;
+  SignIn: undefined;
+  EventForm: { reportId: string };
+  DailyHseForm: { reportId: string; date?: string };
+  NcrForm: { reportId: string; inspectionPointId?: string };
+  WorkLogForm: { reportId: string; activityId?: string };
+  Inspection: { reportId: string; inspectionId?: string };
+  ReportDetail: { reportId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export const FORM_ROUTE_BY_TYPE = {
+  qhsse_event: 'EventForm',
+  daily_hse: 'DailyHseForm',
+  ncr: 'NcrForm',
+  inspection: 'Inspection',
+  work_log: 'WorkLogForm',
+} as const satisfies Record<ReportType, keyof StackParams>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the route types from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface merges with the library's.
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,3 @@
+export function WorkLogFormScreen(): null {
+  return null; // TODO
+}

@@ -1,0 +1,85 @@
+import { type UploadTarget, UploadTargetSchema } from '@field-reporting/domain/attachments';
+import type { SubmittedAttachment } from '@field-reporting/domain/reports/submission';
+import { hasErrorCode, NetworkError } from '../../api/errors';
+import { listAttachments, saveRemoteKey } from '../../database/attachments';
+import type { LocalAttachment } from '../../database/user-database';
+import type { UserContext } from '../user-context';
+import { FileMissingError } from './retry-policy';
+
+const MAX_FAILURES_WITHOUT_PROGRESS = 2;
+
+export interface Transfer {
+  projectId: string;
+  signal: AbortSignal;
+  onProgress: (sentBytes: number, totalBytes: number) => void;
+}
+
+function requestUploadTarget(
+  { api }: UserContext,
+  { id, reportId, mime, sizeBytes, sha256 }: LocalAttachment,
+  { projectId, signal }: Transfer,
+): Promise<UploadTarget> {
+  const body = { projectId, reportId, attachmentId: id, mime, sizeBytes, sha256 };
+  return api.requestJson({ method: 'POST', path: '/uploads', body, responseSchema: UploadTargetSchema, signal });
+}
+
+function isResumable(error: unknown): boolean {
+  return error instanceof NetworkError || hasErrorCode(error, 'upload_url_expired', 'upload_offset_mismatch');
+}
+
+/** Sends the bytes that the server lacks, resuming for as long as that makes progress, and returns the file's key. */
+async function uploadAttachment(
+  context: UserContext,
+  attachment: LocalAttachment,
+  transfer: Transfer,
+): Promise<string> {
+  const { files } = context.adapters;
+  const fileUri = files.getUri(attachment.path);
+  let target = await requestUploadTarget(context, attachment, transfer);
+  let highestOffsetBytes = target.offsetBytes;
+  let failureCount = 0;
+
+  while (!target.isComplete) {
+    const { url, offsetBytes } = target;
+    if ((await files.getSizeBytes(fileUri)) !== attachment.sizeBytes) {
+      throw new FileMissingError(`${attachment.path} does not have sizeBytes ${attachment.sizeBytes}`);
+    }
+    try {
+      const onProgress = (sentBytes: number): void =>
+        transfer.onProgress(offsetBytes + sentBytes, attachment.sizeBytes);
+      return (await context.api.uploadFile({ path: url, fileUri, offsetBytes, signal: transfer.signal, onProgress }))
+        .key;
+    } catch (error) {
+      if (!isResumable(error)) throw error;
+      target = await requestUploadTarget(context, attachment, transfer);
+      failureCount = target.offsetBytes > highestOffsetBytes ? 0 : failureCount + 1;
+      highestOffsetBytes = Math.max(highestOffsetBytes, target.offsetBytes);
+      if (failureCount === MAX_FAILURES_WITHOUT_PROGRESS) throw new NetworkError('network', { cause: error });
+    }
+  }
+  return target.key;
+}
+
+/** Uploads the attachments one at a time, saving each success at once. */
+export async function uploadAttachments(
+  context: UserContext,
+  attachmentIds: string[],
+  transfer: Transfer,
+): Promise<SubmittedAttachment[]> {
+  const attachments = await listAttachments(context.database, attachmentIds);
+  if (attachments.length < attachmentIds.length)
+    throw new FileMissingError(`No row exists for one of attachmentIds ${attachmentIds.join()}`);
+
+  const totalBytes = attachments.reduce((total, attachment) => total + attachment.sizeBytes, 0);
+  const uploaded: SubmittedAttachment[] = [];
+  let finishedBytes = 0;
+  const onProgress = (sentBytes: number): void => transfer.onProgress(finishedBytes + sentBytes, totalBytes);
+  for (const attachment of attachments) {
+    const { id, kind, fileName, sizeBytes, remoteKey } = attachment;
+    const key = remoteKey ?? (await uploadAttachment(context, attachment, { ...transfer, onProgress }));
+    await saveRemoteKey(context.database, id, key);
+    uploaded.push({ id, key, kind, fileName });
+    finishedBytes += sizeBytes;
+  }
+  return uploaded;
+}

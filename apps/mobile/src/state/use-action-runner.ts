@@ -1,0 +1,26 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportLockedError } from '../services/reports/drafts';
+import { useAdapters } from './contexts';
+
+/** Returns a function that starts a write from an event handler, and tells the user if it fails. */
+export function useActionRunner(): (runAction: () => Promise<unknown>) => void {
+  const { t } = useTranslation();
+  const { dialogs, logError } = useAdapters();
+  return useCallback(
+    (runAction) => {
+      runAction().catch((error: unknown) => {
+        const isLocked = error instanceof ReportLockedError;
+        if (!isLocked) logError(error);
+        const message = t(isLocked ? 'common.reportLocked' : 'common.saveFailedAdvice');
+        return dialogs.showDialog({
+          title: t('common.saveFailed'),
+          message,
+          choices: [],
+          cancelLabel: t('common.close'),
+        });
+      });
+    },
+    [dialogs, logError, t],
+  );
+}

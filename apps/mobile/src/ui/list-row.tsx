@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { IconBadge } from './icon-badge';
+import { Column } from './layout';
+import { Text } from './text';
+import { SPACING } from './theme';
+import { Touchable } from './touchable';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  onPress: () => void;
+  /** Replaces the chevron. */
+  accessory?: ReactNode;
+}
+
+export function ListRow({ icon, title, subtitle, onPress, accessory }: Props): ReactElement {
+  return (
+    <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} style={styles.row}>
+      <IconBadge icon={icon} />
+      <Column isFlexible>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {accessory ?? <Icon name="chevron-right" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Tone, useTheme } from './theme';
+
+interface Props {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+  tone?: Tone;
+}
+
+export function ProgressBar({ label, fraction, tone = 'primary' }: Props): ReactElement {
+  const { colors } = useTheme();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: colors.divider }]}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: 4 } });

@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Points Playwright at the installed browser, so that it downloads none of its own. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = directories.flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable.');
+  return { executablePath };
+}
