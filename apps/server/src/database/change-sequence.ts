@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 import type { Database } from './database';
 
 // The clock term keeps phones' cursors valid after an older backup is restored.
-const NEXT_CHANGE_SEQUENCE = sql<number>`greatest(change_sequence + 1, (extract(epoch from clock_timestamp()) * 1000000)::bigint)`;
+export const NEXT_CHANGE_SEQUENCE = sql<number>`greatest(change_sequence + 1, (extract(epoch from clock_timestamp()) * 1000000)::bigint)`;
 
 /**
  * Returns the `change_sequence` for every synced row that `transaction` writes in the project. It
  * locks the project's counter until commit, so sequence order is commit order. To avoid deadlocks,
- * call it before any other write, and for several projects in the order of their ids.
+ * call it before writing any synced row, and for several projects in the order of their ids.
  */
 export async function advanceChangeSequence(transaction: Database, projectId: string): Promise<number> {
   const { changeSequence } = await transaction

@@ -21,8 +21,9 @@ export const reportsMigration = `
     where type = 'daily_hse' and status not in ('replaced', 'voided');
 
   -- Append-only. The typed tables below repeat the current revision as columns.
+  -- The deferred keys let these rows be written before the project counter is locked.
   create table report_revisions (
-    report_id uuid not null references reports,
+    report_id uuid not null references reports deferrable initially deferred,
     revision integer not null,
     submitted_at timestamptz not null,
     received_at timestamptz not null default now(),
@@ -33,7 +34,7 @@ export const reportsMigration = `
   );
 
   create table qhsse_events (
-    report_id uuid primary key references reports,
+    report_id uuid primary key references reports deferrable initially deferred,
     project_id uuid not null,
     type text not null,
     occurred_at timestamptz not null,
@@ -48,7 +49,7 @@ export const reportsMigration = `
   create index on qhsse_events (project_id);
 
   create table daily_hse_reports (
-    report_id uuid primary key references reports,
+    report_id uuid primary key references reports deferrable initially deferred,
     project_id uuid not null,
     headcount integer not null,
     hours_worked double precision not null,
@@ -61,7 +62,7 @@ export const reportsMigration = `
   create index on daily_hse_reports using gin (work_log_ids) with (fastupdate = off);
 
   create table ncrs (
-    report_id uuid primary key references reports,
+    report_id uuid primary key references reports deferrable initially deferred,
     project_id uuid not null,
     title text not null,
     description text not null,
@@ -74,7 +75,7 @@ export const reportsMigration = `
   create index on ncrs (inspection_point_id);
 
   create table inspection_results (
-    report_id uuid not null references reports,
+    report_id uuid not null references reports deferrable initially deferred,
     project_id uuid not null,
     inspection_point_id uuid not null references inspection_points,
     result text not null,
@@ -86,7 +87,7 @@ export const reportsMigration = `
   create index on inspection_results (inspection_point_id);
 
   create table work_logs (
-    report_id uuid primary key references reports,
+    report_id uuid primary key references reports deferrable initially deferred,
     project_id uuid not null,
     member_ids uuid[] not null,
     phase text not null,

@@ -20,3 +20,24 @@ export const UNKNOWN_REFERENCE: ErrorDefinition = {
   en: 'This report names a location, person or inspection point that is not in this project.',
   es: 'Este informe cita una ubicación, persona o punto de inspección que no está en este proyecto.',
 };
+
+export const DAILY_REPORT_EXISTS: ErrorDefinition = {
+  code: 'daily_report_exists',
+  status: 409,
+  en: 'You have already sent a daily HSE report for this date.',
+  es: 'Ya has enviado un parte diario HSE para esta fecha.',
+};
+
+export const ATTACHMENTS_MISMATCH: ErrorDefinition = {
+  code: 'attachments_mismatch',
+  status: 422,
+  en: 'Each attachment of an inspection must belong to one of its points.',
+  es: 'Cada adjunto de una inspección debe pertenecer a uno de sus puntos.',
+};
+
+export const REPORT_NOT_REPLACEABLE: ErrorDefinition = {
+  code: 'report_not_replaceable',
+  status: 409,
+  en: 'The report that this one corrects is no longer waiting for a correction.',
+  es: 'El informe que este corrige ya no está pendiente de corrección.',
+};

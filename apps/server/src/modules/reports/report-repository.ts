@@ -12,7 +12,8 @@ export function isReadableBy(member: Member): RawBuilder<boolean> {
 
 const DAILY_REPORT_IDS = sql<string[]>`case when reports.type = 'work_log' then array(
   select daily.id from daily_hse_reports join reports as daily on daily.id = daily_hse_reports.report_id
-  where work_log_ids @> array[reports.id] and daily.status <> all(${WITHDRAWN_STATUSES}) order by daily.id
+  where work_log_ids @> array[reports.id] and daily.project_id = reports.project_id
+    and daily.status <> all(${WITHDRAWN_STATUSES}) order by daily.id
 ) else '{}' end`;
 
 /** Selects reports in the API's format. The caller adds the conditions, access included. */

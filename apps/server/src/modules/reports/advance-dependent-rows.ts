@@ -1,0 +1,33 @@
+import { listReferences } from '@field-reporting/domain/reports/references';
+import type { TypedContent } from '@field-reporting/domain/reports/report-content';
+import type { Database } from '../../database/database';
+
+/**
+ * Makes phones sync the rows that show something of `reports`: inspections, for their findings and NCR
+ * counts, and work logs, for their `dailyReportIds`. Pass both versions of a report that changed.
+ */
+export async function advanceDependentRows(
+  transaction: Database,
+  projectId: string,
+  reports: TypedContent[],
+  changeSequence: number,
+): Promise<void> {
+  const pointIds = reports.flatMap((report) => listReferences(report).pointIds);
+  if (pointIds.length > 0) {
+    await transaction
+      .updateTable('inspections')
+      .set({ changeSequence })
+      .where('id', 'in', transaction.selectFrom('inspectionPoints').select('inspectionId').where('id', 'in', pointIds))
+      .execute();
+  }
+
+  const workLogIds = reports.flatMap(({ type, content }) => (type === 'daily_hse' ? (content.workLogIds ?? []) : []));
+  if (workLogIds.length > 0) {
+    await transaction
+      .updateTable('reports')
+      .set({ changeSequence })
+      .where('projectId', '=', projectId)
+      .where('id', 'in', workLogIds)
+      .execute();
+  }
+}

@@ -1,0 +1,61 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Attachment } from '@field-reporting/domain/attachments';
+import { canSubmitReport } from '@field-reporting/domain/permissions';
+import type { InspectionReport } from '@field-reporting/domain/reports/inspection-report';
+import type { Labels } from '@field-reporting/domain/reports/references';
+import { createContentRules, type ReportType, type TypedContent } from '@field-reporting/domain/reports/report-content';
+import { getReportDate } from '@field-reporting/domain/reports/report-summary';
+import type { Submission, SubmittedAttachment } from '@field-reporting/domain/reports/submission';
+import { ApiError } from '../../http/api-error';
+import { FORBIDDEN } from '../../http/errors';
+import { parseInput } from '../../http/validation';
+import { claimAttachments } from '../attachments/claim-attachments';
+import type { Member } from '../auth/caller';
+import type { Dependencies } from '../dependencies';
+import { ATTACHMENTS_MISMATCH } from './errors';
+import { resolveReferences } from './resolve-references';
+
+export type ReportSubmission = Submission & { id: string; type: ReportType };
+
+/** A submission that passed every check which does not depend on other submissions. */
+export type ValidReport = TypedContent & {
+  id: string;
+  revision: number;
+  submittedAt: string;
+  replacesReportId: string | null;
+  date: string;
+  locationId: string | null;
+  labels: Labels;
+  attachments: Attachment[];
+};
+
+function checkPointAttachments({ points }: InspectionReport, attachments: SubmittedAttachment[]): void {
+  const idsOnPoints = points.flatMap((point) => point.attachmentIds).sort();
+  const attachmentIds = attachments.map(({ id }) => id).sort();
+  if (!isDeepStrictEqual(idsOnPoints, attachmentIds)) {
+    throw new ApiError(
+      ATTACHMENTS_MISMATCH,
+      `The ${idsOnPoints.length} attachmentIds of content.points differ from the ${attachmentIds.length} ids of attachments`,
+    );
+  }
+}
+
+export async function validateSubmission(
+  dependencies: Dependencies,
+  member: Member,
+  submission: ReportSubmission,
+): Promise<ValidReport> {
+  const { id, type, revision, submittedAt, replacesReportId } = submission;
+  if (!canSubmitReport(member.role, type)) {
+    throw new ApiError(FORBIDDEN, `Role ${member.role} cannot submit type ${type}`);
+  }
+
+  const context = { timezone: member.timezone, submittedAt };
+  const report = { type, content: parseInput(createContentRules(type, context), submission.content) } as TypedContent;
+  if (report.type === 'inspection') checkPointAttachments(report.content, submission.attachments);
+
+  const { labels, locationId } = await resolveReferences(dependencies.database, member, report);
+  const attachments = await claimAttachments(dependencies, member, id, submission.attachments);
+  const date = getReportDate(report, context);
+  return { ...report, id, revision, submittedAt, replacesReportId, date, locationId, labels, attachments };
+}
