@@ -29,6 +29,7 @@ export const QhsseEventSchema = v.object({
   injury: v.boolean(createMessage('chooseOne')),
 });
 export type QhsseEvent = v.InferOutput<typeof QhsseEventSchema>;
+export type Position = NonNullable<QhsseEvent['gps']>;
 
 export function createQhsseEventRules(context: ValidationContext): v.GenericSchema<unknown, QhsseEvent> {
   return v.pipe(
@@ -68,3 +69,8 @@ export const EventSummarySchema = v.object({
   locationId: v.nullable(v.string()),
 });
 export type EventSummary = v.InferOutput<typeof EventSummarySchema>;
+
+/** Formats a position to about a metre, in the notation that map apps accept. */
+export function formatPosition({ lat, lon }: Position): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}

@@ -47,6 +47,20 @@ function isEndAfterStart(shift: Omit<Shift, 'date'>): boolean {
   return shift.endsNextDay || shift.endTime > shift.startTime;
 }
 
+function isWithinOneDay(shift: Omit<Shift, 'date'>): boolean {
+  return !shift.endsNextDay || shift.endTime <= shift.startTime;
+}
+
+const WorkedTimeSchema = v.pick(WorkLogSchema, ['date', 'startTime', 'endTime', 'endsNextDay', 'breakMinutes']);
+
+/** Returns the worked minutes of a log that may be unfinished, or null while its times are missing or wrong. */
+export function findWorkedMinutes(log: unknown, timezone: string): number | null {
+  const { success, output: shift } = v.safeParse(WorkedTimeSchema, log);
+  if (!success || !isEndAfterStart(shift) || !isWithinOneDay(shift)) return null;
+  const workedMinutes = calculateWorkedMinutes(shift, timezone);
+  return workedMinutes > 0 ? workedMinutes : null;
+}
+
 export function createWorkLogRules(context: ValidationContext): v.GenericSchema<unknown, WorkLog> {
   return v.pipe(
     v.object({ ...WorkLogSchema.entries, date: createShiftDateSchema(context) }),
@@ -61,7 +75,7 @@ export function createWorkLogRules(context: ValidationContext): v.GenericSchema<
     v.forward(
       v.partialCheck(
         [['startTime'], ['endTime'], ['endsNextDay']],
-        (log) => !log.endsNextDay || log.endTime <= log.startTime,
+        (log) => isWithinOneDay(log),
         createMessage('shiftTooLong'),
       ),
       ['endTime'],

@@ -16,6 +16,11 @@ export const forms = defineTranslations({
     noOptions: 'Nothing found',
     changeSearch: 'Try fewer letters.',
     optionsArriveBySync: 'The list arrives when there is coverage. If it stays empty, ask your administrator.',
+    unfinished: 'Unfinished: {{type}}',
+    unfinishedMessage: 'The app closed with this form open. What you entered was kept.',
+    continue: 'Continue',
+    discardTitle: 'Discard these changes?',
+    discardMessage: 'What you entered since the last saved draft will be lost, with its attachments.',
   },
   es: {
     optional: 'Opcional',
@@ -32,5 +37,10 @@ export const forms = defineTranslations({
     noOptions: 'Sin resultados',
     changeSearch: 'Prueba con menos letras.',
     optionsArriveBySync: 'La lista llega cuando hay cobertura. Si sigue vacía, avisa a tu administrador.',
+    unfinished: 'Sin terminar: {{type}}',
+    unfinishedMessage: 'La aplicación se cerró con este formulario abierto. Se ha conservado lo que escribiste.',
+    continue: 'Continuar',
+    discardTitle: '¿Descartar estos cambios?',
+    discardMessage: 'Se perderá lo que escribiste desde el último borrador guardado, con sus adjuntos.',
   },
 });

@@ -1,0 +1,66 @@
+import type { ReportType } from '@field-reporting/domain/reports/report-content';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { deleteReport, returnToDraft } from '../services/reports/drafts';
+import { useAdapters, useSession } from '../state/contexts';
+import { useActionRunner } from '../state/use-action-runner';
+import { FORM_ROUTE_BY_TYPE } from './form-routes';
+import { useReportSharing } from './use-report-sharing';
+
+/** A stored report and a queue item both fit. */
+interface ReportKey {
+  id: string;
+  type: ReportType;
+}
+
+interface ReportActions {
+  /** Opens a draft in its form, and any other report read-only. */
+  openReport: (report: ReportKey & { state: string }) => void;
+  /** Opens the form. A failed report becomes a draft again. */
+  editReport: (report: ReportKey) => void;
+  retryReport: (report: ReportKey) => void;
+  /** Asks for confirmation first. */
+  deleteReport: (report: ReportKey, onDeleted?: () => void) => void;
+  /** Shares the fields as text, then each file that is on this phone. */
+  shareReport: (report: ReportKey) => void;
+}
+
+export function useReportActions(): ReportActions {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useSession();
+  const { dialogs } = useAdapters();
+  const runAction = useActionRunner();
+  const shareReport = useReportSharing();
+
+  function openReport({ id, type, state }: ReportKey & { state: string }): void {
+    const routeName = state === 'draft' ? FORM_ROUTE_BY_TYPE[type] : 'ReportDetail';
+    // `navigate` would reuse an open screen of the same kind. The focus check ignores a double tap.
+    if (navigation.isFocused()) navigation.dispatch(StackActions.push(routeName, { reportId: id }));
+  }
+
+  async function editReport({ id, type }: ReportKey): Promise<void> {
+    await returnToDraft(session, id);
+    navigation.navigate(FORM_ROUTE_BY_TYPE[type], { reportId: id });
+  }
+
+  async function confirmAndDelete({ id }: ReportKey, onDeleted?: () => void): Promise<void> {
+    const choice = await dialogs.showDialog({
+      title: t('reports.deleteTitle'),
+      message: t('reports.deleteMessage'),
+      choices: [{ value: 'delete', label: t('common.delete'), isDestructive: true }],
+      cancelLabel: t('common.cancel'),
+    });
+    if (choice !== 'delete') return;
+    await deleteReport(session, id);
+    onDeleted?.();
+  }
+
+  return {
+    openReport,
+    editReport: (report) => runAction(() => editReport(report)),
+    retryReport: ({ id }) => runAction(() => session.uploadQueue.retryItems([id])),
+    deleteReport: (report, onDeleted) => runAction(() => confirmAndDelete(report, onDeleted)),
+    shareReport: ({ id }) => shareReport(id),
+  };
+}
