@@ -1,5 +1,6 @@
 import type { Locale } from '@field-reporting/domain/locale';
 import type { ComponentType } from 'react';
+import type { Camera, FilePicker, ImageResizer } from './media-adapters';
 import type { ServiceAdapters } from './service-adapters';
 
 export interface Dialog<Choice extends string> {
@@ -33,14 +34,22 @@ export interface Gps {
 
 export interface Sharing {
   shareText(text: string): Promise<void>;
-  shareFile(uri: string, mime: string): Promise<void>;
+  /** The recipient sees `fileName` instead of the stored name. */
+  shareFile(uri: string, mime: string, fileName?: string): Promise<void>;
+  /** Shows a document in another app or in the system's preview. */
+  openFile(uri: string, mime: string, fileName: string): Promise<void>;
 }
 
 /** Every device function of the app. An entry point hands them to `<App>`. */
 export interface Adapters extends ServiceAdapters {
+  /** As `1.0.0 (12)`: the version and the build number. */
+  appVersion: string;
   dialogs: Dialogs;
   /** Mounted below its field for as long as the picker is open. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  camera: Camera;
+  filePicker: FilePicker;
+  imageResizer: ImageResizer;
   gps: Gps;
   sharing: Sharing;
   openSystemSettings: () => Promise<void>;
