@@ -1,0 +1,75 @@
+import type { AdminProject, ProjectInput, RecordCounts } from '@field-reporting/domain/admin/projects';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../../database/database';
+import { ApiError } from '../../http/api-error';
+import { NOT_FOUND } from '../../http/errors';
+import type { OrganisationWrite, ProjectWrite } from './transactions';
+import { clearWeatherCache } from './weather-records';
+
+const PROJECT_COLUMNS = [
+  'id',
+  'name',
+  'siteLat',
+  'siteLon',
+  'timezone',
+  'emergencyContactName',
+  'emergencyContactPhone',
+] as const;
+
+const MEMBER_COUNT = sql<number>`(
+  select count(*) from project_memberships join users on users.id = user_id
+  where project_id = projects.id and project_memberships.is_active and users.is_active)`;
+
+const FORECAST_DAY_COUNT = sql<number>`(
+  select count(*) from weather_records
+  where project_id = projects.id and date >= (now() at time zone projects.timezone)::date)`;
+
+export function listProjects(database: Database, orgId: string): Promise<AdminProject[]> {
+  return database.selectFrom('projects').select(PROJECT_COLUMNS).where('orgId', '=', orgId).execute();
+}
+
+/** Another organisation's project gets the same refusal as one that does not exist. */
+export function requireProject(database: Database, orgId: string, projectId: string): Promise<AdminProject> {
+  return database
+    .selectFrom('projects')
+    .select(PROJECT_COLUMNS)
+    .where('id', '=', projectId)
+    .where('orgId', '=', orgId)
+    .executeTakeFirstOrThrow(() => new ApiError(NOT_FOUND, `Project ${projectId} is not in organisation ${orgId}`));
+}
+
+function countUnarchivedRows(table: string): RawBuilder<number> {
+  return sql`(select count(*) from ${sql.table(table)} where project_id = projects.id and not is_archived)`;
+}
+
+export function countRecords(database: Database, projectId: string): Promise<RecordCounts> {
+  return database
+    .selectFrom('projects')
+    .select([
+      countUnarchivedRows('locations').as('locations'),
+      MEMBER_COUNT.as('members'),
+      countUnarchivedRows('checklists').as('checklists'),
+      countUnarchivedRows('inspections').as('inspections'),
+      countUnarchivedRows('manifests').as('manifests'),
+      countUnarchivedRows('planned_activities').as('activities'),
+      FORECAST_DAY_COUNT.as('weather'),
+    ])
+    .where('id', '=', projectId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function createProject({ transaction, orgId }: OrganisationWrite, input: ProjectInput): Promise<string> {
+  const { id } = await transaction
+    .insertInto('projects')
+    .values({ ...input, orgId })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await transaction.insertInto('projectCounters').values({ projectId: id }).execute();
+  return id;
+}
+
+export async function updateProject(write: ProjectWrite, input: ProjectInput): Promise<void> {
+  await write.transaction.updateTable('projects').set(input).where('id', '=', write.projectId).execute();
+  // The cached forecast depends on the site's position and time zone.
+  await clearWeatherCache(write);
+}

@@ -1,0 +1,60 @@
+import { IANAZone } from 'luxon';
+import * as v from 'valibot';
+import { LOCATION_KINDS, LocationSchema, ProjectSchema } from '../projects';
+import { createMessage } from '../validation/messages';
+import { createTextSchema, LatitudeSchema, LongitudeSchema, NameSchema } from '../validation/primitives';
+import { createAdminMessage } from './messages';
+
+const DegreesSchema = v.number(createAdminMessage('coordinate'));
+const LatitudeInputSchema = v.pipe(DegreesSchema, LatitudeSchema);
+const LongitudeInputSchema = v.pipe(DegreesSchema, LongitudeSchema);
+
+// Intl also accepts offsets and abbreviations, such as +01:00 and BST, which PostgreSQL reads differently.
+const TimezoneSchema = v.pipe(
+  v.string(createAdminMessage('timezone')),
+  v.regex(/^(UTC|\w+\/[\w/+-]+)$/, createAdminMessage('timezone')),
+  v.check((name) => IANAZone.isValidZone(name), createAdminMessage('timezone')),
+);
+
+export const ProjectInputSchema = v.object({
+  name: NameSchema,
+  siteLat: LatitudeInputSchema,
+  siteLon: LongitudeInputSchema,
+  timezone: TimezoneSchema,
+  emergencyContactName: createTextSchema(0, 200),
+  emergencyContactPhone: v.pipe(createTextSchema(0, 40), v.regex(/^(\+?[\d ().-]{3,})?$/, createAdminMessage('phone'))),
+});
+export type ProjectInput = v.InferOutput<typeof ProjectInputSchema>;
+
+/** A project as an admin sees it, member or not. */
+export const AdminProjectSchema = v.omit(ProjectSchema, ['role', 'changeSequence']);
+export type AdminProject = v.InferOutput<typeof AdminProjectSchema>;
+
+/** How many current records of each kind a project has. `weather` counts the days from today onward. */
+export const RecordCountsSchema = v.object({
+  locations: v.number(),
+  members: v.number(),
+  checklists: v.number(),
+  inspections: v.number(),
+  manifests: v.number(),
+  activities: v.number(),
+  weather: v.number(),
+});
+export type RecordCounts = v.InferOutput<typeof RecordCountsSchema>;
+
+export const LocationInputSchema = v.pipe(
+  v.object({
+    name: NameSchema,
+    kind: v.picklist(LOCATION_KINDS, createMessage('chooseOne')),
+    lat: v.nullable(LatitudeInputSchema),
+    lon: v.nullable(LongitudeInputSchema),
+  }),
+  v.forward(
+    v.check(({ lat, lon }) => (lat === null) === (lon === null), createAdminMessage('bothCoordinates')),
+    ['lon'],
+  ),
+);
+export type LocationInput = v.InferOutput<typeof LocationInputSchema>;
+
+export const AdminLocationSchema = v.object({ ...LocationSchema.entries, isArchived: v.boolean() });
+export type AdminLocation = v.InferOutput<typeof AdminLocationSchema>;
