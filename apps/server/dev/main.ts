@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import cors from '@fastify/cors';
+import { run } from 'graphile-worker';
+import { buildRunnerOptions } from '../src/jobs/runner-options';
 import { buildApp } from '../src/build-app';
 import { connectDatabase } from '../src/database/database';
 import { migrateDatabase } from '../src/database/migrate';
@@ -40,9 +42,10 @@ const dependencies: Dependencies = {
   publicUrl: `http://localhost:${PORT}`,
 };
 await migrateDatabase(database);
-await seedDemoData(dependencies);
 
 const app = await buildApp(dependencies, { logger: { level: 'warn' } });
+await run(buildRunnerOptions(dependencies, DATABASE_URL, app.log));
+await seedDemoData(dependencies);
 // The preview runs on another port.
 await app.register(cors, { origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, methods: '*', exposedHeaders: ['Date'] });
 console.log(`Server listening at ${await app.listen({ host: HOST, port: Number(PORT) })}`);

@@ -1,5 +1,10 @@
 import type { App } from './http/validation';
 import { registerAdminRoutes } from './modules/admin/routes';
+import {
+  registerDownloadRoute,
+  registerUploadContentRoute,
+  registerUploadStartRoute,
+} from './modules/attachments/routes';
 import { addAdminGuard, addMembershipGuard, addSignInGuard } from './modules/auth/guards';
 import { registerAuthRoutes } from './modules/auth/routes';
 import { registerConsoleRoutes } from './modules/console/routes';
@@ -19,9 +24,15 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     done();
   });
 
+  app.register((uploadScope: App, _options, done) => {
+    registerUploadContentRoute(uploadScope, dependencies);
+    done();
+  });
+
   app.register((signedInScope: App, _options, done) => {
     addSignInGuard(signedInScope, dependencies);
     registerMeRoutes(signedInScope, dependencies);
+    registerUploadStartRoute(signedInScope, dependencies);
     done();
   });
 
@@ -30,6 +41,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     addMembershipGuard(memberScope);
     registerSyncRoutes(memberScope, dependencies);
     registerReportRoutes(memberScope, dependencies);
+    registerDownloadRoute(memberScope, dependencies);
     registerFollowUpRoutes(memberScope, dependencies);
     registerWeatherRoutes(memberScope, dependencies);
     done();

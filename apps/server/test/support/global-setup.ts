@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { Logger, runMigrations } from 'graphile-worker';
 import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '../../dev/local-postgres';
 import { connectDatabase } from '../../src/database/database';
 import { migrateDatabase } from '../../src/database/migrate';
@@ -10,6 +11,7 @@ export default async function createTemplateDatabase(project) {
   const database = connectDatabase(buildDatabaseUrl(templateName));
   await migrateDatabase(database);
   await database.destroy();
+  await runMigrations({ connectionString: buildDatabaseUrl(templateName), logger: new Logger(() => () => {}) });
   project.provide('templateName', templateName);
   return () => dropDatabase(templateName);
 }

@@ -5,11 +5,12 @@ export interface AttachmentTables {
     id: string;
     projectId: string;
     reportId: string;
+    ownerReportId: string | null;
     uploaderId: string;
     key: string;
     mime: string;
     sizeBytes: number;
     sha256: string;
-    createdAt: Generated<string>;
+    lastActiveAt: Generated<string>;
   };
 }

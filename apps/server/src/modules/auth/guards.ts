@@ -6,12 +6,14 @@ import type { Dependencies } from '../dependencies';
 import { type Caller, type Member, requireMember } from './caller';
 import { UNAUTHENTICATED } from './errors';
 import { requireActiveSession } from './sessions';
-import { verifyToken } from './tokens';
+import { type SessionClaims, verifyToken } from './tokens';
 
 declare module 'fastify' {
   interface FastifyRequest {
     /** Set in a scope that has `addSignInGuard`. */
     caller: Caller;
+    /** Set in a scope that has `addSignInGuard`. */
+    session: SessionClaims;
     /** Set in a scope that has `addMembershipGuard`. */
     member: Member;
   }
@@ -19,11 +21,13 @@ declare module 'fastify' {
 
 /** Makes every route in `scope` require the access token of an active session. */
 export function addSignInGuard(scope: App, { database, jwtSecret }: Dependencies): void {
+  scope.decorateRequest('session');
   scope.decorateRequest('caller');
   scope.addHook('onRequest', async (request) => {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new ApiError(UNAUTHENTICATED, 'The Authorization header has no bearer token');
-    request.caller = await requireActiveSession(database, await verifyToken(jwtSecret, 'access', token));
+    request.session = await verifyToken(jwtSecret, 'access', token);
+    request.caller = await requireActiveSession(database, request.session);
   });
 }
 

@@ -2,7 +2,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../../http/api-error';
 import { UNAUTHENTICATED } from './errors';
 
-const LIFETIME_BY_AUDIENCE = { access: '15 minutes', refresh: '180 days' };
+const LIFETIME_BY_AUDIENCE = { access: '15 minutes', refresh: '180 days', upload: '15 minutes' };
 type Audience = keyof typeof LIFETIME_BY_AUDIENCE;
 
 export interface SessionClaims {
@@ -11,8 +11,20 @@ export interface SessionClaims {
   sessionId: string;
 }
 
-export function signToken(jwtSecret: string, audience: Audience, claims: SessionClaims): Promise<string> {
-  return new SignJWT({ org_id: claims.orgId, sid: claims.sessionId })
+interface TokenClaims extends SessionClaims {
+  /** The one attachment that an upload token may write. */
+  attachmentId?: string;
+}
+
+interface TokenPayload {
+  sub: string;
+  org_id: string;
+  sid: string;
+  attachment_id?: string;
+}
+
+export function signToken(jwtSecret: string, audience: Audience, claims: TokenClaims): Promise<string> {
+  return new SignJWT({ org_id: claims.orgId, sid: claims.sessionId, attachment_id: claims.attachmentId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(claims.userId)
     .setAudience(audience)
@@ -21,16 +33,15 @@ export function signToken(jwtSecret: string, audience: Audience, claims: Session
     .sign(Buffer.from(jwtSecret));
 }
 
-export async function verifyToken(jwtSecret: string, audience: Audience, token: string): Promise<SessionClaims> {
+export async function verifyToken(jwtSecret: string, audience: Audience, token: string): Promise<TokenClaims> {
   try {
-    const { payload } = await jwtVerify<{ sub: string; org_id: string; sid: string }>(token, Buffer.from(jwtSecret), {
+    const { payload } = await jwtVerify<TokenPayload>(token, Buffer.from(jwtSecret), {
       audience,
       algorithms: ['HS256'],
     });
-    return { userId: payload.sub, orgId: payload.org_id, sessionId: payload.sid };
+    return { userId: payload.sub, orgId: payload.org_id, sessionId: payload.sid, attachmentId: payload.attachment_id };
   } catch (error) {
-    if (error instanceof errors.JOSEError)
-      throw new ApiError(UNAUTHENTICATED, `The ${audience} token is invalid: ${error.code}`);
-    throw error;
+    if (!(error instanceof errors.JOSEError)) throw error;
+    throw new ApiError(UNAUTHENTICATED, `The ${audience} token is invalid: ${error.code}`);
   }
 }
