@@ -1,3 +1,5 @@
+import type { Report } from '@field-reporting/domain/reports/report';
+import { buildSearchText } from '@field-reporting/domain/reports/search-text';
 import { SYNC_LIST_NAMES, type SyncListName, type SyncPage } from '@field-reporting/domain/sync';
 import type { Database } from './user-database';
 
@@ -54,7 +56,13 @@ export async function savePage(
   isFullSync: boolean,
 ): Promise<void> {
   const table = TABLE_BY_LIST[listName];
-  const rows = page.items.map((item) => ({ projectId, id: item.id, isStale: 0, data: JSON.stringify(item) }));
+  const rows = page.items.map((item) => ({
+    projectId,
+    id: item.id,
+    isStale: 0,
+    data: JSON.stringify(item),
+    ...(listName === 'reports' && { searchText: buildSearchText(item as Report) }),
+  }));
   if (rows.length > 0) await transaction.replaceInto(table).values(rows).execute();
   if (page.removedIds.length > 0)
     await transaction.deleteFrom(table).where('projectId', '=', projectId).where('id', 'in', page.removedIds).execute();

@@ -2,6 +2,7 @@ import type { Attachment } from '@field-reporting/domain/attachments';
 import type { Inspection, Manifest, PlannedActivity } from '@field-reporting/domain/plans';
 import type { Location, Project, ProjectMember } from '@field-reporting/domain/projects';
 import type { DraftContent } from '@field-reporting/domain/reports/draft-content';
+import type { PointResult } from '@field-reporting/domain/reports/inspection-report';
 import type { EventSummary } from '@field-reporting/domain/reports/qhsse-event';
 import type { Labels } from '@field-reporting/domain/reports/references';
 import type { Report, ReportStatus } from '@field-reporting/domain/reports/report';
@@ -65,6 +66,8 @@ export interface UserTables {
   };
   formSnapshots: { id: string; projectId: string; updatedAt: string; input: Json<ReportInput> };
   attachments: LocalAttachment;
+  /** The report or inspection point whose photo picker is open. Android can end the app behind the picker. */
+  openPickers: { targetId: string };
   /** `id` is that of the report. */
   queueItems: {
     id: string;
@@ -97,9 +100,13 @@ export interface UserTables {
   manifests: SyncedColumns<Manifest> & { departAt: GeneratedAlways<string>; returnAt: GeneratedAlways<string> };
   inspections: SyncedColumns<Inspection> & {
     date: GeneratedAlways<string>;
+    title: GeneratedAlways<string>;
     locationId: GeneratedAlways<string>;
+    locationName: GeneratedAlways<string>;
+    assigneeIds: GeneratedAlways<string>;
     state: GeneratedAlways<Inspection['state']>;
   };
+  inspectionPoints: { projectId: string; inspectionId: string; id: string; result: PointResult; ncrCount: number };
   eventSummaries: SyncedColumns<EventSummary> & { occurredAt: GeneratedAlways<string> };
   reports: SyncedColumns<Report> & {
     type: GeneratedAlways<ReportType>;
@@ -108,6 +115,7 @@ export interface UserTables {
     authorId: GeneratedAlways<string>;
     locationId: GeneratedAlways<string | null>;
     status: GeneratedAlways<ReportStatus>;
+    searchText: Generated<string>;
   };
 }
 

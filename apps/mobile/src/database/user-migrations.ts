@@ -35,6 +35,7 @@ const LOCAL_WORK: Migration = [
     attachment_ids text not null
   )`,
   `create index local_reports_by_date on local_reports (project_id, date, updated_at)`,
+  `create index local_reports_by_type on local_reports (project_id, type)`,
   `create table form_snapshots (
     id text primary key,
     project_id text not null,
@@ -67,6 +68,7 @@ const LOCAL_WORK: Migration = [
     sent_at_ms integer
   )`,
   `create index queue_items_by_state on queue_items (state)`,
+  `create table open_pickers (target_id text primary key)`,
 ];
 
 const SYNCED_DATA: Migration = [
@@ -90,7 +92,14 @@ const SYNCED_DATA: Migration = [
   createSyncedTable('members'),
   createSyncedTable('activities', { date: 'date' }),
   createSyncedTable('manifests', { depart_at: 'departAt', return_at: 'returnAt' }),
-  createSyncedTable('inspections', { date: 'date', location_id: 'locationId', state: 'state' }),
+  createSyncedTable('inspections', {
+    date: 'date',
+    title: 'title',
+    location_id: 'locationId',
+    location_name: 'locationName',
+    assignee_ids: 'assigneeIds',
+    state: 'state',
+  }),
   createSyncedTable('event_summaries', { occurred_at: 'occurredAt' }),
   createSyncedTable('reports', {
     type: 'type',
@@ -100,9 +109,29 @@ const SYNCED_DATA: Migration = [
     location_id: 'locationId',
     status: 'status',
   }),
-  `create index reports_by_date on reports (project_id, date, submitted_at)`,
-  `create index inspections_by_date on inspections (project_id, date)`,
+  `alter table reports add column search_text text not null default ''`,
+  // Covers every filter of the report list, so that a search reads no row's JSON.
+  `create index reports_by_date on reports (project_id, date, submitted_at, type, author_id, location_id, search_text)`,
+  `create index inspections_by_state on inspections (project_id, state, date, assignee_ids, id)`,
+  `create index inspections_by_location on inspections (project_id, location_id, location_name)`,
   `create index event_summaries_by_time on event_summaries (project_id, occurred_at)`,
+  // An index of the points inside each inspection's JSON. Replacing or deleting an inspection cascades to it.
+  `create table inspection_points (
+    project_id text not null,
+    inspection_id text not null,
+    id text not null,
+    result text not null,
+    ncr_count integer not null,
+    primary key (project_id, inspection_id, id),
+    foreign key (project_id, inspection_id) references inspections on delete cascade
+  ) without rowid`,
+  `create index inspection_points_by_id on inspection_points (project_id, id)`,
+  `create index inspection_points_by_result on inspection_points (project_id, result, ncr_count)`,
+  `create trigger index_inspection_points after insert on inspections begin
+    insert into inspection_points
+    select new.project_id, new.id, value ->> 'id', value ->> 'result', value ->> 'ncrCount'
+    from json_each(new.data, '$.points');
+  end`,
 ];
 
 // A released migration never changes. Append a new one instead.
