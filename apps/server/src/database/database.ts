@@ -1,5 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import type { AccessLogTables } from './tables/access-log';
 import type { AccountTables } from './tables/accounts';
 import type { AttachmentTables } from './tables/attachments';
@@ -8,6 +9,8 @@ import type { PlanTables } from './tables/plans';
 import type { ProjectTables } from './tables/projects';
 import type { ReportTables } from './tables/reports';
 import type { WeatherTables } from './tables/weather';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 export interface Tables
   extends
@@ -35,10 +38,21 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return types;
 }
 
+function ignoreConnectionError(): void {
+  // The pool discards a lost connection, and its query rejects. An `error` event without a listener would end the process.
+}
+
 export function connectDatabase(databaseUrl: string): Database {
-  const pool = new pg.Pool({ connectionString: databaseUrl, types: createTypeParsers() });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    types: createTypeParsers(),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  pool.on('error', ignoreConnectionError);
+  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool, cursor: Cursor }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
