@@ -18,26 +18,47 @@ export class FakeFileStore implements FileStore {
     return bytes ? Promise.resolve(bytes) : Promise.reject(new Error(`No file exists at ${uri}`));
   }
 
-  getUri(path: string): string {
+  /** Deletes every cached file, as the system does when storage is low. */
+  clearCache(): void {
+    for (const uri of this.bytesByUri.keys()) {
+      if (uri.startsWith(CACHE_DIRECTORY)) this.bytesByUri.delete(uri);
+    }
+  }
+
+  /** Gives the data directory another absolute path, as an iOS update can. */
+  moveDataDirectory(): void {
+    const newDirectory = `file:///data-${crypto.randomUUID()}/`;
+    for (const [uri, bytes] of [...this.bytesByUri]) {
+      this.bytesByUri.delete(uri);
+      this.bytesByUri.set(uri.replace(this.dataDirectory, newDirectory), bytes);
+    }
+    this.dataDirectory = newDirectory;
+  }
+
+  protected getStoredUri(path: string): string {
     return this.dataDirectory + path;
   }
 
+  getUri(path: string): string {
+    return this.getStoredUri(path);
+  }
+
   async moveFromCache(sourceUri: string, path: string): Promise<void> {
-    this.bytesByUri.set(this.getUri(path), await this.readBytes(sourceUri));
+    this.bytesByUri.set(this.getStoredUri(path), await this.readBytes(sourceUri));
     this.bytesByUri.delete(sourceUri);
   }
 
   async copyFile(sourcePath: string, path: string): Promise<void> {
-    this.bytesByUri.set(this.getUri(path), await this.readBytes(this.getUri(sourcePath)));
+    this.bytesByUri.set(this.getStoredUri(path), await this.readBytes(this.getStoredUri(sourcePath)));
   }
 
   deleteFile(path: string): Promise<void> {
-    this.bytesByUri.delete(this.getUri(path));
+    this.bytesByUri.delete(this.getStoredUri(path));
     return Promise.resolve();
   }
 
   listFileNames(directoryPath: string): Promise<string[]> {
-    const prefix = this.getUri(`${directoryPath}/`);
+    const prefix = this.getStoredUri(`${directoryPath}/`);
     return Promise.resolve(
       [...this.bytesByUri.keys()].filter((uri) => uri.startsWith(prefix)).map((uri) => uri.slice(prefix.length)),
     );

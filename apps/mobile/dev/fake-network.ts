@@ -6,6 +6,8 @@ type Fetch = ServiceAdapters['fetch'];
 /** Real HTTP, behind a switch and an interceptor. */
 export class FakeNetwork implements NetworkMonitor {
   readonly connection = createObservable(true);
+  /** Makes the monitor report no connection while requests still get through. */
+  isMonitorStuckOffline = false;
   /** Sees every request while connected, and decides whether to call `sendRequest`. */
   interceptRequest = (url: string, init: RequestInit, sendRequest: Fetch): Promise<Response> => sendRequest(url, init);
 
@@ -21,7 +23,7 @@ export class FakeNetwork implements NetworkMonitor {
   }
 
   isConnected(): Promise<boolean> {
-    return Promise.resolve(this.connection.getValue());
+    return Promise.resolve(this.connection.getValue() && !this.isMonitorStuckOffline);
   }
 
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe {

@@ -10,6 +10,8 @@ export class FakeSqlite {
     const sqlJs = await initSqlJs();
     const database = this.databases.get(fileName) ?? new sqlJs.Database();
     this.databases.set(fileName, database);
+    // Drops the transaction that a killed process left open. The savepoint starts one if there is none.
+    database.exec('savepoint recovery; rollback');
 
     function readRows(sql: string, parameters: readonly unknown[]): unknown[] {
       const statement = database.prepare(sql, parameters as SqlValue[]);

@@ -1,11 +1,12 @@
 import { RefreshResponseSchema } from '@field-reporting/domain/auth';
 import { ApiError, SessionEndedError } from './errors';
-import type { HttpClient, JsonRequest } from './http-client';
+import type { DownloadRequest, HttpClient, JsonRequest } from './http-client';
 import type { TokenStore } from './token-store';
 
 /** Calls the server as one user. */
 export interface ApiClient {
   requestJson: <Output>(request: JsonRequest<Output>) => Promise<Output>;
+  downloadFile: (request: DownloadRequest) => Promise<Uint8Array<ArrayBuffer>>;
   uploadFile: HttpClient['uploadFile'];
 }
 
@@ -19,6 +20,11 @@ export function createApiClient(http: HttpClient, tokenStore: TokenStore, onSess
     throw new SessionEndedError(reason);
   }
 
+  /** False when the user signed out, or in again, while a refresh was on its way. */
+  async function isCurrentToken(refreshToken: string): Promise<boolean> {
+    return (await tokenStore.loadTokens())?.refreshToken === refreshToken;
+  }
+
   async function refreshAccessToken(refreshToken: string, signal: AbortSignal | undefined): Promise<string> {
     try {
       const { accessToken } = await http.requestJson({
@@ -28,10 +34,11 @@ export function createApiClient(http: HttpClient, tokenStore: TokenStore, onSess
         responseSchema: RefreshResponseSchema,
         signal,
       });
-      await tokenStore.saveTokens({ accessToken, refreshToken });
+      if (await isCurrentToken(refreshToken)) await tokenStore.saveTokens({ accessToken, refreshToken });
       return accessToken;
     } catch (error) {
-      if (isUnauthenticated(error)) endSession('The server refused the refresh token');
+      if (isUnauthenticated(error) && (await isCurrentToken(refreshToken)))
+        endSession('The server refused the refresh token');
       throw error;
     }
   }
@@ -52,6 +59,7 @@ export function createApiClient(http: HttpClient, tokenStore: TokenStore, onSess
 
   return {
     requestJson: (request) => sendWithToken(request.signal, (accessToken) => http.requestJson(request, accessToken)),
+    downloadFile: (request) => sendWithToken(request.signal, (accessToken) => http.downloadFile(request, accessToken)),
     // The signature in an upload URL authorises it.
     uploadFile: http.uploadFile,
   };

@@ -1,9 +1,9 @@
-import { type UploadResult, UploadResultSchema } from '@field-reporting/domain/attachments';
+import { EXTENSION_BY_MIME, type UploadResult, UploadResultSchema } from '@field-reporting/domain/attachments';
 import { ErrorResponseSchema } from '@field-reporting/domain/errors';
 import type { Locale } from '@field-reporting/domain/locale';
 import * as v from 'valibot';
 import type { FileUpload, HttpResponse, ServiceAdapters } from '../platform/service-adapters';
-import { ApiError, NetworkError } from './errors';
+import { ApiError, NetworkError, PayloadTooLargeError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
@@ -20,7 +20,15 @@ export interface JsonRequest<Output> {
 
 type UploadRequest = Omit<FileUpload, 'url' | 'headers'> & { path: string };
 
+export interface DownloadRequest {
+  path: string;
+  /** The expected size, which sets the timeout. */
+  sizeBytes: number;
+  signal?: AbortSignal;
+}
+
 export interface HttpClient {
+  downloadFile: (request: DownloadRequest, accessToken: string) => Promise<Uint8Array<ArrayBuffer>>;
   requestJson: <Output>(request: JsonRequest<Output>, accessToken?: string) => Promise<Output>;
   uploadFile: (request: UploadRequest) => Promise<UploadResult>;
 }
@@ -30,16 +38,26 @@ interface HttpClientOptions {
   onServerTime: (serverTimeMs: number) => void;
 }
 
+function calculateTimeoutMs(bodyBytes: number): number {
+  return REQUEST_TIMEOUT_MS + bodyBytes / MIN_BYTES_PER_MS;
+}
+
+function parseJsonBody(body: string): unknown {
+  return v.safeParse(v.pipe(v.string(), v.parseJson()), body).output;
+}
+
 /** Trusts a status only together with a body in our format, because captive portals answer with any status. */
-function parseResponse<Output>({ status, body }: HttpResponse, schema: v.GenericSchema<unknown, Output>): Output {
-  const json = v.safeParse(v.pipe(v.string(), v.parseJson()), body).output;
-  if (status >= 200 && status < 300) {
-    const result = v.safeParse(schema, json);
-    if (result.success) return result.output;
-  } else if (v.is(ErrorResponseSchema, json)) {
-    throw new ApiError(status, json.error);
-  }
-  throw new NetworkError('unexpected_response');
+function createResponseError({ status, body }: HttpResponse): Error {
+  const json = parseJsonBody(body);
+  if (status >= 400 && v.is(ErrorResponseSchema, json)) return new ApiError(status, json.error);
+  if (status === 413) return new PayloadTooLargeError('A proxy answered with status 413');
+  return new NetworkError('unexpected_response');
+}
+
+function parseResponse<Output>(response: HttpResponse, schema: v.GenericSchema<unknown, Output>): Output {
+  const result = v.safeParse(schema, parseJsonBody(response.body));
+  if (response.status >= 200 && response.status < 300 && result.success) return result.output;
+  throw createResponseError(response);
 }
 
 export function createHttpClient(
@@ -77,7 +95,7 @@ export function createHttpClient(
       const headers: Record<string, string> = { 'Accept-Language': getLocale() };
       if (bodyText) headers['Content-Type'] = 'application/json';
       if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
-      const timeoutMs = REQUEST_TIMEOUT_MS + new TextEncoder().encode(bodyText ?? '').length / MIN_BYTES_PER_MS;
+      const timeoutMs = calculateTimeoutMs(new TextEncoder().encode(bodyText ?? '').length);
 
       const response = await sendWithTimeout(timeoutMs, signal, async (requestSignal) => {
         const fetched = await adapters.fetch(adapters.apiUrl + path, {
@@ -89,8 +107,22 @@ export function createHttpClient(
         return { status: fetched.status, body: await fetched.text(), date: fetched.headers.get('Date') };
       });
       const output = parseResponse(response, responseSchema);
-      if (response.date) onServerTime(Date.parse(response.date));
+      const serverTimeMs = Date.parse(response.date ?? '');
+      if (!Number.isNaN(serverTimeMs)) onServerTime(serverTimeMs);
       return output;
+    },
+
+    async downloadFile({ path, sizeBytes, signal }, accessToken) {
+      const headers = { 'Accept-Language': getLocale(), Authorization: `Bearer ${accessToken}` };
+      const result = await sendWithTimeout(calculateTimeoutMs(sizeBytes), signal, async (requestSignal) => {
+        const fetched = await adapters.fetch(adapters.apiUrl + path, { method: 'GET', headers, signal: requestSignal });
+        const isFile = fetched.status === 200 && (fetched.headers.get('Content-Type') ?? '') in EXTENSION_BY_MIME;
+        return isFile
+          ? new Uint8Array(await fetched.arrayBuffer())
+          : { status: fetched.status, body: await fetched.text() };
+      });
+      if (result instanceof Uint8Array) return result;
+      throw createResponseError(result);
     },
 
     async uploadFile({ path, fileUri, offsetBytes, signal, onProgress }) {

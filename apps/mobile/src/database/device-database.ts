@@ -47,9 +47,20 @@ export async function findSignedInUser(database: DeviceDatabase): Promise<User |
 }
 
 export async function recordSignIn(database: DeviceDatabase, user: User): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await transaction.updateTable('accounts').set({ isSignedIn: 0 }).execute();
+    await transaction
+      .replaceInto('accounts')
+      .values({ userId: user.id, user: JSON.stringify(user), isSignedIn: 1, unsentCount: 0 })
+      .execute();
+  });
+}
+
+export async function updateAccountUser(database: DeviceDatabase, user: User): Promise<void> {
   await database
-    .replaceInto('accounts')
-    .values({ userId: user.id, user: JSON.stringify(user), isSignedIn: 1, unsentCount: 0 })
+    .updateTable('accounts')
+    .set({ user: JSON.stringify(user) })
+    .where('userId', '=', user.id)
     .execute();
 }
 

@@ -28,6 +28,11 @@ export async function listSelectableProjects(database: Database): Promise<LocalP
   return projects.sort((first, second) => compareNames(first.name, second.name));
 }
 
+export async function findCurrentProjectId(database: Database): Promise<string | null> {
+  const row = await database.selectFrom('projects').select('id').where('isCurrent', '=', 1).executeTakeFirst();
+  return row?.id ?? null;
+}
+
 export async function saveCurrentProjectId(database: Database, projectId: string): Promise<void> {
   await database
     .updateTable('projects')
@@ -53,16 +58,23 @@ export async function upsertProject(database: Database, project: Project): Promi
   return syncedSequence;
 }
 
-/** Marks every project that is not in `memberProjectIds` as lost, and returns the ids of those newly lost. */
-export async function markLostProjects(database: Database, memberProjectIds: string[]): Promise<string[]> {
+/** Returns the projects that the phone holds as the user's, other than `memberProjectIds`. */
+export async function listNewlyLostProjectIds(database: Database, memberProjectIds: string[]): Promise<string[]> {
   const rows = await database
-    .updateTable('projects')
-    .set({ isMember: 0, syncedSequence: null })
+    .selectFrom('projects')
+    .select('id')
     .where('isMember', '=', 1)
     .where('id', 'not in', memberProjectIds)
-    .returning('id')
     .execute();
   return rows.map((row) => row.id);
+}
+
+export async function markProjectLost(database: Database, projectId: string): Promise<void> {
+  await database
+    .updateTable('projects')
+    .set({ isMember: 0, syncedSequence: null })
+    .where('id', '=', projectId)
+    .execute();
 }
 
 export async function markProjectSynced(database: Database, project: Project, syncedAt: string): Promise<void> {

@@ -26,10 +26,7 @@ export async function insertQueueItem(
   database: Database,
   item: Pick<QueueItem, 'id' | 'projectId' | 'type' | 'title' | 'isSerious'>,
 ): Promise<void> {
-  const position = database
-    .selectFrom('queueItems')
-    .select(sql<number>`coalesce(max(position), 0) + 1`.as('position'))
-    .where('state', 'in', UNSENT_STATES);
+  const position = database.selectFrom('queueItems').select(sql<number>`coalesce(max(position), 0) + 1`.as('position'));
   await database
     .insertInto('queueItems')
     .values({ ...item, ...FIRST_ATTEMPT, isSerious: Number(item.isSerious), position })
@@ -87,17 +84,27 @@ export async function markSent(database: Database, id: string, sentAtMs: number)
     .execute();
 }
 
-export async function recoverUploadingItems(database: Database): Promise<void> {
-  await database.updateTable('queueItems').set({ state: 'pending' }).where('state', '=', 'uploading').execute();
+/** Returns whether any item was `uploading`. */
+export async function recoverUploadingItems(database: Database): Promise<boolean> {
+  const rows = await database
+    .updateTable('queueItems')
+    .set({ state: 'pending' })
+    .where('state', '=', 'uploading')
+    .returning('id')
+    .execute();
+  return rows.length > 0;
 }
 
-export async function clearBackoffDelays(database: Database): Promise<void> {
-  await database
+/** Makes every item that is waiting for an attempt due, and returns their ids. */
+export async function clearBackoffDelays(database: Database): Promise<string[]> {
+  const rows = await database
     .updateTable('queueItems')
     .set({ nextTryAtMs: 0 })
     .where('state', 'in', UNSENT_STATES)
     .where('nextTryAtMs', 'is not', null)
+    .returning('id')
     .execute();
+  return rows.map((row) => row.id);
 }
 
 /** Gives the items that are in one of `states` a fresh attempt count, and makes them due. */

@@ -22,6 +22,8 @@ export interface SecureStore {
 /** Durable files. A `path` is relative to the app's data directory, which a system update can move. */
 export interface FileStore {
   getUri(path: string): string;
+  /** Returns the URI of a new file in the cache directory. */
+  writeCacheFile(bytes: Uint8Array<ArrayBuffer>): string;
   /** Moves a camera, picker or resizer result out of the cache. */
   moveFromCache(sourceUri: string, path: string): Promise<void>;
   copyFile(sourcePath: string, path: string): Promise<void>;
@@ -60,6 +62,7 @@ export interface NetworkMonitor {
 }
 
 export interface AppLifecycle {
+  isForeground(): boolean;
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 

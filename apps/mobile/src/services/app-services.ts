@@ -28,23 +28,33 @@ async function openAppServices(adapters: ServiceAdapters): Promise<AppServices> 
   const deviceDatabase = await openDeviceDatabase(await adapters.openSqlite('device.db'));
   const preferences = createObservable(await loadPreferences(deviceDatabase));
   const clockOffsetMinutes = createObservable(0);
+  let serverTimeMs: number | null = null;
 
   function getLocale(): Locale {
     return preferences.getValue().locale ?? resolveLocale(adapters.getDeviceLanguageTag());
   }
   const http = createHttpClient(adapters, {
     getLocale,
-    onServerTime: (serverTimeMs) =>
-      clockOffsetMinutes.setValue(Math.round((adapters.clock.getNowMs() - serverTimeMs) / 60_000)),
+    onServerTime(timeMs) {
+      serverTimeMs = timeMs;
+      clockOffsetMinutes.setValue(Math.round((adapters.clock.getNowMs() - timeMs) / 60_000));
+    },
   });
+  const auth = await createAuth({ adapters, http, deviceDatabase, getLocale, getServerTimeMs: () => serverTimeMs });
+
+  async function updatePreferences(changes: Partial<Preferences>): Promise<void> {
+    const previousLocale = getLocale();
+    preferences.setValue(await savePreferences(deviceDatabase, changes));
+    if (getLocale() !== previousLocale) void auth.session.getValue()?.sync.run();
+  }
 
   return {
-    auth: await createAuth(adapters, http, deviceDatabase),
+    auth,
     deviceDatabase,
     preferences,
     clockOffsetMinutes,
     getLocale,
-    updatePreferences: async (changes) => preferences.setValue(await savePreferences(deviceDatabase, changes)),
+    updatePreferences,
   };
 }
 

@@ -1,11 +1,10 @@
 import { CodeResponseSchema, TokensResponseSchema } from '@field-reporting/domain/auth';
 import * as v from 'valibot';
-import { ApiError, NetworkError } from '../api/errors';
-import type { HttpClient } from '../api/http-client';
+import { isRequestFailure } from '../api/errors';
 import { createTokenStore } from '../api/token-store';
 import { type DeviceDatabase, findSignedInUser, recordSignIn, recordSignOut } from '../database/device-database';
 import { listUnsentItems } from '../database/queue-items';
-import type { ServiceAdapters } from '../platform/service-adapters';
+import type { DeviceContext } from './device-context';
 import { createObservable, type Observable } from './observable';
 import { openUserSession, type UserSession } from './user-session';
 
@@ -18,13 +17,10 @@ export interface Auth {
 }
 
 /** Restores the last session from the phone alone, without the network or the keychain. */
-export async function createAuth(
-  adapters: ServiceAdapters,
-  http: HttpClient,
-  deviceDatabase: DeviceDatabase,
-): Promise<Auth> {
+export async function createAuth(device: DeviceContext): Promise<Auth> {
+  const { adapters, http, deviceDatabase } = device;
   const storedUser = await findSignedInUser(deviceDatabase);
-  const session = createObservable(storedUser && (await openUserSession(adapters, http, storedUser)));
+  const session = createObservable(storedUser && (await openUserSession(device, storedUser)));
 
   async function revokeServerSession(refreshToken: string): Promise<void> {
     try {
@@ -36,20 +32,25 @@ export async function createAuth(
       });
     } catch (error) {
       // Offline, the server's session just expires: the phone no longer has its tokens.
-      if (!(error instanceof NetworkError || error instanceof ApiError)) adapters.logError(error);
+      if (!isRequestFailure(error)) adapters.logError(error);
     }
+  }
+
+  async function discardTokens(userId: string): Promise<void> {
+    const tokenStore = createTokenStore(adapters.secureStore, userId);
+    const tokens = await tokenStore.loadTokens();
+    if (tokens) void revokeServerSession(tokens.refreshToken);
+    await tokenStore.deleteTokens();
   }
 
   async function signOut(): Promise<void> {
     const current = session.getValue();
     if (!current) return;
-    const tokenStore = createTokenStore(adapters.secureStore, current.user.id);
-    const tokens = await tokenStore.loadTokens();
     await recordSignOut(deviceDatabase, current.user.id, (await listUnsentItems(current.database)).length);
     session.setValue(null);
     await current.close();
-    await tokenStore.deleteTokens();
-    if (tokens) void revokeServerSession(tokens.refreshToken);
+    // Signing out and in again is how a user replaces a keychain entry that can no longer be read.
+    await discardTokens(current.user.id).catch(adapters.logError);
   }
 
   async function signIn(email: string, code: string): Promise<void> {
@@ -68,7 +69,7 @@ export async function createAuth(
       pausedSession.needsSignIn.setValue(false);
       void pausedSession.sendAndSync();
     } else {
-      session.setValue(await openUserSession(adapters, http, user));
+      session.setValue(await openUserSession(device, user));
     }
   }
 

@@ -1,11 +1,12 @@
 import type { User } from '@field-reporting/domain/auth';
 import { createApiClient } from '../api/api-client';
-import type { HttpClient } from '../api/http-client';
 import { createTokenStore } from '../api/token-store';
 import { openDatabase } from '../database/open-database';
 import { USER_MIGRATIONS } from '../database/user-migrations';
-import type { ServiceAdapters } from '../platform/service-adapters';
+import type { DeviceContext } from './device-context';
 import { createObservable, type Observable } from './observable';
+import { deleteOrphanAttachments } from './retention';
+import { createRunTracker } from './run-tracker';
 import { createSync, type Sync } from './sync/sync';
 import { createUploadQueue, type UploadQueue } from './upload-queue/upload-queue';
 import type { UserContext } from './user-context';
@@ -20,10 +21,15 @@ export interface UserSession extends UserContext {
   needsSignIn: Observable<boolean>;
   /** Sends what is due and fetches what changed. Never rejects. */
   sendAndSync: () => Promise<void>;
+  /** Stops sending and syncing until the next `sendAndSync`, unless the app is in the foreground. */
+  suspendInBackground: () => void;
+  /** Resolves once neither the queue nor sync is running. */
+  waitUntilIdle: () => Promise<void>;
   close: () => Promise<void>;
 }
 
-export async function openUserSession(adapters: ServiceAdapters, http: HttpClient, user: User): Promise<UserSession> {
+export async function openUserSession(device: DeviceContext, user: User): Promise<UserSession> {
+  const { adapters, http } = device;
   const changeCount = createObservable(0);
   const needsSignIn = createObservable(false);
   const context: UserContext = {
@@ -33,15 +39,34 @@ export async function openUserSession(adapters: ServiceAdapters, http: HttpClien
     api: createApiClient(http, createTokenStore(adapters.secureStore, user.id), () => needsSignIn.setValue(true)),
     notifyChange: () => changeCount.setValue(changeCount.getValue() + 1),
   };
+  await deleteOrphanAttachments(context).catch(adapters.logError);
+
+  let state: 'active' | 'suspended' | 'closed' = 'active';
+  const { trackRun, waitUntilIdle } = createRunTracker();
   // Each starts the other: sent reports change synced lists, and a full sync can queue reports again.
   const uploadQueue = createUploadQueue(context, {
-    isPaused: needsSignIn.getValue,
+    trackRun,
+    isPaused: () => state !== 'active' || needsSignIn.getValue(),
     onItemsSent: () => void sync.run(),
   });
-  const sync: Sync = createSync(context, () => void uploadQueue.run());
+  const sync: Sync = createSync(device, context, {
+    trackRun,
+    isPaused: () => state !== 'active',
+    onRunEnded(isComplete) {
+      if (isComplete) needsSignIn.setValue(false);
+      void uploadQueue.run();
+    },
+  });
 
   async function sendAndSync(): Promise<void> {
+    if (state === 'suspended') state = 'active';
     await Promise.all([uploadQueue.run(), sync.run()]);
+  }
+
+  function stopRuns(nextState: 'suspended' | 'closed'): void {
+    state = nextState;
+    uploadQueue.abortRun();
+    sync.abortRun();
   }
 
   const subscriptions = [
@@ -52,13 +77,24 @@ export async function openUserSession(adapters: ServiceAdapters, http: HttpClien
       if (isForeground) void sendAndSync();
     }),
   ];
-
-  async function closeSession(): Promise<void> {
-    for (const unsubscribe of subscriptions) unsubscribe();
-    await Promise.all([uploadQueue.stop(), sync.stop()]);
-    await context.database.destroy();
-  }
-
   void sendAndSync();
-  return { ...context, uploadQueue, sync, changeCount, needsSignIn, sendAndSync, close: closeSession };
+
+  return {
+    ...context,
+    uploadQueue,
+    sync,
+    changeCount,
+    needsSignIn,
+    sendAndSync,
+    waitUntilIdle,
+    suspendInBackground() {
+      if (state === 'active' && !adapters.lifecycle.isForeground()) stopRuns('suspended');
+    },
+    async close() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      stopRuns('closed');
+      await waitUntilIdle();
+      await context.database.destroy();
+    },
+  };
 }

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { deleteAttachmentsExcept } from '../../database/attachments';
 import { deleteSnapshot, upsertSnapshot } from '../../database/form-snapshots';
 import { deleteLocalReport, findLocalReport, incrementRevision, upsertLocalReport } from '../../database/local-reports';
-import { deleteQueueItem, findQueueItem, insertQueueItem } from '../../database/queue-items';
+import { deleteQueueItem, findQueueItem, insertQueueItem, type QueueItem } from '../../database/queue-items';
 import type { Database, ReportInput } from '../../database/user-database';
 import { getCurrentTimestamp } from '../current-time';
 import type { UserContext } from '../user-context';
@@ -14,24 +14,32 @@ import { buildReportListing } from './report-listing';
 /** The report is on its way or on the server, so the phone can no longer change it. */
 export class ReportLockedError extends Error {}
 
+function isLocked(item: QueueItem | null): boolean {
+  return item !== null && item.state !== 'failed';
+}
+
 /** Makes a failed report a draft again, and refuses any other report that has been submitted. */
 async function removeFromQueue(transaction: Database, reportId: string): Promise<void> {
   const item = await findQueueItem(transaction, reportId);
-  if (item && item.state !== 'failed') throw new ReportLockedError(`Report ${reportId} has queue state ${item.state}`);
-  if (item) await deleteQueueItem(transaction, reportId);
+  if (!item) return;
+  if (isLocked(item)) throw new ReportLockedError(`Report ${reportId} has queue state ${item.state}`);
+  await deleteQueueItem(transaction, reportId);
 }
 
-/** Ends an edit in one transaction with `writeRows`: drops its snapshot, and its attachments other than `attachmentIds`. */
+/**
+ * Ends an edit in one transaction with `writeRows`: drops the report's snapshot, and the attachments that its
+ * stored row does not name.
+ */
 async function commitEdit(
   { database, adapters, notifyChange }: UserContext,
-  { id, attachmentIds }: Pick<ReportInput, 'id' | 'attachmentIds'>,
+  reportId: string,
   writeRows?: (transaction: Database) => Promise<void>,
 ): Promise<void> {
   const unusedPaths = await database.transaction().execute(async (transaction) => {
-    await removeFromQueue(transaction, id);
     await writeRows?.(transaction);
-    await deleteSnapshot(transaction, id);
-    return deleteAttachmentsExcept(transaction, id, attachmentIds);
+    await deleteSnapshot(transaction, reportId);
+    const report = await findLocalReport(transaction, reportId);
+    return deleteAttachmentsExcept(transaction, reportId, report?.attachmentIds ?? []);
   });
   notifyChange();
   // The edit is committed, so a file that cannot be deleted is no reason to report a failed save.
@@ -40,12 +48,17 @@ async function commitEdit(
 
 /** Autosaves a form's input, valid or not. A snapshot is not a draft: no list shows it. */
 export async function saveSnapshot({ database, adapters }: UserContext, input: ReportInput): Promise<void> {
-  await upsertSnapshot(database, input, getCurrentTimestamp(adapters.clock));
+  await database.transaction().execute(async (transaction) => {
+    // An autosave that arrives after Submit would leave a snapshot that can be neither saved nor discarded.
+    if (isLocked(await findQueueItem(transaction, input.id))) return;
+    await upsertSnapshot(transaction, input, getCurrentTimestamp(adapters.clock));
+  });
 }
 
 export async function saveDraft(context: UserContext, input: ReportInput, timezone: string): Promise<void> {
   const savedAt = getCurrentTimestamp(context.adapters.clock);
-  await commitEdit(context, input, async (transaction) => {
+  await commitEdit(context, input.id, async (transaction) => {
+    await removeFromQueue(transaction, input.id);
     const listing = await buildReportListing(transaction, input, { timezone, submittedAt: savedAt });
     await upsertLocalReport(transaction, input, listing, savedAt);
   });
@@ -58,7 +71,8 @@ export async function submitReport(session: UserSession, input: ReportInput, tim
   const content = v.parse(createContentRules(type, { timezone, submittedAt }), input.content);
   const report = { ...input, content } as ReportInput;
 
-  await commitEdit(session, report, async (transaction) => {
+  await commitEdit(session, id, async (transaction) => {
+    await removeFromQueue(transaction, id);
     const listing = await buildReportListing(transaction, report, { timezone, submittedAt });
     await upsertLocalReport(transaction, report, listing, submittedAt);
     await incrementRevision(transaction, id, submittedAt);
@@ -75,8 +89,7 @@ export async function submitReport(session: UserSession, input: ReportInput, tim
 
 /** Drops what a form changed since its last saved draft. */
 export async function discardChanges(context: UserContext, reportId: string): Promise<void> {
-  const draft = await findLocalReport(context.database, reportId);
-  await commitEdit(context, { id: reportId, attachmentIds: draft?.attachmentIds ?? [] });
+  await commitEdit(context, reportId);
 }
 
 /** Takes a failed report out of the queue, so that its form can open. */
@@ -87,7 +100,8 @@ export async function returnToDraft({ database, notifyChange }: UserContext, rep
 
 /** Deletes a draft or a failed report, with its files. */
 export async function deleteReport(context: UserContext, reportId: string): Promise<void> {
-  await commitEdit(context, { id: reportId, attachmentIds: [] }, (transaction) =>
-    deleteLocalReport(transaction, reportId),
-  );
+  await commitEdit(context, reportId, async (transaction) => {
+    await removeFromQueue(transaction, reportId);
+    await deleteLocalReport(transaction, reportId);
+  });
 }

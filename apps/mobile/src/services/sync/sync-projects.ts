@@ -1,7 +1,14 @@
 import { hasPermission } from '@field-reporting/domain/permissions';
 import { type Project, ProjectListSchema } from '@field-reporting/domain/projects';
-import { createSyncPageSchema, SYNC_LIST_NAMES, type SyncPage } from '@field-reporting/domain/sync';
-import { markLostProjects, markProjectSynced, upsertProject } from '../../database/projects';
+import { createSyncPageSchema, SYNC_LIST_NAMES, type SyncListName, type SyncPage } from '@field-reporting/domain/sync';
+import { NetworkError } from '../../api/errors';
+import {
+  findCurrentProjectId,
+  listNewlyLostProjectIds,
+  markProjectLost,
+  markProjectSynced,
+  upsertProject,
+} from '../../database/projects';
 import {
   beginFullSync,
   deleteList,
@@ -10,25 +17,34 @@ import {
   type ListKey,
   savePage,
 } from '../../database/synced-rows';
+import { deleteProjectDownloads } from '../attachments/downloads';
 import { getCurrentTimestamp } from '../current-time';
 import type { UserContext } from '../user-context';
 import { confirmSyncedReports, requeueMissingReports } from './reconcile-reports';
 
+/** The files go first, so that the next sync repeats a removal that was interrupted. Local work stays. */
+async function removeLostProject(context: UserContext, projectId: string): Promise<void> {
+  await deleteProjectDownloads(context, projectId).catch(context.adapters.logError);
+  await context.database.transaction().execute(async (transaction) => {
+    await markProjectLost(transaction, projectId);
+    await deleteSyncedRows(transaction, projectId);
+  });
+}
+
 /** Saves the project list, and returns the projects that changed since their last complete sync. */
-async function syncProjectList({ api, database, adapters }: UserContext, signal: AbortSignal): Promise<Project[]> {
+async function syncProjectList(context: UserContext, signal: AbortSignal): Promise<Project[]> {
+  const { api, database, adapters } = context;
   const { items } = await api.requestJson({
     method: 'GET',
     path: '/me/projects',
     responseSchema: ProjectListSchema,
     signal,
   });
+  const memberProjectIds = items.map(({ id }) => id);
+  for (const projectId of await listNewlyLostProjectIds(database, memberProjectIds)) {
+    await removeLostProject(context, projectId);
+  }
   return database.transaction().execute(async (transaction) => {
-    for (const lostProjectId of await markLostProjects(
-      transaction,
-      items.map(({ id }) => id),
-    )) {
-      await deleteSyncedRows(transaction, lostProjectId);
-    }
     const changedProjects: Project[] = [];
     for (const project of items) {
       const syncedSequence = await upsertProject(transaction, project);
@@ -66,23 +82,52 @@ async function syncPage(
   return page.hasMore || page.requiresFullSync;
 }
 
+async function syncList(
+  context: UserContext,
+  project: Project,
+  listName: SyncListName,
+  signal: AbortSignal,
+): Promise<void> {
+  const key = { projectId: project.id, listName };
+  if (listName === 'event-summaries' && !hasPermission(project.role, 'readEventSummaries')) {
+    return context.database.transaction().execute((transaction) => deleteList(transaction, key));
+  }
+  let hasMore = true;
+  while (hasMore) hasMore = await syncPage(context, key, signal);
+}
+
+/** Requests all lists at once, so that a project costs one round trip and not one per list. */
 async function syncProject(context: UserContext, project: Project, signal: AbortSignal): Promise<void> {
-  for (const listName of SYNC_LIST_NAMES) {
-    const key = { projectId: project.id, listName };
-    if (listName === 'event-summaries' && !hasPermission(project.role, 'readEventSummaries')) {
-      await context.database.transaction().execute((transaction) => deleteList(transaction, key));
-      continue;
-    }
-    let hasMore = true;
-    while (hasMore) hasMore = await syncPage(context, key, signal);
+  const errorByList = new Map<SyncListName, unknown>();
+  await Promise.all(
+    SYNC_LIST_NAMES.map((listName) =>
+      syncList(context, project, listName, signal).catch((error: unknown) => errorByList.set(listName, error)),
+    ),
+  );
+  // On a slow link a page fits the timeout only when it has the bandwidth to itself.
+  for (const [listName, error] of errorByList) {
+    if (!(error instanceof NetworkError && error.code === 'timeout')) throw error;
+    await syncList(context, project, listName, signal);
   }
   await markProjectSynced(context.database, project, getCurrentTimestamp(context.adapters.clock));
   context.notifyChange();
 }
 
-/** Brings every project of the user up to date. When nothing changed, this is one request. */
+/**
+ * Brings every project of the user up to date, the current one first. When nothing changed, this is one
+ * request. A project that fails does not hold up the others: its error is thrown at the end.
+ */
 export async function syncProjects(context: UserContext, signal: AbortSignal): Promise<void> {
-  const changedProjects = await syncProjectList(context, signal);
+  let remainingProjects = await syncProjectList(context, signal);
   context.notifyChange();
-  for (const project of changedProjects) await syncProject(context, project, signal);
+
+  const errors: unknown[] = [];
+  while (remainingProjects[0]) {
+    // Read for each project, since a new user chooses theirs while the first sync runs.
+    const currentProjectId = await findCurrentProjectId(context.database);
+    const project = remainingProjects.find(({ id }) => id === currentProjectId) ?? remainingProjects[0];
+    remainingProjects = remainingProjects.filter(({ id }) => id !== project.id);
+    await syncProject(context, project, signal).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
 }

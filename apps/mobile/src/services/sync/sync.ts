@@ -1,51 +1,94 @@
-import { ApiError, NetworkError, SessionEndedError, TokenStoreError } from '../../api/errors';
+import { isRequestFailure, SessionEndedError } from '../../api/errors';
 import type { Unsubscribe } from '../../platform/service-adapters';
+import type { DeviceContext } from '../device-context';
 import { createObservable, type Observable } from '../observable';
+import { deleteExpiredData } from '../retention';
+import type { RunTracker } from '../run-tracker';
 import { createSerialRunner } from '../serial-runner';
 import type { UserContext } from '../user-context';
+import { sendLocale } from './send-locale';
 import { syncProjects } from './sync-projects';
 
 const SYNC_INTERVAL_MS = 5 * 60_000;
 const SYNC_RETRY_DELAY_MS = 30_000;
-const EXPECTED_ERRORS = [ApiError, NetworkError, SessionEndedError, TokenStoreError];
+const RETENTION_INTERVAL_MS = 24 * 60 * 60_000;
+
+type SyncStatus = 'idle' | 'running' | 'failed';
 
 export interface Sync {
-  status: Observable<'idle' | 'running' | 'failed'>;
+  status: Observable<SyncStatus>;
   /** Never rejects: the outcome is in `status`. */
   run: () => Promise<void>;
-  stop: () => Promise<void>;
+  /** Aborts the requests in progress and cancels the timer. */
+  abortRun: () => void;
 }
 
-export function createSync(context: UserContext, onSynced: () => void): Sync {
-  const { clock, logError } = context.adapters;
-  const status: Sync['status'] = createObservable<'idle' | 'running' | 'failed'>('idle');
-  const controller = new AbortController();
-  let cancelTimer: Unsubscribe | undefined;
+interface SyncOptions {
+  trackRun: RunTracker['trackRun'];
+  isPaused: () => boolean;
+  onRunEnded: (isComplete: boolean) => void;
+}
 
-  const runSync = createSerialRunner(async () => {
+export function createSync(
+  device: DeviceContext,
+  context: UserContext,
+  { trackRun, isPaused, onRunEnded }: SyncOptions,
+): Sync {
+  const { clock, lifecycle, logError } = context.adapters;
+  const status = createObservable<SyncStatus>('idle');
+  let controller: AbortController | undefined;
+  let cancelTimer: Unsubscribe | undefined;
+  let retentionAppliedAtMs = 0;
+
+  function logUnexpectedError(error: unknown): void {
+    if (!isRequestFailure(error)) logError(error);
+  }
+
+  /** In the background the timer lapses, and the return to the foreground starts the next run. */
+  function scheduleRun(delayMs: number): void {
+    if (isPaused()) return;
+    cancelTimer = clock.setTimer(() => {
+      if (lifecycle.isForeground()) void runSync();
+    }, delayMs);
+  }
+
+  async function applyRetention(): Promise<void> {
+    const serverTimeMs = device.getServerTimeMs();
+    if (serverTimeMs === null || serverTimeMs - retentionAppliedAtMs < RETENTION_INTERVAL_MS) return;
+    await deleteExpiredData(context, serverTimeMs);
+    retentionAppliedAtMs = serverTimeMs;
+  }
+
+  const syncSerially = createSerialRunner(async () => {
+    if (isPaused()) return;
     cancelTimer?.();
-    if (controller.signal.aborted) return;
+    controller = new AbortController();
     status.setValue('running');
     try {
       await syncProjects(context, controller.signal);
+      await sendLocale(device, context, controller.signal).catch(logUnexpectedError);
+      // Only after a complete sync, which has queued again whatever the server lost.
+      await applyRetention().catch(logError);
       status.setValue('idle');
-      onSynced();
+      scheduleRun(SYNC_INTERVAL_MS);
     } catch (error) {
       status.setValue('failed');
-      if (!EXPECTED_ERRORS.some((errorClass) => error instanceof errorClass)) logError(error);
+      logUnexpectedError(error);
+      if (!(error instanceof SessionEndedError)) scheduleRun(SYNC_RETRY_DELAY_MS);
     }
-    cancelTimer = clock.setTimer(
-      () => void runSync(),
-      status.getValue() === 'failed' ? SYNC_RETRY_DELAY_MS : SYNC_INTERVAL_MS,
-    );
+    onRunEnded(status.getValue() === 'idle');
   });
+
+  function runSync(): Promise<void> {
+    return trackRun(syncSerially());
+  }
 
   return {
     status,
     run: runSync,
-    stop() {
-      controller.abort();
-      return runSync();
+    abortRun() {
+      cancelTimer?.();
+      controller?.abort();
     },
   };
 }

@@ -33,7 +33,7 @@ async function putReportWithReupload(
   } catch (error) {
     if (!hasErrorCode(error, 'attachment_missing')) throw error;
     await clearRemoteKeys(context.database, report.id);
-    if (isRepeat) throw new NetworkError('network', { cause: error });
+    if (isRepeat) throw error;
     return putReportWithReupload(context, report, transfer, true);
   }
 }

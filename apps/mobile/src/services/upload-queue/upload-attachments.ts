@@ -1,10 +1,10 @@
 import { type UploadTarget, UploadTargetSchema } from '@field-reporting/domain/attachments';
 import type { SubmittedAttachment } from '@field-reporting/domain/reports/submission';
-import { hasErrorCode, NetworkError } from '../../api/errors';
+import { hasErrorCode } from '../../api/errors';
 import { listAttachments, saveRemoteKey } from '../../database/attachments';
 import type { LocalAttachment } from '../../database/user-database';
 import type { UserContext } from '../user-context';
-import { FileMissingError } from './retry-policy';
+import { FileMissingError, isResumableFailure } from './retry-policy';
 
 const MAX_FAILURES_WITHOUT_PROGRESS = 2;
 
@@ -21,10 +21,6 @@ function requestUploadTarget(
 ): Promise<UploadTarget> {
   const body = { projectId, reportId, attachmentId: id, mime, sizeBytes, sha256 };
   return api.requestJson({ method: 'POST', path: '/uploads', body, responseSchema: UploadTargetSchema, signal });
-}
-
-function isResumable(error: unknown): boolean {
-  return error instanceof NetworkError || hasErrorCode(error, 'upload_url_expired', 'upload_offset_mismatch');
 }
 
 /** Sends the bytes that the server lacks, resuming for as long as that makes progress, and returns the file's key. */
@@ -50,11 +46,18 @@ async function uploadAttachment(
       return (await context.api.uploadFile({ path: url, fileUri, offsetBytes, signal: transfer.signal, onProgress }))
         .key;
     } catch (error) {
-      if (!isResumable(error)) throw error;
+      if (!isResumableFailure(error)) throw error;
+      // The server also answers a wrong hash with this code, and a damaged file would be sent forever.
+      if (
+        hasErrorCode(error, 'upload_offset_mismatch') &&
+        (await files.calculateSha256(fileUri)) !== attachment.sha256
+      ) {
+        throw new FileMissingError(`${attachment.path} does not have sha256 ${attachment.sha256}`);
+      }
       target = await requestUploadTarget(context, attachment, transfer);
       failureCount = target.offsetBytes > highestOffsetBytes ? 0 : failureCount + 1;
       highestOffsetBytes = Math.max(highestOffsetBytes, target.offsetBytes);
-      if (failureCount === MAX_FAILURES_WITHOUT_PROGRESS) throw new NetworkError('network', { cause: error });
+      if (failureCount === MAX_FAILURES_WITHOUT_PROGRESS) throw error;
     }
   }
   return target.key;
@@ -77,7 +80,7 @@ export async function uploadAttachments(
   for (const attachment of attachments) {
     const { id, kind, fileName, sizeBytes, remoteKey } = attachment;
     const key = remoteKey ?? (await uploadAttachment(context, attachment, { ...transfer, onProgress }));
-    await saveRemoteKey(context.database, id, key);
+    if (!remoteKey) await saveRemoteKey(context.database, id, key);
     uploaded.push({ id, key, kind, fileName });
     finishedBytes += sizeBytes;
   }

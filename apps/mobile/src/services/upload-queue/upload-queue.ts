@@ -1,4 +1,4 @@
-import { SessionEndedError, TokenStoreError } from '../../api/errors';
+import { isRequestFailure } from '../../api/errors';
 import {
   clearBackoffDelays,
   listUnsentItems,
@@ -10,13 +10,11 @@ import {
 } from '../../database/queue-items';
 import type { Unsubscribe } from '../../platform/service-adapters';
 import { createObservable, type Observable } from '../observable';
+import type { RunTracker } from '../run-tracker';
 import { createSerialRunner } from '../serial-runner';
 import type { UserContext } from '../user-context';
-import { calculateWaitMs, decideDelivery, postponeDelivery } from './retry-policy';
+import { calculateWaitMs, decideDelivery, FileMissingError, STORAGE_RETRY_DELAY_MS } from './retry-policy';
 import { sendReport } from './send-report';
-
-/** The wait after the keychain or the database failed, which is no fault of an item. */
-const STORAGE_RETRY_DELAY_MS = 30_000;
 
 export interface UploadProgress {
   itemId: string;
@@ -32,85 +30,93 @@ export interface UploadQueue {
   runAfterReconnect: () => Promise<void>;
   /** Resets the items' attempt counts and starts a run that sends them even if the phone reports no connection. */
   retryItems: (itemIds: string[]) => Promise<void>;
-  /** Aborts the transfer in progress, and resolves once the queue no longer uses the database. */
-  stop: () => Promise<void>;
+  /** Aborts the attempt in progress without counting it, and cancels the timer. */
+  abortRun: () => void;
 }
 
 interface UploadQueueOptions {
+  trackRun: RunTracker['trackRun'];
   isPaused: () => boolean;
   onItemsSent: () => void;
 }
 
-export function createUploadQueue(context: UserContext, { isPaused, onItemsSent }: UploadQueueOptions): UploadQueue {
+export function createUploadQueue(
+  context: UserContext,
+  { trackRun, isPaused, onItemsSent }: UploadQueueOptions,
+): UploadQueue {
   const { database, notifyChange } = context;
   const { clock, network, logError } = context.adapters;
   const progress = createObservable<UploadProgress | null>(null);
+  // The items that have had no attempt since Retry, and since the last reconnect.
   const retriedItemIds = new Set<string>();
+  const reconnectedItemIds = new Set<string>();
   let activeAttempt: { item: QueueItem; controller: AbortController } | null = null;
   let cancelTimer: Unsubscribe | undefined;
-  let isFirstAfterReconnect = false;
-  let isStopped = false;
 
   function scheduleRun(delayMs: number): void {
     cancelTimer?.();
-    if (!isStopped && delayMs < Infinity) cancelTimer = clock.setTimer(() => void runQueue(), delayMs);
+    if (!isPaused() && delayMs < Infinity) cancelTimer = clock.setTimer(() => void runQueue(), delayMs);
   }
 
   /** Also sets the timer for the earliest item that is not due yet. */
   async function findNextItem(): Promise<QueueItem | undefined> {
-    if (isStopped || isPaused()) return undefined;
     const isConnected = await network.isConnected();
-    const items = await listUnsentItems(database);
+    const items = (await listUnsentItems(database)).filter((item) => item.state !== 'uploading');
+    if (isPaused()) return undefined;
     const nowMs = clock.getNowMs();
     scheduleRun(Math.min(...items.map((item) => calculateWaitMs(item, nowMs)).filter((waitMs) => waitMs > 0)));
     return items.find((item) => calculateWaitMs(item, nowMs) === 0 && (isConnected || retriedItemIds.has(item.id)));
   }
 
-  async function recordFailure(item: QueueItem, error: unknown, wasAborted: boolean): Promise<void> {
-    const nowMs = clock.getNowMs();
-    if (wasAborted || error instanceof SessionEndedError) {
-      await saveFailedAttempt(database, item.id, postponeDelivery(item, nowMs));
-    } else if (error instanceof TokenStoreError) {
-      await saveFailedAttempt(database, item.id, postponeDelivery(item, nowMs + STORAGE_RETRY_DELAY_MS));
-    } else {
-      await saveFailedAttempt(database, item.id, decideDelivery(item, error, nowMs, isFirstAfterReconnect));
-    }
-  }
-
   /** Returns whether the item was sent. */
-  async function attemptItem(item: QueueItem): Promise<boolean> {
-    const controller = new AbortController();
-    activeAttempt = { item, controller };
+  async function sendItem(item: QueueItem, signal: AbortSignal): Promise<boolean> {
+    const isFirstAfterReconnect = reconnectedItemIds.delete(item.id);
     retriedItemIds.delete(item.id);
-    if (isStopped) controller.abort();
-    notifyChange();
     try {
       await sendReport(context, item.id, {
         projectId: item.projectId,
-        signal: controller.signal,
+        signal,
         onProgress: (sentBytes, totalBytes) => progress.setValue({ itemId: item.id, sentBytes, totalBytes }),
       });
       return true;
     } catch (error) {
-      await recordFailure(item, error, controller.signal.aborted);
+      if (!isRequestFailure(error) && !(error instanceof FileMissingError)) logError(error);
+      const delivery = decideDelivery(item, {
+        error,
+        endedAtMs: clock.getNowMs(),
+        wasAborted: signal.aborted,
+        // A reconnect during the attempt means that the phone had lost its connection.
+        hasLostConnection: reconnectedItemIds.has(item.id) || !(await network.isConnected()),
+        isFirstAfterReconnect,
+      });
+      await saveFailedAttempt(database, item.id, delivery);
       return false;
+    }
+  }
+
+  /** Returns whether the item was sent. */
+  async function attemptItem(listedItem: QueueItem): Promise<boolean> {
+    const controller = new AbortController();
+    activeAttempt = { item: listedItem, controller };
+    try {
+      const item = await markUploading(database, listedItem.id);
+      notifyChange();
+      return item !== null && (await sendItem(item, controller.signal));
     } finally {
       activeAttempt = null;
-      isFirstAfterReconnect = false;
       progress.setValue(null);
       notifyChange();
     }
   }
 
   const sendDueItems = createSerialRunner(async () => {
-    if (isStopped) return;
+    if (isPaused()) return;
     let sentCount = 0;
     try {
       // Runs never overlap, so such an item was left by a killed process or a failed write.
-      await recoverUploadingItems(database);
-      for (let nextItem = await findNextItem(); nextItem; nextItem = await findNextItem()) {
-        const item = await markUploading(database, nextItem.id);
-        if (item && (await attemptItem(item))) sentCount += 1;
+      if (await recoverUploadingItems(database)) notifyChange();
+      for (let item = await findNextItem(); item; item = await findNextItem()) {
+        if (await attemptItem(item)) sentCount += 1;
       }
     } catch (error) {
       logError(error);
@@ -125,31 +131,27 @@ export function createUploadQueue(context: UserContext, { isPaused, onItemsSent 
     if (nextItem?.isSerious && activeAttempt?.item.isSerious === false) activeAttempt.controller.abort();
   }
 
-  async function runQueue(): Promise<void> {
-    await interruptForSeriousEvent().catch(logError);
-    await sendDueItems();
+  function runQueue(): Promise<void> {
+    return trackRun(interruptForSeriousEvent().catch(logError).then(sendDueItems));
+  }
+
+  async function recordReconnect(): Promise<void> {
+    for (const itemId of await clearBackoffDelays(database)) reconnectedItemIds.add(itemId);
   }
 
   return {
     progress,
     run: runQueue,
-    async runAfterReconnect() {
-      isFirstAfterReconnect = true;
-      await clearBackoffDelays(database).catch(logError);
-      await runQueue();
-      isFirstAfterReconnect = false;
-    },
+    runAfterReconnect: () => trackRun(recordReconnect().catch(logError).then(runQueue)),
     async retryItems(itemIds) {
       await requeueItems(database, itemIds, ['pending', 'failed']);
       for (const itemId of itemIds) retriedItemIds.add(itemId);
       notifyChange();
       void runQueue();
     },
-    async stop() {
-      isStopped = true;
+    abortRun() {
       cancelTimer?.();
       activeAttempt?.controller.abort();
-      await sendDueItems();
     },
   };
 }
