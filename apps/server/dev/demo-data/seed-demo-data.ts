@@ -1,22 +1,30 @@
-import { ROLES } from '@field-reporting/domain/permissions';
-import { findActiveUserByEmail } from '../../src/modules/auth/user-repository';
+import { addDays, getProjectDate } from '@field-reporting/domain/time';
 import type { Dependencies } from '../../src/modules/dependencies';
-import { insertLocation, insertMembership, insertOrganisation, insertProject, insertUser } from '../factories/accounts';
+import { type DemoProject, loadDemoProject, seedAccounts } from './accounts';
+import { seedChecklists, seedPlans } from './plans';
+import { type DemoDay, seedDailyReport, seedEvent, seedInspectionWithNcr, seedWorkLog } from './reports';
+import { OFFSHORE_SITE, ONSHORE_SITE } from './sites';
 
-export async function seedDemoData({ database }: Dependencies): Promise<void> {
-  if (await findActiveUserByEmail(database, 'admin@example.com')) return;
-  const orgId = await insertOrganisation(database, 'Demo Wind');
-  await insertUser(database, { orgId, email: 'admin@example.com', displayName: 'Demo admin', isAdmin: true });
-  const projects = [
-    await insertProject(database, { orgId, name: 'Demo Offshore', timezone: 'Europe/London' }),
-    await insertProject(database, { orgId, name: 'Demo Onshore', timezone: 'Europe/Madrid' }),
-  ];
-  for (const role of ROLES) {
-    const user = await insertUser(database, { orgId, email: `${role}@example.com`, displayName: `Demo ${role}` });
-    for (const project of projects) await insertMembership(database, { projectId: project.id, userId: user.id, role });
+const SITES = [OFFSHORE_SITE, ONSHORE_SITE];
+
+async function seedProject(dependencies: Dependencies, project: DemoProject): Promise<void> {
+  const today = getProjectDate(new Date().toISOString(), project.site.project.timezone);
+  const getDay = (dayOffset: number): DemoDay => ({ dependencies, project, date: addDays(today, dayOffset) });
+
+  await seedChecklists(dependencies.database, project);
+  for (const dayOffset of [-1, 0, 1, 2]) await seedPlans(dependencies.database, project, getDay(dayOffset).date);
+
+  for (const day of [-3, -2, -1, 0].map(getDay)) {
+    await seedEvent(day);
+    const workLogId = await seedWorkLog(day);
+    // Today's daily report is left for the user to write.
+    if (day.date < today) await seedDailyReport(day, workLogId);
   }
-  for (const project of projects) {
-    for (let number = 1; number <= 12; number++)
-      await insertLocation(database, { projectId: project.id, name: `T${number}` });
-  }
+  await seedInspectionWithNcr(getDay(-1));
+}
+
+/** Adds whatever demo data the days around today lack, so that no screen is empty on any day. */
+export async function seedDemoData(dependencies: Dependencies): Promise<void> {
+  await seedAccounts(dependencies.database, SITES);
+  for (const site of SITES) await seedProject(dependencies, await loadDemoProject(dependencies.database, site));
 }

@@ -1,0 +1,10 @@
+import { expect, test } from 'vitest';
+import { compareNames, normalizeText } from '../src/text';
+
+test('sorts the numbers in names by value', () => {
+  expect(['T10', 't2', 'T1', 'OSS'].sort(compareNames)).toEqual(['OSS', 'T1', 't2', 'T10']);
+});
+
+test('normalises text for search', () => {
+  expect(normalizeText('SEÑAL Eléctrica')).toBe('senal electrica');
+});
