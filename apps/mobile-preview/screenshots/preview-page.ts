@@ -36,17 +36,34 @@ export class PreviewPage {
     await this.page.context().setOffline(!isConnected);
   }
 
-  /** Signs in with the role's demo account, and opens the offshore demo project. */
-  async openDemoProject(role: Role): Promise<void> {
-    const email = `${role}@example.com`;
+  async signIn(email: string, beforeCode?: () => Promise<void>): Promise<void> {
     await this.typeText(this.t('signIn.email'), email);
     const code = await readSignInCode(this.options.serverOutputFile, email, () =>
       this.pressButton(this.t('signIn.continue')),
     );
-    const firstSync = this.page.waitForResponse(/\/reports$/);
+    await beforeCode?.();
     await this.typeText(this.t('signIn.code'), code);
+  }
+
+  /** Signs in with the role's demo account, opens the offshore demo project and waits for its first sync. */
+  async openDemoProject(role: Role): Promise<void> {
+    await this.signIn(`${role}@example.com`);
     await this.pressButton(/Offshore/);
-    await firstSync;
+    await this.page.getByText(this.t('home.lastUpdated', { time: '' })).waitFor();
+  }
+
+  /** Starts and ends on Home. */
+  async submitNearMiss(description: string): Promise<void> {
+    const { t } = this;
+    await this.pressButton(t('home.reportEvent'));
+    await this.chooseOption(t('labels.eventType.near_miss'));
+    await this.pressButton(t('labels.field.location'));
+    await this.chooseOption('T1');
+    await this.chooseOption(new RegExp(t('labels.eventSeverity.2')));
+    await this.typeText(t('labels.field.description'), description);
+    await this.chooseOption(t('labels.no'));
+    await this.pressButton(t('forms.submit'));
+    await this.pressButton(t('common.done'));
   }
 
   async saveScreenshot(screenName: string): Promise<void> {

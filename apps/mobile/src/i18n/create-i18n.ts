@@ -6,10 +6,25 @@ import { common } from './translations/common';
 import { forms } from './translations/forms';
 import { home } from './translations/home';
 import { inspections } from './translations/inspections';
+import { projects } from './translations/projects';
 import { reports } from './translations/reports';
+import { settings } from './translations/settings';
 import { signIn } from './translations/sign-in';
+import { uploads } from './translations/uploads';
 
-export const TRANSLATIONS = { labels: LABELS, attachments, common, forms, home, inspections, reports, signIn };
+export const TRANSLATIONS = {
+  labels: LABELS,
+  attachments,
+  common,
+  forms,
+  home,
+  inspections,
+  projects,
+  reports,
+  settings,
+  signIn,
+  uploads,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -6,11 +6,13 @@ import { DailyHseFormScreen } from '../screens/daily-hse/daily-hse-form-screen';
 import { EventFormScreen } from '../screens/event/event-form-screen';
 import { InspectionScreen } from '../screens/inspections/inspection-screen';
 import { NcrFormScreen } from '../screens/ncr/ncr-form-screen';
+import { ProjectPickerScreen } from '../screens/project-picker/project-picker-screen';
 import { ReportDetailScreen } from '../screens/report-detail/report-detail-screen';
-import type { StackParams } from '../screens/route-params';
+import type { ScreenProps, StackParams } from '../screens/route-params';
+import { SignInScreen } from '../screens/sign-in/sign-in-screen';
 import { WorkLogFormScreen } from '../screens/work-log/work-log-form-screen';
-import { useProject } from '../state/contexts';
 import { useTheme } from '../ui/theme';
+import { HeaderTitle } from './header-title';
 import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -18,15 +20,30 @@ const Stack = createNativeStackNavigator<StackParams>();
 export function ProjectNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
-  const project = useProject();
   const navigationTheme = {
     ...(isDark ? DarkTheme : DefaultTheme),
     colors: { ...colors, card: colors.surface, border: colors.divider, notification: colors.danger },
   };
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator>
-        <Stack.Screen name="Tabs" component={TabNavigator} options={{ title: project.name }} />
+      <Stack.Navigator
+        screenOptions={{
+          headerTitle: ({ children }) => <HeaderTitle title={children} />,
+          headerTitleAlign: 'center',
+          headerBackButtonDisplayMode: 'minimal',
+          // The menu would leave a changed form without the question that `usePreventRemove` asks.
+          headerBackButtonMenuEnabled: false,
+        }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} options={{ title: '' }} />
+        <Stack.Screen name="ProjectPicker" options={{ headerTitle: '' }}>
+          {({ navigation }: ScreenProps<'ProjectPicker'>) => (
+            <ProjectPickerScreen onKeepProject={() => navigation.popTo('Tabs', { screen: 'Home' })} />
+          )}
+        </Stack.Screen>
+        <Stack.Screen name="SignIn" options={{ title: '' }}>
+          {({ navigation }: ScreenProps<'SignIn'>) => <SignInScreen onSignedIn={() => navigation.goBack()} />}
+        </Stack.Screen>
         <Stack.Screen
           name="EventForm"
           component={EventFormScreen}

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { ProjectPickerScreen } from '../screens/project-picker/project-picker-screen';
 import { SignInScreen } from '../screens/sign-in/sign-in-screen';
 import { currentProjectAtom, sessionAtom, themeAtom } from '../state/atoms';
@@ -13,12 +14,17 @@ import { ProjectNavigator } from './project-navigator';
 function CurrentScreen(): ReactElement {
   const session = useAtomValue(sessionAtom);
   const project = useAtomValue(currentProjectAtom);
-  if (!session) return <SignInScreen />;
   return (
     <SessionContext value={session}>
-      {/* The key starts each project on Home, with no screen state from the previous one. */}
       <ProjectContext value={project}>
-        {project ? <ProjectNavigator key={project.id} /> : <ProjectPickerScreen />}
+        {project ? (
+          // The key starts each project on Home, with no screen state from the previous one.
+          <ProjectNavigator key={project.id} />
+        ) : (
+          <SafeAreaView edges={['top']} style={{ flex: 1 }}>
+            {session ? <ProjectPickerScreen /> : <SignInScreen />}
+          </SafeAreaView>
+        )}
       </ProjectContext>
     </SessionContext>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type AccessibilityProps, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { IconBadge } from './icon-badge';
 import { Column } from './layout';
@@ -7,7 +7,7 @@ import { Text } from './text';
 import { SPACING } from './theme';
 import { Touchable } from './touchable';
 
-interface Props {
+interface Props extends AccessibilityProps {
   icon: IconName;
   title: string;
   subtitle?: string;
@@ -16,9 +16,14 @@ interface Props {
   accessory?: ReactNode;
 }
 
-export function ListRow({ icon, title, subtitle, onPress, accessory }: Props): ReactElement {
+export function ListRow({ icon, title, subtitle, onPress, accessory, ...accessibilityProps }: Props): ReactElement {
   return (
-    <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} style={styles.row}>
+    <Touchable
+      label={subtitle ? `${title}, ${subtitle}` : title}
+      onPress={onPress}
+      style={styles.row}
+      {...accessibilityProps}
+    >
       <IconBadge icon={icon} />
       <Column isFlexible>
         <Text variant="strong">{title}</Text>

@@ -2,6 +2,12 @@ import { defineTranslations } from '@field-reporting/domain/locale';
 
 export const common = defineTranslations({
   en: {
+    appName: 'Field Reporting',
+    offline: 'Offline. Your work is saved on this phone.',
+    clockWrong: 'This phone’s clock is wrong. Correct it, so that your reports have the right time.',
+    failureTitle: 'Something went wrong',
+    failureAdvice:
+      'Try again. If the phone is full, free some space. Do not reinstall the app: that deletes unsent reports.',
     tabs: { Home: 'Home', Report: 'Report', Inspections: 'Inspections', Uploads: 'Uploads', Settings: 'Settings' },
     cancel: 'Cancel',
     close: 'Close',
@@ -19,6 +25,12 @@ export const common = defineTranslations({
     reportLocked: 'This report is already being sent, so it can no longer be changed.',
   },
   es: {
+    appName: 'Field Reporting',
+    offline: 'Sin conexión. Todo se guarda en este móvil.',
+    clockWrong: 'El reloj de este móvil va mal. Corrígelo para que tus informes lleven la hora correcta.',
+    failureTitle: 'Algo ha fallado',
+    failureAdvice:
+      'Inténtalo de nuevo. Si el móvil está lleno, libera espacio. No reinstales la app: se borrarían los informes sin enviar.',
     tabs: { Home: 'Inicio', Report: 'Informes', Inspections: 'Inspecciones', Uploads: 'Envíos', Settings: 'Ajustes' },
     cancel: 'Cancelar',
     close: 'Cerrar',

@@ -1,26 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useServices } from '../../state/contexts';
-import { Button } from '../../ui/button';
-import { Field } from '../../ui/field';
-import { FormLayout } from '../../ui/form-layout';
-import { Input } from '../../ui/input';
+import { sessionAtom } from '../../state/atoms';
+import { CodeStep } from './code-step';
+import { EmailStep } from './email-step';
 
-export function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { auth } = useServices();
-  const [email, setEmail] = useState('');
-  const codeRequest = useMutation({ mutationFn: () => auth.requestCode(email) });
-  const signIn = useMutation({ mutationFn: (code: string) => auth.signIn(email, code) });
-  return (
-    <FormLayout actions={<Button variant="filled" label={t('signIn.continue')} onPress={() => codeRequest.mutate()} />}>
-      <Field label={t('signIn.email')}>
-        <Input label={t('signIn.email')} value={email} onChangeText={setEmail} />
-      </Field>
-      {codeRequest.isSuccess && (
-        <Input label={t('signIn.code')} onChangeText={(code) => code.length === 6 && signIn.mutate(code)} />
-      )}
-    </FormLayout>
-  );
+/** The first screen, and also where a user whose session has ended signs in again. */
+export function SignInScreen({ onSignedIn }: { onSignedIn?: () => void }): ReactElement {
+  const endedSession = useAtomValue(sessionAtom);
+  const [email, setEmail] = useState(endedSession?.user.email ?? '');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function showCodeStep(recipient: string): void {
+    setEmail(recipient);
+    setIsCodeSent(true);
+  }
+
+  if (isCodeSent) return <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} onSignedIn={onSignedIn} />;
+  return <EmailStep initialEmail={email} onCodeSent={showCodeStep} />;
 }

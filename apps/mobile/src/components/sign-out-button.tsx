@@ -1,0 +1,42 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { unsentItemsAtom } from '../state/atoms';
+import { useAdapters, useServices } from '../state/contexts';
+import { useActionRunner } from '../state/use-action-runner';
+import { Button } from '../ui/button';
+
+const MAX_LISTED_ITEM_COUNT = 5;
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const { dialogs } = useAdapters();
+  const runAction = useActionRunner();
+  const unsentItems = useAtomValue(unsentItemsAtom);
+
+  function describeUnsentItems(): { title: string; message: string } {
+    const lines = unsentItems
+      .slice(0, MAX_LISTED_ITEM_COUNT)
+      .map(({ type, title }) => `• ${[t(`labels.reportType.${type}`), title].filter(Boolean).join(': ')}`);
+    if (unsentItems.length > lines.length)
+      lines.push(t('settings.moreItems', { count: unsentItems.length - lines.length }));
+    return {
+      title: t('settings.unsentTitle', { count: unsentItems.length }),
+      message: `${lines.join('\n')}\n\n${t('settings.unsentMessage')}`,
+    };
+  }
+
+  async function confirmSignOut(): Promise<void> {
+    const choice = await dialogs.showDialog({
+      ...(unsentItems.length > 0
+        ? describeUnsentItems()
+        : { title: t('settings.signOutTitle'), message: t('settings.signOutMessage') }),
+      choices: [{ value: 'signOut', label: t('settings.signOut'), isDestructive: true }],
+      cancelLabel: t('common.cancel'),
+    });
+    if (choice) await auth.signOut();
+  }
+
+  return <Button tone="danger" icon="logout" label={t('settings.signOut')} onPress={() => runAction(confirmSignOut)} />;
+}

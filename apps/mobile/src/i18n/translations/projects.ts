@@ -1,0 +1,24 @@
+import { defineTranslations } from '@field-reporting/domain/locale';
+
+export const projects = defineTranslations({
+  en: {
+    title: 'Projects',
+    choose: 'Choose a project',
+    switch: 'Switch project',
+    loading: 'Loading projects',
+    accessLost: 'No longer a member',
+    accessLostAdvice: 'You are no longer on this project. Your unsent reports stay here, and you can share them.',
+    none: { title: 'No projects yet', message: 'Ask your administrator to add you to a project.' },
+    notLoaded: { title: 'Your projects could not be loaded', message: 'Find coverage and try again.' },
+  },
+  es: {
+    title: 'Proyectos',
+    choose: 'Elige un proyecto',
+    switch: 'Cambiar de proyecto',
+    loading: 'Cargando proyectos',
+    accessLost: 'Ya no eres miembro',
+    accessLostAdvice: 'Ya no estás en este proyecto. Tus informes sin enviar siguen aquí y puedes compartirlos.',
+    none: { title: 'Aún no tienes proyectos', message: 'Pide a tu administrador que te añada a un proyecto.' },
+    notLoaded: { title: 'No se han podido cargar tus proyectos', message: 'Busca cobertura e inténtalo de nuevo.' },
+  },
+});

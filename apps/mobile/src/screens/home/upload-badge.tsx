@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { projectQueueAtom, unsentItemsAtom } from '../../state/atoms';
+import { Chip, type ChipAppearance } from '../../ui/chip';
+import { Touchable } from '../../ui/touchable';
+
+export function UploadBadge(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const items = useAtomValue(projectQueueAtom);
+  const totalCount = useAtomValue(unsentItemsAtom).length;
+
+  function describeQueue(): ChipAppearance & { label: string } {
+    const unsentText = t('home.unsent', { count: items.length });
+    const failedCount = items.filter((item) => item.state === 'failed').length;
+    if (failedCount > 0)
+      return {
+        tone: 'danger',
+        icon: 'alert-circle-outline',
+        label: `${unsentText}, ${t('home.failed', { count: failedCount })}`,
+      };
+    if (items.length > 0) return { tone: 'warning', icon: 'cloud-upload-outline', label: unsentText };
+    if (totalCount > 0)
+      return {
+        tone: 'textSecondary',
+        icon: 'cloud-upload-outline',
+        label: t('uploads.otherProjects', { count: totalCount }),
+      };
+    return { tone: 'success', icon: 'cloud-check-outline', label: t('home.allSent') };
+  }
+
+  const badge = describeQueue();
+  return (
+    <Touchable
+      label={badge.label}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Uploads' })}
+      style={{ maxWidth: '100%' }}
+    >
+      <Chip {...badge} />
+    </Touchable>
+  );
+}

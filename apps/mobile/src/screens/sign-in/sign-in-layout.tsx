@@ -1,0 +1,52 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OtherAccountsNotice } from '../../components/other-accounts-notice';
+import { isConnectedAtom } from '../../state/atoms';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { FormLayout } from '../../ui/form-layout';
+import { IconBadge } from '../../ui/icon-badge';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+interface Props {
+  title: string;
+  message: string;
+  submitLabel: string;
+  isBusy: boolean;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+export function SignInLayout({ title, message, submitLabel, isBusy, onSubmit, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isConnected = useAtomValue(isConnectedAtom);
+  return (
+    <FormLayout
+      actions={
+        <Button variant="filled" label={submitLabel} isBusy={isBusy} onPress={onSubmit} style={{ flexGrow: 1 }} />
+      }
+    >
+      <Row gap="lg" style={{ paddingVertical: SPACING.xl }}>
+        <IconBadge icon="wind-turbine" size={64} />
+        <Column isFlexible>
+          <Text variant="section">{t('common.appName')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('signIn.tagline')}
+          </Text>
+        </Column>
+      </Row>
+      <Column gap="sm">
+        <Text role="heading" variant="screen">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </Column>
+      {!isConnected && <Banner tone="warning" icon="cloud-off-outline" title={t('signIn.connectionNeeded')} />}
+      {children}
+      <OtherAccountsNotice />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,103 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { REPORT_TYPE_ICONS } from '../../components/report-icons';
+import { useMomentFormatter } from '../../components/use-moment-formatter';
+import { useQueueErrorText } from '../../components/use-queue-error-text';
+import { useReportActions } from '../../components/use-report-actions';
+import type { QueueItem } from '../../database/queue-items';
+import { isConnectedAtom } from '../../state/atoms';
+import { useSession } from '../../state/contexts';
+import { useObservable } from '../../state/use-observable';
+import { Button } from '../../ui/button';
+import { Chip, type ChipAppearance } from '../../ui/chip';
+import { Card, Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+
+function TransferProgress({ itemId }: { itemId: string }): ReactElement {
+  const { t } = useTranslation();
+  const progress = useObservable(useSession().uploadQueue.progress);
+  return (
+    <ProgressBar
+      label={t('uploads.sending')}
+      fraction={progress?.itemId === itemId ? progress.sentBytes / progress.totalBytes : 0}
+    />
+  );
+}
+
+function useItemStatus({ state }: QueueItem): ChipAppearance & { label: string } {
+  const { t } = useTranslation();
+  const isConnected = useAtomValue(isConnectedAtom);
+  const needsSignIn = useObservable(useSession().needsSignIn);
+  if (state === 'failed') return { tone: 'danger', icon: 'alert-circle-outline', label: t('uploads.notSent') };
+  if (state === 'uploading') return { tone: 'primary', icon: 'cloud-upload-outline', label: t('uploads.sending') };
+  if (needsSignIn) return { tone: 'warning', icon: 'account-lock-outline', label: t('uploads.waitingForSignIn') };
+  if (!isConnected) return { tone: 'warning', icon: 'cloud-off-outline', label: t('uploads.waitingForCoverage') };
+  return { tone: 'warning', icon: 'clock-outline', label: t('uploads.waiting') };
+}
+
+export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
+  const { t } = useTranslation();
+  const status = useItemStatus(item);
+  const actions = useReportActions();
+  const getErrorText = useQueueErrorText();
+  const formatMoment = useMomentFormatter();
+  const isConnected = useAtomValue(isConnectedAtom);
+  const { state, lastError, nextTryAtMs } = item;
+
+  return (
+    <Card isPadded={false}>
+      <ListRow
+        icon={REPORT_TYPE_ICONS[item.type]}
+        title={t(`labels.reportType.${item.type}`)}
+        subtitle={item.title}
+        onPress={() => actions.openReport(item)}
+      />
+      <Column gap="md" style={styles.details}>
+        <Row isWrapping>
+          <Chip {...status} />
+          {item.isSerious && <Chip tone="danger" icon="priority-high" label={t('uploads.serious')} />}
+          <Text variant="caption" color="textSecondary">
+            {t('uploads.failedAttempts', { count: item.attempts })}
+          </Text>
+        </Row>
+        {state === 'uploading' && <TransferProgress itemId={item.id} />}
+        {state !== 'uploading' && lastError && (
+          <Column gap="xs">
+            <Text color={state === 'failed' ? 'danger' : 'text'}>{getErrorText(lastError)}</Text>
+            {isConnected && nextTryAtMs ? (
+              <Text variant="caption" color="textSecondary">
+                {t('uploads.nextAttempt', { time: formatMoment(new Date(nextTryAtMs).toISOString()) })}
+              </Text>
+            ) : null}
+          </Column>
+        )}
+        {state !== 'uploading' && (
+          <Row isWrapping>
+            <Button label={t('common.retry')} onPress={() => actions.retryReport(item)} style={styles.action} />
+            {state === 'failed' && (
+              <Button label={t('common.edit')} onPress={() => actions.editReport(item)} style={styles.action} />
+            )}
+            {state === 'failed' && (
+              <Button
+                tone="danger"
+                label={t('common.delete')}
+                onPress={() => actions.deleteReport(item)}
+                style={styles.action}
+              />
+            )}
+          </Row>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});
