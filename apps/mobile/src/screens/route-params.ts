@@ -1,4 +1,3 @@
-import type { ReportType } from '@field-reporting/domain/reports/report-content';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -24,14 +23,6 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
-
-export const FORM_ROUTE_BY_TYPE = {
-  qhsse_event: 'EventForm',
-  daily_hse: 'DailyHseForm',
-  ncr: 'NcrForm',
-  inspection: 'Inspection',
-  work_log: 'WorkLogForm',
-} as const satisfies Record<ReportType, keyof StackParams>;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads the route types from this namespace.

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { UnfinishedForms } from '../../components/unfinished-forms';
 import { useMomentFormatter } from '../../components/use-moment-formatter';
 import { findSyncedAt } from '../../database/projects';
 import { useLocale } from '../../i18n/use-locale';
@@ -72,6 +73,7 @@ export function HomeScreen(): ReactElement {
           onPress={() => navigation.navigate('EventForm', { reportId: createUuid() })}
           style={styles.reportButton}
         />
+        <UnfinishedForms />
         <WeatherCard />
       </Column>
       <ActivitySection />

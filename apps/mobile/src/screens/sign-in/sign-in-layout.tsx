@@ -1,15 +1,16 @@
+import { Image } from 'expo-image';
 import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import appIcon from '../../../assets/icon.png';
 import { OtherAccountsNotice } from '../../components/other-accounts-notice';
 import { isConnectedAtom } from '../../state/atoms';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormLayout } from '../../ui/form-layout';
-import { IconBadge } from '../../ui/icon-badge';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { CORNER_RADIUS, SPACING } from '../../ui/theme';
 
 interface Props {
   title: string;
@@ -30,7 +31,7 @@ export function SignInLayout({ title, message, submitLabel, isBusy, onSubmit, ch
       }
     >
       <Row gap="lg" style={{ paddingVertical: SPACING.xl }}>
-        <IconBadge icon="wind-turbine" size={64} />
+        <Image source={appIcon} style={{ width: 64, height: 64, borderRadius: CORNER_RADIUS }} />
         <Column isFlexible>
           <Text variant="section">{t('common.appName')}</Text>
           <Text variant="caption" color="textSecondary">
