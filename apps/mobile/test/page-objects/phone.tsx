@@ -33,11 +33,11 @@ export class Phone {
     await screen.findByTestId('app-root');
   }
 
+  /** Ends the app as the system does, with no chance to clean up. */
   async quitApp() {
     runningPhones.delete(this);
+    this.device.process.kill();
     this.view.unmount();
-    await this.getSession()?.close();
-    this.device.clock.cancelAllTimers();
   }
 
   async restartApp() {
@@ -62,7 +62,7 @@ export async function launchSignedInPhone(member) {
   await phone.launchApp();
   await phone.signIn(member);
   await pressButton(new RegExp(`^${member.project.name},`));
-  await phone.getSession().sync.run();
+  await phone.getSession().waitUntilIdle();
   await screen.findByRole('button', { name: 'Report an event' });
   return phone;
 }

@@ -5,6 +5,7 @@ import { serverDatabase } from './server';
 // Each native library's own Jest mock.
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '../../components/sign-out-button';
 import type { Preferences } from '../../database/device-database';
-import { useProject, useServices, useSession } from '../../state/contexts';
+import { useAdapters, useProject, useServices, useSession } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';
 import { useObservable } from '../../state/use-observable';
 import { type Choice, ChoiceGroup } from '../../ui/choice-group';
@@ -42,6 +42,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { user } = useSession();
   const project = useProject();
+  const { appVersion } = useAdapters();
   return (
     <ScrollScreen>
       <Text role="heading" variant="screen">
@@ -85,6 +86,11 @@ export function SettingsScreen(): ReactElement {
         choices={WIND_UNITS.map((value) => ({ value, label: t(`settings.windUnits.${value}`) }))}
       />
       <SignOutButton />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        style={{ textAlign: 'center' }}
+      >{`${t('common.appName')} ${appVersion}`}</Text>
     </ScrollScreen>
   );
 }
