@@ -4,6 +4,8 @@ import pg from 'pg';
 
 const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
 
+export class PostgresUnreachableError extends Error {}
+
 /** Returns the URL of `databaseName` on the server in DATABASE_URL, or else on the local server's Unix socket. */
 export function buildDatabaseUrl(databaseName: string): string {
   const socketDirectory = existsSync(DEBIAN_SOCKET_DIRECTORY) ? DEBIAN_SOCKET_DIRECTORY : '/tmp';
@@ -17,7 +19,7 @@ async function connectMaintenanceClient(): Promise<pg.Client> {
   try {
     await client.connect();
   } catch (error) {
-    throw new Error(
+    throw new PostgresUnreachableError(
       'Cannot connect to PostgreSQL: start it, or set DATABASE_URL to postgresql://user:password@host/database for a user who can create databases.',
       { cause: error },
     );

@@ -3,15 +3,16 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import cors from '@fastify/cors';
 import { run } from 'graphile-worker';
-import { buildRunnerOptions } from '../src/jobs/runner-options';
 import { buildApp } from '../src/build-app';
 import { connectDatabase } from '../src/database/database';
 import { migrateDatabase } from '../src/database/migrate';
+import { buildLoggerOptions } from '../src/http/logging';
+import { buildRunnerOptions } from '../src/jobs/runner';
 import type { Dependencies } from '../src/modules/dependencies';
 import { createStoredWeatherSource } from '../src/modules/weather/stored-weather-source';
 import { consoleMailer } from './console-mailer';
 import { seedDemoData } from './demo-data/seed-demo-data';
-import { buildDatabaseUrl, createDatabaseIfMissing } from './local-postgres';
+import { buildDatabaseUrl, createDatabaseIfMissing, PostgresUnreachableError } from './local-postgres';
 
 const DATA_DIRECTORY = path.resolve(import.meta.dirname, '../../../.data');
 
@@ -30,7 +31,13 @@ const {
   MEDIA_DIRECTORY = path.join(DATA_DIRECTORY, 'media'),
 } = process.env;
 
-await createDatabaseIfMissing(new URL(DATABASE_URL).pathname.slice(1));
+try {
+  await createDatabaseIfMissing(new URL(DATABASE_URL).pathname.slice(1));
+} catch (error) {
+  if (!(error instanceof PostgresUnreachableError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}
 mkdirSync(MEDIA_DIRECTORY, { recursive: true });
 const database = connectDatabase(DATABASE_URL);
 const dependencies: Dependencies = {
@@ -43,7 +50,7 @@ const dependencies: Dependencies = {
 };
 await migrateDatabase(database);
 
-const app = await buildApp(dependencies, { logger: { level: 'warn' } });
+const app = await buildApp(dependencies, { logger: buildLoggerOptions('warn') });
 await run(buildRunnerOptions(dependencies, DATABASE_URL, app.log));
 await seedDemoData(dependencies);
 // The preview runs on another port.

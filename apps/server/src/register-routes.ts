@@ -10,6 +10,7 @@ import { registerAuthRoutes } from './modules/auth/routes';
 import { registerConsoleRoutes } from './modules/console/routes';
 import type { Dependencies } from './modules/dependencies';
 import { registerFollowUpRoutes } from './modules/follow-up/routes';
+import { registerHealthRoute } from './modules/health/routes';
 import { registerImportRoutes } from './modules/imports/routes';
 import { registerMeRoutes } from './modules/me/routes';
 import { registerReportRoutes } from './modules/reports/routes';
@@ -19,6 +20,7 @@ import { registerWeatherRoutes } from './modules/weather/routes';
 /** Each `register` call is a fastify scope, whose guards apply to every route in it. */
 export function registerRoutes(app: App, dependencies: Dependencies): void {
   app.register((publicScope: App, _options, done) => {
+    registerHealthRoute(publicScope, dependencies);
     registerAuthRoutes(publicScope, dependencies);
     registerConsoleRoutes(publicScope, dependencies);
     done();

@@ -16,7 +16,8 @@ export class ApiError extends Error {
     readonly definition: ErrorDefinition,
     message: string,
     readonly details: ErrorDetails = {},
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
   }
 }

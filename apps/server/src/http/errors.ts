@@ -34,3 +34,19 @@ export const INTERNAL_ERROR: ErrorDefinition = {
   en: 'The server had a problem. Try again later.',
   es: 'El servidor ha tenido un problema. Inténtalo más tarde.',
 };
+
+export const BODY_TOO_LARGE: ErrorDefinition = {
+  code: 'body_too_large',
+  status: 413,
+  en: 'This is too large for the server. Shorten it, or send it in parts.',
+  es: 'Es demasiado grande para el servidor. Acórtalo o envíalo por partes.',
+};
+
+export const RATE_LIMITED: ErrorDefinition = {
+  code: 'rate_limited',
+  status: 429,
+  en: 'Too many requests. Wait a few minutes and try again.',
+  es: 'Demasiadas solicitudes. Espera unos minutos e inténtalo de nuevo.',
+};
+
+export const SERVICE_UNAVAILABLE: ErrorDefinition = { ...INTERNAL_ERROR, code: 'service_unavailable', status: 503 };

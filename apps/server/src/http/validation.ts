@@ -1,5 +1,3 @@
-import type { Locale } from '@field-reporting/domain/locale';
-import { collectFieldErrors, type FieldErrors } from '@field-reporting/domain/validation/field-errors';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -27,14 +25,10 @@ export type App = FastifyInstance<
 /** Keeps the schema and input, because only the error handler knows the request's language. */
 export class ValidationError extends Error {
   constructor(
-    private readonly schema: v.GenericSchema,
-    private readonly input: unknown,
+    readonly schema: v.GenericSchema,
+    readonly input: unknown,
   ) {
     super('Input does not match its schema');
-  }
-
-  getFieldErrors(locale: Locale): FieldErrors {
-    return collectFieldErrors(v.safeParse(this.schema, this.input, { lang: locale }).issues ?? []);
   }
 }
 

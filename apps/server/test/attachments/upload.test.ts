@@ -4,9 +4,10 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { MAX_ATTACHMENT_BYTES } from '@field-reporting/domain/attachments';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { createMember, createProject } from '../support/accounts';
+import { advanceClock } from '../support/clock';
 import { app, database, dependencies } from '../support/test-server';
 import { buildPhotoBytes, buildUploadRequest, postUpload, putBytes } from '../support/uploads';
 
@@ -216,8 +217,7 @@ describe('a complete upload', () => {
 describe('an upload URL', () => {
   test('expires after 15 minutes', async () => {
     const upload = await startUpload();
-    vi.setSystemTime(Date.now() + 15 * 60_000 + 1000);
-    onTestFinished(() => vi.useRealTimers());
+    advanceClock(15 * 60_000 + 1000);
 
     expect((await putBytes(upload.url, upload.bytes)).json().error.code).toBe('upload_url_expired');
   });
@@ -226,8 +226,7 @@ describe('an upload URL', () => {
     const upload = await startUpload();
     const request = await sendFirstBytes(upload, 5000);
     await expect.poll(upload.getProgress, { timeout: 20_000 }).toMatchObject({ offsetBytes: 5000 });
-    vi.setSystemTime(Date.now() + 60 * 60_000);
-    onTestFinished(() => vi.useRealTimers());
+    advanceClock(60 * 60_000);
 
     const [response] = await once(request.end(upload.bytes.subarray(5000)), 'response');
 

@@ -1,5 +1,5 @@
 import { runOnce } from 'graphile-worker';
-import { buildRunnerOptions } from '../../src/jobs/runner-options';
+import { buildRunnerOptions } from '../../src/jobs/runner';
 import { app, databaseUrl, dependencies } from './test-server';
 
 /** Runs queued jobs until none is due. */

@@ -25,10 +25,16 @@ export const accountsMigration = `
   );
   create index on sessions (user_id);
 
+  -- attempt_count belongs to the current code. sent_count and failure_count span resends, and each
+  -- counts until its own reset time. A successful sign-in deletes the row.
   create table sign_in_codes (
     user_id uuid primary key references users,
     code_hash text,
     expires_at timestamptz not null,
-    attempt_count integer not null default 0
+    attempt_count integer not null default 0,
+    sent_count integer not null,
+    sent_count_resets_at timestamptz not null,
+    failure_count integer not null default 0,
+    failure_count_resets_at timestamptz not null
   );
 `;

@@ -24,5 +24,9 @@ export interface AccountTables {
     codeHash: string | null;
     expiresAt: string;
     attemptCount: Generated<number>;
+    sentCount: number;
+    sentCountResetsAt: string;
+    failureCount: Generated<number>;
+    failureCountResetsAt: string;
   };
 }

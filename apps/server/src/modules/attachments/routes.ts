@@ -1,6 +1,11 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
-import { UploadRequestSchema, UploadResultSchema, UploadTargetSchema } from '@field-reporting/domain/attachments';
+import {
+  EXTENSION_BY_MIME,
+  UploadRequestSchema,
+  UploadResultSchema,
+  UploadTargetSchema,
+} from '@field-reporting/domain/attachments';
 import { UuidSchema } from '@field-reporting/domain/validation/primitives';
 import * as v from 'valibot';
 import { ApiError } from '../../http/api-error';
@@ -46,6 +51,7 @@ export function registerUploadContentRoute(scope: App, dependencies: Dependencie
     {
       schema: {
         summary: "Send an attachment's bytes, from Upload-Offset onward, to its signed URL",
+        consumes: ['application/octet-stream'],
         params: v.object({ attachmentId: UuidSchema }),
         querystring: v.object({ signature: v.optional(v.string(), '') }),
         headers: v.looseObject({ 'upload-offset': ByteCountHeaderSchema, 'content-length': ByteCountHeaderSchema }),
@@ -71,6 +77,7 @@ export function registerDownloadRoute(app: App, { database, mediaDirectory }: De
       compress: false,
       schema: {
         summary: 'Download an attachment, or the JPEG thumbnail of an image',
+        produces: Object.keys(EXTENSION_BY_MIME),
         params: v.object({ projectId: UuidSchema, attachmentId: UuidSchema }),
         querystring: v.object({ size: v.optional(v.picklist(['thumbnail'])) }),
       },

@@ -1,5 +1,6 @@
 import { type Selectable, sql } from 'kysely';
 import type { Database, Tables } from '../../database/database';
+import { lockUntilCommit } from '../../database/locks';
 import type { Member } from '../auth/caller';
 import { isReadableBy } from '../reports/report-repository';
 
@@ -38,7 +39,7 @@ export async function measureUnclaimedUploads(
   transaction: Database,
   uploaderId: string,
 ): Promise<{ fileCount: number; totalBytes: number }> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`uploads:${uploaderId}`}, 0))`.execute(transaction);
+  await lockUntilCommit(transaction, `uploads:${uploaderId}`);
   return transaction
     .selectFrom('attachments')
     .select([sql<number>`count(*)`.as('fileCount'), sql<number>`coalesce(sum(size_bytes), 0)`.as('totalBytes')])

@@ -27,3 +27,24 @@ export const NOT_A_MEMBER: ErrorDefinition = {
   en: 'You are not a member of this project. Ask your administrator for access.',
   es: 'No eres miembro de este proyecto. Pide acceso a tu administrador.',
 };
+
+export const TOO_MANY_CODES: ErrorDefinition = {
+  code: 'too_many_codes',
+  status: 429,
+  en: 'Several codes have been sent already. Use the latest one, or ask again in 15 minutes.',
+  es: 'Ya se han enviado varios códigos. Usa el último o pide otro dentro de 15 minutos.',
+};
+
+export const SIGN_IN_LOCKED: ErrorDefinition = {
+  code: 'sign_in_locked',
+  status: 429,
+  en: 'Too many wrong codes. Sign-in to this account is paused for up to 24 hours.',
+  es: 'Demasiados códigos incorrectos. El acceso a esta cuenta queda en pausa hasta 24 horas.',
+};
+
+export const MAIL_UNAVAILABLE: ErrorDefinition = {
+  code: 'mail_unavailable',
+  status: 503,
+  en: 'Sign-in service unavailable, try later',
+  es: 'Servicio de acceso no disponible, inténtalo más tarde',
+};

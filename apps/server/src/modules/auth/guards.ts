@@ -23,6 +23,9 @@ declare module 'fastify' {
 export function addSignInGuard(scope: App, { database, jwtSecret }: Dependencies): void {
   scope.decorateRequest('session');
   scope.decorateRequest('caller');
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ accessToken: [] }] };
+  });
   scope.addHook('onRequest', async (request) => {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new ApiError(UNAUTHENTICATED, 'The Authorization header has no bearer token');

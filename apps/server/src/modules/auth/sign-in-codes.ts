@@ -1,36 +1,101 @@
 import { createHmac, randomInt } from 'node:crypto';
 import type { User } from '@field-reporting/domain/auth';
-import { sql } from 'kysely';
+import type { Selectable } from 'kysely';
+import type { Database, Tables } from '../../database/database';
+import { lockUntilCommit } from '../../database/locks';
 import { ApiError } from '../../http/api-error';
 import type { Dependencies } from '../dependencies';
-import { ACCOUNT_NOT_FOUND, INVALID_CODE } from './errors';
+import { INVALID_CODE, MAIL_UNAVAILABLE, SIGN_IN_LOCKED, TOO_MANY_CODES } from './errors';
+import { buildSignInMail } from './sign-in-mail';
 import { findActiveUserByEmail } from './user-repository';
 
-export const CODE_LIFETIME_SECONDS = 600;
+export const CODE_LIFETIME_SECONDS = 10 * 60;
 const MAX_ATTEMPTS_PER_CODE = 5;
+const MAX_SENT_COUNT = 5;
+const SENT_WINDOW_SECONDS = 15 * 60;
+const MAX_FAILURE_COUNT = 20;
+const FAILURE_WINDOW_SECONDS = 24 * 60 * 60;
 
-const SUBJECTS = { en: 'Your sign-in code', es: 'Tu código de acceso' };
+type CodeRow = Selectable<Tables['signInCodes']>;
 
 function hashCode(jwtSecret: string, userId: string, code: string): string {
   return createHmac('sha256', jwtSecret).update(`sign-in-code:${userId}:${code}`).digest('hex');
 }
 
-export async function sendSignInCode({ database, mailer, jwtSecret }: Dependencies, email: string): Promise<void> {
-  const user = await findActiveUserByEmail(database, email);
-  if (!user) throw new ApiError(ACCOUNT_NOT_FOUND, 'No active account has this email');
+function getTimestampAfter(seconds: number): string {
+  return new Date(Date.now() + seconds * 1000).toISOString();
+}
 
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const row = {
-    codeHash: hashCode(jwtSecret, user.id, code),
-    expiresAt: sql<string>`now() + make_interval(secs => ${CODE_LIFETIME_SECONDS})`,
-    attemptCount: 0,
-  };
-  await database
+function isFuture(timestamp: string): boolean {
+  return Date.parse(timestamp) > Date.now();
+}
+
+/** Serialises the user's sign-in requests across processes, so that parallel ones cannot exceed a limit. */
+async function lockCodeRow(transaction: Database, userId: string): Promise<CodeRow | undefined> {
+  await lockUntilCommit(transaction, `sign-in:${userId}`);
+  return transaction.selectFrom('signInCodes').selectAll().where('userId', '=', userId).executeTakeFirst();
+}
+
+function checkFailureCount(row: CodeRow | undefined): void {
+  if (row && row.failureCount >= MAX_FAILURE_COUNT && isFuture(row.failureCountResetsAt)) {
+    throw new ApiError(
+      SIGN_IN_LOCKED,
+      `${row.failureCount} wrong codes lock sign-in until ${row.failureCountResetsAt}`,
+    );
+  }
+}
+
+async function replaceCode(transaction: Database, userId: string, codeHash: string): Promise<void> {
+  const previous = await lockCodeRow(transaction, userId);
+  checkFailureCount(previous);
+  const sends =
+    previous && isFuture(previous.sentCountResetsAt)
+      ? { sentCount: previous.sentCount + 1, sentCountResetsAt: previous.sentCountResetsAt }
+      : { sentCount: 1, sentCountResetsAt: getTimestampAfter(SENT_WINDOW_SECONDS) };
+  if (sends.sentCount > MAX_SENT_COUNT) {
+    throw new ApiError(TOO_MANY_CODES, `The limit of ${MAX_SENT_COUNT} codes resets at ${sends.sentCountResetsAt}`);
+  }
+  const failures =
+    previous && isFuture(previous.failureCountResetsAt)
+      ? { failureCount: previous.failureCount, failureCountResetsAt: previous.failureCountResetsAt }
+      : { failureCount: 0, failureCountResetsAt: getTimestampAfter(FAILURE_WINDOW_SECONDS) };
+
+  const expiresAt = getTimestampAfter(CODE_LIFETIME_SECONDS);
+  const row: CodeRow = { userId, codeHash, expiresAt, attemptCount: 0, ...sends, ...failures };
+  await transaction
     .insertInto('signInCodes')
-    .values({ userId: user.id, ...row })
+    .values(row)
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(row))
     .execute();
-  await mailer.sendMail({ to: email, subject: `${SUBJECTS[user.locale]}: ${code}`, text: code });
+}
+
+/** Returns false for a wrong code instead of throwing, so that the failure is committed. */
+async function consumeCode(transaction: Database, userId: string, codeHash: string): Promise<boolean> {
+  const row = await lockCodeRow(transaction, userId);
+  checkFailureCount(row);
+  if (!row || !isFuture(row.expiresAt) || row.attemptCount >= MAX_ATTEMPTS_PER_CODE) return false;
+
+  if (row.codeHash === codeHash) {
+    await transaction.deleteFrom('signInCodes').where('userId', '=', userId).execute();
+    return true;
+  }
+  await transaction
+    .updateTable('signInCodes')
+    .set({ attemptCount: row.attemptCount + 1, failureCount: row.failureCount + 1 })
+    .where('userId', '=', userId)
+    .execute();
+  return false;
+}
+
+export async function sendSignInCode({ database, mailer, jwtSecret }: Dependencies, user: User): Promise<void> {
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const codeHash = hashCode(jwtSecret, user.id, code);
+  await database.transaction().execute((transaction) => replaceCode(transaction, user.id, codeHash));
+  try {
+    await mailer.sendMail(buildSignInMail(user, code, CODE_LIFETIME_SECONDS / 60));
+  } catch (cause) {
+    throw new ApiError(MAIL_UNAVAILABLE, 'The SMTP server did not accept the sign-in mail', {}, { cause });
+  }
 }
 
 export async function redeemSignInCode(
@@ -39,20 +104,12 @@ export async function redeemSignInCode(
   code: string,
 ): Promise<User> {
   const user = await findActiveUserByEmail(database, email);
-  if (!user) throw new ApiError(INVALID_CODE, 'code is wrong, expired or used');
-
-  const attempt = await database
-    .updateTable('signInCodes')
-    .set({
-      attemptCount: sql`attempt_count + 1`,
-      codeHash: sql`nullif(code_hash, ${hashCode(jwtSecret, user.id, code)})`,
-    })
-    .where('userId', '=', user.id)
-    .where('codeHash', 'is not', null)
-    .where('expiresAt', '>', sql<string>`now()`)
-    .where('attemptCount', '<', MAX_ATTEMPTS_PER_CODE)
-    .returning('codeHash')
-    .executeTakeFirst();
-  if (attempt?.codeHash !== null) throw new ApiError(INVALID_CODE, 'code is wrong, expired or used');
-  return user;
+  if (user) {
+    const codeHash = hashCode(jwtSecret, user.id, code);
+    const isAccepted = await database
+      .transaction()
+      .execute((transaction) => consumeCode(transaction, user.id, codeHash));
+    if (isAccepted) return user;
+  }
+  throw new ApiError(INVALID_CODE, 'code is wrong, expired or used');
 }
