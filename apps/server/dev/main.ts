@@ -9,9 +9,9 @@ import { migrateDatabase } from '../src/database/migrate';
 import { buildLoggerOptions } from '../src/http/logging';
 import { buildRunnerOptions } from '../src/jobs/runner';
 import type { Dependencies } from '../src/modules/dependencies';
-import { createStoredWeatherSource } from '../src/modules/weather/stored-weather-source';
 import { consoleMailer } from './console-mailer';
 import { seedDemoData } from './demo-data/seed-demo-data';
+import { createDevWeatherSource } from './fake-weather-source';
 import { buildDatabaseUrl, createDatabaseIfMissing, PostgresUnreachableError } from './local-postgres';
 
 const DATA_DIRECTORY = path.resolve(import.meta.dirname, '../../../.data');
@@ -29,6 +29,7 @@ const {
   HOST = '127.0.0.1',
   PORT = '3000',
   MEDIA_DIRECTORY = path.join(DATA_DIRECTORY, 'media'),
+  PUBLIC_URL = `http://localhost:${PORT}`,
 } = process.env;
 
 try {
@@ -43,10 +44,10 @@ const database = connectDatabase(DATABASE_URL);
 const dependencies: Dependencies = {
   database,
   mailer: consoleMailer,
-  weatherSource: createStoredWeatherSource(database),
+  weatherSource: createDevWeatherSource(database),
   mediaDirectory: MEDIA_DIRECTORY,
   jwtSecret: loadSigningKey(),
-  publicUrl: `http://localhost:${PORT}`,
+  publicUrl: PUBLIC_URL,
 };
 await migrateDatabase(database);
 
