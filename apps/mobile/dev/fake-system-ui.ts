@@ -12,6 +12,7 @@ export class FakeSystemUi {
   readonly sharedTexts: string[] = [];
   readonly sharedFileUris: string[] = [];
   readonly openedFileNames: string[] = [];
+  readonly dialedNumbers: string[] = [];
   settingsOpenCount = 0;
 
   constructor(
@@ -38,6 +39,7 @@ export class FakeSystemUi {
         shareFile: (uri) => Promise.resolve(void this.sharedFileUris.push(uri)),
         openFile: (_uri, _mime, fileName) => Promise.resolve(void this.openedFileNames.push(fileName)),
       },
+      dialPhoneNumber: (phoneNumber) => Promise.resolve(void this.dialedNumbers.push(phoneNumber)),
       openSystemSettings: () => Promise.resolve(void this.settingsOpenCount++),
       playHaptic: () => undefined,
       applyNativeTheme: () => undefined,

@@ -52,6 +52,7 @@ export interface Adapters extends ServiceAdapters {
   imageResizer: ImageResizer;
   gps: Gps;
   sharing: Sharing;
+  dialPhoneNumber: (phoneNumber: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
   playHaptic: (kind: 'selection' | 'success' | 'error') => void;
   /** Makes native dialogs, pickers and the keyboard follow the chosen theme. */

@@ -1,7 +1,27 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
 import type { ReactElement } from 'react';
+import { isImageMime } from '../../services/attachments/file-rules';
+import { Column } from '../../ui/layout';
+import { DocumentRow } from './document-row';
+import { PhotoGrid } from './photo-grid';
 
-/** Read-only attachments, from this phone where it has the file, and otherwise from the server. */
-export function AttachmentGallery(_props: { attachments: Attachment[] }): ReactElement | null {
-  return null; // TODO
+interface Props {
+  attachments: Attachment[];
+  /** Adds a remove button to each attachment. `name` is what the user knows it by. */
+  onRemove?: (attachmentId: string, name: string) => void;
+}
+
+/** Photos and documents, from this phone where it has the file, and otherwise from the server. */
+export function AttachmentGallery({ attachments, onRemove }: Props): ReactElement | null {
+  if (attachments.length === 0) return null;
+  const photos = attachments.filter(({ mime }) => isImageMime(mime));
+  const documents = attachments.filter(({ mime }) => !isImageMime(mime));
+  return (
+    <Column gap="sm">
+      {photos.length > 0 && <PhotoGrid photos={photos} onRemove={onRemove} />}
+      {documents.map((document) => (
+        <DocumentRow key={document.id} document={document} onRemove={onRemove} />
+      ))}
+    </Column>
+  );
 }
