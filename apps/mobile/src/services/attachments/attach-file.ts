@@ -1,9 +1,15 @@
-import { type AttachmentKind, EXTENSION_BY_MIME, MAX_ATTACHMENT_BYTES } from '@field-reporting/domain/attachments';
+import {
+  type Attachment,
+  type AttachmentKind,
+  EXTENSION_BY_MIME,
+  MAX_ATTACHMENT_BYTES,
+} from '@field-reporting/domain/attachments';
 import { insertAttachment, listAttachments } from '../../database/attachments';
 import type { LocalAttachment } from '../../database/user-database';
 import type { ImageResizer, PickedFile } from '../../platform/media-adapters';
 import type { UserContext } from '../user-context';
 import { awaitWithTimeout } from './await-with-timeout';
+import { loadAttachmentPath } from './downloads';
 import { type AllowedMime, calculatePhotoSize, findAllowedMime, isImageMime, normalizeFileName } from './file-rules';
 import { getAttachmentDirectory } from './storage';
 
@@ -97,4 +103,18 @@ export async function copyAttachments(
     copyIds.push(copy.id);
   }
   return copyIds;
+}
+
+/** Gives `reportId` its own copy of another report's attachment, which is downloaded if this phone lacks it. */
+export async function copyAttachment(
+  context: UserContext,
+  { projectId, attachment }: { projectId: string; attachment: Attachment },
+  reportId: string,
+): Promise<LocalAttachment> {
+  const { files } = context.adapters;
+  const { kind, fileName, mime, sizeBytes } = attachment;
+  const sourcePath = await loadAttachmentPath(context, { projectId, attachment, size: 'original' });
+  const sha256 = await files.calculateSha256(files.getUri(sourcePath));
+  const values = { reportId, kind, fileName, mime, sizeBytes, sha256 };
+  return storeAttachment(context, values, (path) => files.copyFile(sourcePath, path));
 }

@@ -25,8 +25,8 @@ async function limitDownloadedOriginals(files: FileStore, directory: string): Pr
   if (fileNames.length >= MAX_DOWNLOADED_ORIGINAL_COUNT) await deleteFiles(files, directory, fileNames);
 }
 
-/** Returns the URI of the user's own file, or else of the server's, which is downloaded once and kept for offline use. */
-export async function loadAttachmentUri(
+/** Returns the path of the user's own file, or else of the server's, which is downloaded once and kept for offline use. */
+export async function loadAttachmentPath(
   { user, database, api, adapters: { files } }: UserContext,
   { projectId, attachment, size, signal }: AttachmentRequest,
 ): Promise<string> {
@@ -34,8 +34,7 @@ export async function loadAttachmentUri(
   const downloadPath = `${directory}/${attachment.id}.${size}`;
   const ownPaths = (await listAttachments(database, [attachment.id])).map(({ path }) => path);
   for (const path of [...ownPaths, downloadPath]) {
-    const uri = files.getUri(path);
-    if (await files.getSizeBytes(uri)) return uri;
+    if (await files.getSizeBytes(files.getUri(path))) return path;
   }
 
   const bytes = await api.downloadFile({
@@ -46,7 +45,11 @@ export async function loadAttachmentUri(
   });
   if (size === 'original') await limitDownloadedOriginals(files, directory);
   await files.moveFromCache(files.writeCacheFile(bytes), downloadPath);
-  return files.getUri(downloadPath);
+  return downloadPath;
+}
+
+export async function loadAttachmentUri(context: UserContext, request: AttachmentRequest): Promise<string> {
+  return context.adapters.files.getUri(await loadAttachmentPath(context, request));
 }
 
 export async function deleteProjectDownloads({ user, adapters }: UserContext, projectId: string): Promise<void> {
