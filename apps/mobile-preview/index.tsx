@@ -5,24 +5,30 @@ import { App } from '@field-reporting/mobile/src/app';
 import { createServiceLoader } from '@field-reporting/mobile/src/services/app-services';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { ControlBar } from './src/control-bar';
+import { createPersistentOpener, restoreFilesAndKeychain } from './src/persistence';
 
-const apiPort = Number(new URLSearchParams(location.search).get('apiPort') ?? 3000);
-const device = new FakeDevice(`http://127.0.0.1:${apiPort}`, (url, init) => fetch(url, init));
+const searchParams = new URLSearchParams(location.search);
+const apiUrl = `http://127.0.0.1:${Number(searchParams.get('apiPort') ?? 3000)}`;
+
+const device = new FakeDevice(apiUrl, (url, init) => fetch(url, init));
 device.languageTag = navigator.language;
 addEventListener('online', () => device.network.setConnected(true));
 addEventListener('offline', () => device.network.setConnected(false));
+addEventListener('visibilitychange', () => device.isForeground.setValue(!document.hidden));
 
 const systemUi = new FakeSystemUi(device);
-const adapters = systemUi.createAdapters();
+const adapters = { ...systemUi.createAdapters(), openSqlite: createPersistentOpener(device) };
 const loadServices = createServiceLoader(adapters);
 
 function Preview(): ReactElement {
   return (
     <>
+      {!searchParams.has('hideControls') && <ControlBar device={device} systemUi={systemUi} />}
       <App adapters={adapters} loadServices={loadServices} />
       <FakeDialogHost dialogs={systemUi.dialogs} />
     </>
   );
 }
 
-registerRootComponent(Preview);
+void restoreFilesAndKeychain(device).then(() => registerRootComponent(Preview));

@@ -43,7 +43,7 @@ async function captureVariant(variant: (typeof VARIANTS)[number]): Promise<void>
     for (const [name, runScenario] of scenarios) {
       const page = await browser.newPage({ ...variant, deviceScaleFactor: 2 });
       page.on('pageerror', (error) => console.error(error));
-      await page.goto(`${preview.url}/?apiPort=${new URL(server.url).port}`);
+      await page.goto(`${preview.url}/?hideControls&apiPort=${new URL(server.url).port}`);
       const previewPage = new PreviewPage(page, t, { serverOutputFile: server.outputFile, getScreenshotPath });
       await runScenario(previewPage).catch(async (error: unknown) => {
         console.error(`Scenario ${name} failed:`, error);
