@@ -38,4 +38,4 @@ export type Account = v.InferOutput<typeof AccountSchema>;
 
 export const MembershipInputSchema = v.object({ userIds: createIdListSchema(1, MAX_BATCH_SIZE), role: RoleSchema });
 
-export const NewMemberSchema = v.object({ account: AccountInputSchema, role: RoleSchema });
+export const NewMemberSchema = v.intersect([AccountInputSchema, v.object({ role: RoleSchema })]);

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MAX_POINT_COUNT } from '../reports/inspection-report';
 import { createMessage } from '../validation/messages';
 import {
   createIdListSchema,
@@ -11,9 +12,11 @@ import {
 import { createAdminMessage } from './messages';
 import { MAX_BATCH_SIZE, RecordIdsSchema } from './records';
 
-const MAX_POINT_COUNT = 200;
-
-export const PointLabelSchema = createTextSchema(1, 500);
+/** A label is one line, because the console edits a checklist as one point per line. */
+export const PointLabelSchema = v.pipe(
+  createTextSchema(1, 500),
+  v.transform((label) => label.replace(/\s+/g, ' ')),
+);
 const AssigneeIdsSchema = createIdListSchema(0, MAX_BATCH_SIZE);
 
 export const ChecklistInputSchema = v.object({

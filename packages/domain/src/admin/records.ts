@@ -19,6 +19,8 @@ export type DateRange = v.InferOutput<typeof DateRangeSchema>;
 export const CreatedIdSchema = v.object({ id: v.string() });
 export const CreatedIdsSchema = v.object({ ids: v.array(v.string()) });
 
-export function createListSchema<Item>(itemSchema: v.GenericSchema<Item>): v.GenericSchema<{ items: Item[] }> {
+export function createListSchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, { items: Item[] }> {
   return v.object({ items: v.array(itemSchema) });
 }
