@@ -1,0 +1,19 @@
+import { EmptyState } from '@mantine/core';
+import type { TablerIcon } from '@tabler/icons-react';
+import type { ReactNode } from 'react';
+
+interface EmptyListProps {
+  icon: TablerIcon;
+  title: string;
+  /** Names the next step. */
+  hint: string;
+  children?: ReactNode;
+}
+
+export function EmptyList({ icon: Icon, title, hint, children }: EmptyListProps): ReactNode {
+  return (
+    <EmptyState px="md" py={56} variant="light" icon={<Icon stroke={1.25} />} title={title} description={hint}>
+      {children && <EmptyState.Actions>{children}</EmptyState.Actions>}
+    </EmptyState>
+  );
+}

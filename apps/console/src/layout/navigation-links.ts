@@ -1,0 +1,45 @@
+import type { User } from '@field-reporting/domain/auth';
+import {
+  IconAddressBook,
+  IconHistory,
+  IconLayoutDashboard,
+  IconBuildingWindTurbine,
+  type TablerIcon,
+} from '@tabler/icons-react';
+import type { ParseKeys } from 'i18next';
+import type { ConsoleProject } from '../api/projects';
+import { DAILY_SECTIONS, SECTION_ICONS, SETUP_SECTIONS } from '../pages/projects/sections';
+
+export interface NavigationLink {
+  path: string;
+  labelKey: ParseKeys;
+  icon: TablerIcon;
+  /** The link is current only on its own path, and not on those below it. */
+  isExact?: boolean;
+}
+
+export function listProjectLinks(user: User, project: ConsoleProject): NavigationLink[] {
+  const projectPath = `/projects/${project.id}`;
+  const links: NavigationLink[] = [
+    { path: projectPath, labelKey: 'navigation.overview', icon: IconLayoutDashboard, isExact: true },
+  ];
+  if (user.isAdmin) {
+    for (const section of [...SETUP_SECTIONS, ...DAILY_SECTIONS]) {
+      links.push({ path: `${projectPath}/${section}`, labelKey: `${section}.title`, icon: SECTION_ICONS[section] });
+    }
+  }
+  return links;
+}
+
+export function listOrganisationLinks(user: User): NavigationLink[] {
+  const links: NavigationLink[] = [
+    { path: '/', labelKey: 'projects.title', icon: IconBuildingWindTurbine, isExact: true },
+  ];
+  if (user.isAdmin) {
+    links.push(
+      { path: '/people', labelKey: 'people.title', icon: IconAddressBook },
+      { path: '/access-log', labelKey: 'accessLog.title', icon: IconHistory },
+    );
+  }
+  return links;
+}
