@@ -4,7 +4,7 @@ import {
   EXTENSION_BY_MIME,
   MAX_ATTACHMENT_BYTES,
 } from '@field-reporting/domain/attachments';
-import { insertAttachment, listAttachments } from '../../database/attachments';
+import { insertAttachment } from '../../database/attachments';
 import type { LocalAttachment } from '../../database/user-database';
 import type { ImageResizer, PickedFile } from '../../platform/media-adapters';
 import type { UserContext } from '../user-context';
@@ -87,22 +87,6 @@ export async function attachDocument(
   if (mime) return attachCachedFile(context, reportId, { ...file, mime, kind: 'document' });
   if (file.mime && isImageMime(file.mime)) return attachPhoto(context, imageResizer, reportId, file);
   throw new FileRejectedError('unsupported_type', `mime ${file.mime} is not allowed`);
-}
-
-/** Gives `reportId` its own copy of each attachment that is on this phone, and returns the ids of the copies. */
-export async function copyAttachments(
-  context: UserContext,
-  attachmentIds: string[],
-  reportId: string,
-): Promise<string[]> {
-  const { files } = context.adapters;
-  const copyIds = [];
-  for (const source of await listAttachments(context.database, attachmentIds)) {
-    if ((await files.getSizeBytes(files.getUri(source.path))) === null) continue;
-    const copy = await storeAttachment(context, { ...source, reportId }, (path) => files.copyFile(source.path, path));
-    copyIds.push(copy.id);
-  }
-  return copyIds;
 }
 
 /** Gives `reportId` its own copy of another report's attachment, which is downloaded if this phone lacks it. */
