@@ -1,6 +1,13 @@
 import type { Report } from '@field-reporting/domain/reports/report';
 import { buildSearchText } from '@field-reporting/domain/reports/search-text';
-import { SYNC_LIST_NAMES, type SyncListName, type SyncPage } from '@field-reporting/domain/sync';
+import {
+  type Fragment,
+  SYNC_ITEM_SCHEMAS,
+  SYNC_LIST_NAMES,
+  type SyncListName,
+  type SyncPage,
+} from '@field-reporting/domain/sync';
+import * as v from 'valibot';
 import type { Database } from './user-database';
 
 const TABLE_BY_LIST = {
@@ -9,6 +16,7 @@ const TABLE_BY_LIST = {
   activities: 'activities',
   manifests: 'manifests',
   inspections: 'inspections',
+  actions: 'actions',
   'event-summaries': 'eventSummaries',
   reports: 'reports',
 } as const satisfies Record<SyncListName, string>;
@@ -49,28 +57,52 @@ export async function beginFullSync(transaction: Database, { projectId, listName
   await deleteCursor(transaction, { projectId, listName });
 }
 
-export async function savePage(
+async function saveItems(
   transaction: Database,
   { projectId, listName }: ListKey,
-  page: SyncPage,
-  isFullSync: boolean,
+  items: SyncPage['items'],
 ): Promise<void> {
-  const table = TABLE_BY_LIST[listName];
-  const rows = page.items.map((item) => ({
+  const rows = items.map((item) => ({
     projectId,
     id: item.id,
     isStale: 0,
     data: JSON.stringify(item),
     ...(listName === 'reports' && { searchText: buildSearchText(item as Report) }),
   }));
-  if (rows.length > 0) await transaction.replaceInto(table).values(rows).execute();
-  if (page.removedIds.length > 0)
-    await transaction.deleteFrom(table).where('projectId', '=', projectId).where('id', 'in', page.removedIds).execute();
-  if (isFullSync && !page.hasMore)
-    await transaction.deleteFrom(table).where('projectId', '=', projectId).where('isStale', '=', 1).execute();
+  if (rows.length > 0) await transaction.replaceInto(TABLE_BY_LIST[listName]).values(rows).execute();
+}
+
+/** Saves the item that `fragment` completes. Until then, returns the item's text so far. */
+async function appendFragment(transaction: Database, key: ListKey, fragment: Fragment): Promise<string> {
+  const saved = await transaction
+    .selectFrom('syncCursors')
+    .select('partialItem')
+    .where('projectId', '=', key.projectId)
+    .where('listName', '=', key.listName)
+    .executeTakeFirst();
+  const itemJson = saved && !fragment.isFirst ? saved.partialItem + fragment.text : fragment.text;
+  if (!fragment.isLast) return itemJson;
+  await saveItems(transaction, key, [v.parse(SYNC_ITEM_SCHEMAS[key.listName], JSON.parse(itemJson))]);
+  return '';
+}
+
+export async function savePage(
+  transaction: Database,
+  key: ListKey,
+  page: SyncPage,
+  isFullSync: boolean,
+): Promise<void> {
+  const { projectId, listName } = key;
+  await saveItems(transaction, key, page.items);
+  const partialItem = page.fragment ? await appendFragment(transaction, key, page.fragment) : '';
+
+  const deleteQuery = transaction.deleteFrom(TABLE_BY_LIST[listName]).where('projectId', '=', projectId);
+  if (page.removedIds.length > 0) await deleteQuery.where('id', 'in', page.removedIds).execute();
+  if (isFullSync && !page.hasMore) await deleteQuery.where('isStale', '=', 1).execute();
+
   await transaction
     .replaceInto('syncCursors')
-    .values({ projectId, listName, cursor: page.cursor, isFullSync: Number(isFullSync && page.hasMore) })
+    .values({ projectId, listName, cursor: page.cursor, isFullSync: Number(isFullSync && page.hasMore), partialItem })
     .execute();
 }
 

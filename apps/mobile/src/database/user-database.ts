@@ -1,4 +1,5 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
+import type { ActionStatus, CorrectiveAction } from '@field-reporting/domain/follow-up/action';
 import type { Inspection, Manifest, PlannedActivity } from '@field-reporting/domain/plans';
 import type { Location, Project, ProjectMember } from '@field-reporting/domain/projects';
 import type { DraftContent } from '@field-reporting/domain/reports/draft-content';
@@ -92,7 +93,14 @@ export interface UserTables {
     syncedAt: string | null;
     data: Json<Project>;
   };
-  syncCursors: { projectId: string; listName: SyncListName; cursor: string; isFullSync: number };
+  syncCursors: {
+    projectId: string;
+    listName: SyncListName;
+    cursor: string;
+    isFullSync: number;
+    /** The fragments received so far of an item that is too large for one page. */
+    partialItem: Generated<string>;
+  };
   weatherCache: { projectId: string; checkedAtMs: number; data: Json<Weather> };
   locations: SyncedColumns<Location>;
   members: SyncedColumns<ProjectMember>;
@@ -107,6 +115,10 @@ export interface UserTables {
     state: GeneratedAlways<Inspection['state']>;
   };
   inspectionPoints: { projectId: string; inspectionId: string; id: string; result: PointResult; ncrCount: number };
+  actions: SyncedColumns<CorrectiveAction> & {
+    dueDate: GeneratedAlways<string>;
+    status: GeneratedAlways<ActionStatus>;
+  };
   eventSummaries: SyncedColumns<EventSummary> & { occurredAt: GeneratedAlways<string> };
   reports: SyncedColumns<Report> & {
     type: GeneratedAlways<ReportType>;

@@ -85,6 +85,7 @@ const SYNCED_DATA: Migration = [
     list_name text not null,
     cursor text not null,
     is_full_sync integer not null,
+    partial_item text not null default '',
     primary key (project_id, list_name)
   )`,
   `create table weather_cache (project_id text primary key, checked_at_ms integer not null, data text not null)`,
@@ -100,6 +101,7 @@ const SYNCED_DATA: Migration = [
     assignee_ids: 'assigneeIds',
     state: 'state',
   }),
+  createSyncedTable('actions', { due_date: 'dueDate', status: 'status' }),
   createSyncedTable('event_summaries', { occurred_at: 'occurredAt' }),
   createSyncedTable('reports', {
     type: 'type',

@@ -29,3 +29,13 @@ export function writeToProject<Result>(
     .transaction()
     .execute(async (transaction) => writeRows(transaction, await advanceChangeSequence(transaction, projectId)));
 }
+
+/** Returns the sequence of the project's last committed write. */
+export async function readChangeSequence(database: Database, projectId: string): Promise<number> {
+  const { changeSequence } = await database
+    .selectFrom('projectCounters')
+    .select('changeSequence')
+    .where('projectId', '=', projectId)
+    .executeTakeFirstOrThrow();
+  return changeSequence;
+}

@@ -1,4 +1,6 @@
+import { sendAlertMailJob } from '../modules/alerts/alert-mail';
 import { removeAbandonedUploadsJob } from '../modules/attachments/remove-abandoned-uploads';
+import { queueDueActionMailsJob, sendActionMailJob } from '../modules/follow-up/action-mail';
 import type { Job } from './job';
 
-export const JOBS: Job[] = [removeAbandonedUploadsJob];
+export const JOBS: Job[] = [removeAbandonedUploadsJob, sendAlertMailJob, sendActionMailJob, queueDueActionMailsJob];

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { AttachmentSchema } from '../attachments';
+import { FollowUpSchema } from '../follow-up/follow-up';
 import { type ReportType, TypedContentSchema } from './report-content';
 
 /** What became of a report on the server. It is separate from the phone's delivery state. */
@@ -39,9 +40,27 @@ export const ReportSchema = v.intersect([
     labels: v.record(v.string(), v.string()),
     attachments: v.array(AttachmentSchema),
     status: v.picklist(REPORT_STATUSES),
+    followUp: FollowUpSchema,
     replacesReportId: v.nullable(v.string()),
-    /** On a work log, the daily HSE reports that cover its hours. */
+    replacedByReportId: v.nullable(v.string()),
+    /** On a work log, the daily HSE reports that cover its hours, or those of a work log that it replaces. */
     dailyReportIds: v.array(v.string()),
   }),
 ]);
 export type Report = v.InferOutput<typeof ReportSchema>;
+
+const ReportRevisionSchema = v.intersect([
+  TypedContentSchema,
+  v.object({
+    revision: v.number(),
+    submittedAt: v.string(),
+    receivedAt: v.string(),
+    labels: v.record(v.string(), v.string()),
+    attachments: v.array(AttachmentSchema),
+  }),
+]);
+export type ReportRevision = v.InferOutput<typeof ReportRevisionSchema>;
+
+/** `revisions` is in ascending order, and ends with the current one. */
+export const ReportDetailSchema = v.intersect([ReportSchema, v.object({ revisions: v.array(ReportRevisionSchema) })]);
+export type ReportDetail = v.InferOutput<typeof ReportDetailSchema>;

@@ -11,6 +11,8 @@ import {
 import { MAX_POINT_COUNT } from './inspection-report';
 import type { ReportType } from './report-content';
 
+export const RevisionSchema = createIntegerSchema(1, 1_000_000);
+
 const SubmittedAttachmentSchema = v.object({
   id: UuidSchema,
   key: createTextSchema(1, 200),
@@ -33,7 +35,7 @@ export interface Submission {
   submittedAt: string;
   content: unknown;
   attachments: SubmittedAttachment[];
-  /** The returned report that this one corrects. */
+  /** The author's returned report that this one corrects. Only the first revision to arrive sets it. */
   replacesReportId: string | null;
 }
 
@@ -43,7 +45,7 @@ export function createSubmissionSchema(
 ): v.GenericSchema<unknown, Submission> {
   const maxAttachmentCount = type === 'inspection' ? MAX_ATTACHMENT_COUNT * MAX_POINT_COUNT : MAX_ATTACHMENT_COUNT;
   return v.object({
-    revision: createIntegerSchema(1, 1_000_000),
+    revision: RevisionSchema,
     submittedAt: TimestampSchema,
     content: contentSchema,
     attachments: v.optional(createAttachmentListSchema(maxAttachmentCount), []),

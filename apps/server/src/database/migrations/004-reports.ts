@@ -1,5 +1,6 @@
 export const reportsMigration = `
   -- reader_ids holds who reads the report whatever their role: its author and a work log's team.
+  -- predecessor_ids is the whole chain of replaces_report_id.
   create table reports (
     id uuid primary key,
     project_id uuid not null references projects,
@@ -11,12 +12,17 @@ export const reportsMigration = `
     location_id uuid references locations,
     status text not null,
     replaces_report_id uuid references reports,
+    predecessor_ids uuid[] not null default '{}',
     reader_ids uuid[] not null,
     former_reader_ids uuid[] not null default '{}',
     change_sequence bigint not null,
     unique (project_id, report_number)
   );
   create index on reports (project_id, change_sequence, id);
+  create index on reports (project_id, type, date);
+  -- A technician's first sync finds their few reports without scanning the project's.
+  create index on reports using gin (reader_ids, former_reader_ids) with (fastupdate = off);
+  create unique index on reports (replaces_report_id) where replaces_report_id is not null;
   create unique index reports_daily_key on reports (project_id, date, author_id)
     where type = 'daily_hse' and status not in ('replaced', 'voided');
 

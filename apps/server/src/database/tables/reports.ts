@@ -1,13 +1,16 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
+import type { Injury } from '@field-reporting/domain/follow-up/injuries';
 import type { DailyHse } from '@field-reporting/domain/reports/daily-hse';
 import type { PointAnswer } from '@field-reporting/domain/reports/inspection-report';
 import type { Ncr } from '@field-reporting/domain/reports/ncr';
-import type { QhsseEvent } from '@field-reporting/domain/reports/qhsse-event';
+import type { EventType, QhsseEvent } from '@field-reporting/domain/reports/qhsse-event';
 import type { Labels } from '@field-reporting/domain/reports/references';
 import type { ReportStatus } from '@field-reporting/domain/reports/report';
 import type { ReportContent, ReportType } from '@field-reporting/domain/reports/report-content';
 import type { WorkLog } from '@field-reporting/domain/reports/work-log';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { ColumnType, Generated, JSONColumnType } from 'kysely';
+
+export type NullableJsonColumn<Value> = ColumnType<Value | null, string | null, string | null>;
 
 interface ReportKeyColumns {
   reportId: string;
@@ -26,6 +29,11 @@ export interface ReportTables {
     locationId: string | null;
     status: ReportStatus;
     replacesReportId: string | null;
+    predecessorIds: Generated<string[]>;
+    rootCause: string | null;
+    correctedEventType: EventType | null;
+    isHighPotential: Generated<boolean>;
+    injuries: NullableJsonColumn<Injury[]>;
     readerIds: string[];
     formerReaderIds: Generated<string[]>;
     changeSequence: number;

@@ -29,6 +29,7 @@ async function loadPoints(database: Database, inspectionIds: string[]): Promise<
     .where('inspectionId', 'in', inspectionIds)
     .where('isArchived', '=', false)
     .orderBy('order')
+    .orderBy('id')
     .execute();
   return points.map((point) => {
     const { result = 'pending', comment = '', attachmentIds = [] } = findWorstFinding(point.findings) ?? {};

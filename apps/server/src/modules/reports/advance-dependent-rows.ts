@@ -1,5 +1,6 @@
 import { listReferences } from '@field-reporting/domain/reports/references';
 import type { TypedContent } from '@field-reporting/domain/reports/report-content';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 
 /**
@@ -27,7 +28,9 @@ export async function advanceDependentRows(
       .updateTable('reports')
       .set({ changeSequence })
       .where('projectId', '=', projectId)
-      .where('id', 'in', workLogIds)
+      .where(
+        sql<boolean>`(id = any(${workLogIds}) or replaces_report_id is not null and predecessor_ids && ${workLogIds})`,
+      )
       .execute();
   }
 }

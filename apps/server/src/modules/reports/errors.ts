@@ -41,3 +41,10 @@ export const REPORT_NOT_REPLACEABLE: ErrorDefinition = {
   en: 'The report that this one corrects is no longer waiting for a correction.',
   es: 'El informe que este corrige ya no está pendiente de corrección.',
 };
+
+export const REPORT_NOT_FOUND: ErrorDefinition = {
+  code: 'report_not_found',
+  status: 404,
+  en: 'This report was not found, or your role does not allow you to read it.',
+  es: 'No se ha encontrado este informe, o tu rol no permite leerlo.',
+};

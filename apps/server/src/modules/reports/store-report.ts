@@ -1,20 +1,31 @@
-import { getInitialStatus, type Report } from '@field-reporting/domain/reports/report';
+import type { Attachment } from '@field-reporting/domain/attachments';
+import { getStatusAfterRevision } from '@field-reporting/domain/follow-up/status';
+import { isSeriousEvent } from '@field-reporting/domain/reports/qhsse-event';
+import { getInitialStatus } from '@field-reporting/domain/reports/report';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
 import { sql } from 'kysely';
 import { advanceChangeSequence } from '../../database/change-sequence';
 import type { Database } from '../../database/database';
+import { raiseAlert } from '../alerts/raise-alert';
 import type { Member } from '../auth/caller';
 import { advanceDependentRows } from './advance-dependent-rows';
+import { inheritFollowUp, withdrawPredecessor } from './replace-report';
 import { issueReportNumber } from './report-numbers';
+import type { StoredReport } from './report-repository';
 import { deleteTypedRows, insertTypedRows } from './typed-tables';
 import type { ValidReport } from './validate-submission';
+
+export type CompleteReport = ValidReport & { attachments: Attachment[] };
 
 function listReaderIds(author: Member, { type, content }: ValidReport): string[] {
   return type === 'work_log' ? [author.userId, ...content.memberIds] : [author.userId];
 }
 
-/** Writes the bulk of a report, which needs no lock on the project's counter. Returns `receivedAt`. */
-async function insertRevision(transaction: Database, author: Member, report: ValidReport): Promise<string> {
+/** Does the writes that need no lock on the project's counter. Returns `receivedAt`. */
+async function insertRevision(transaction: Database, author: Member, report: CompleteReport): Promise<string> {
+  if (report.type === 'qhsse_event' && isSeriousEvent(report.content)) {
+    await raiseAlert(transaction, { ...report, projectId: author.projectId, authorId: author.userId }, report.content);
+  }
   await insertTypedRows(transaction, author, report.id, report);
   const { receivedAt } = await transaction
     .insertInto('reportRevisions')
@@ -31,12 +42,13 @@ async function insertRevision(transaction: Database, author: Member, report: Val
   return receivedAt;
 }
 
-export async function storeNewReport(transaction: Database, author: Member, report: ValidReport): Promise<Receipt> {
+export async function storeNewReport(transaction: Database, author: Member, report: CompleteReport): Promise<Receipt> {
   const { projectId } = author;
   const { id, type, revision, date, locationId } = report;
   const receivedAt = await insertRevision(transaction, author, report);
 
   const { reportNumber, changeSequence } = await issueReportNumber(transaction, projectId, type);
+  const predecessor = await withdrawPredecessor(transaction, author, report, changeSequence);
   await transaction
     .insertInto('reports')
     .values({
@@ -53,6 +65,7 @@ export async function storeNewReport(transaction: Database, author: Member, repo
       changeSequence,
     })
     .execute();
+  if (predecessor) await inheritFollowUp(transaction, id, predecessor, changeSequence);
   await advanceDependentRows(transaction, projectId, [report], changeSequence);
   return { id, revision, reportNumber, receivedAt };
 }
@@ -60,20 +73,27 @@ export async function storeNewReport(transaction: Database, author: Member, repo
 export async function storeNextRevision(
   transaction: Database,
   author: Member,
-  report: ValidReport,
-  stored: Report,
+  report: CompleteReport,
+  stored: StoredReport,
 ): Promise<Receipt> {
   const { id, type, revision, date, locationId } = report;
   await deleteTypedRows(transaction, id, type);
   const receivedAt = await insertRevision(transaction, author, report);
 
   const changeSequence = await advanceChangeSequence(transaction, author.projectId);
+  // `stored` was read before the counter was locked, and the report may have been replaced since.
+  const { status } = await transaction
+    .selectFrom('reports')
+    .select('status')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
   await transaction
     .updateTable('reports')
     .set({
       revision,
       date,
       locationId,
+      status: getStatusAfterRevision(type, status),
       readerIds: listReaderIds(author, report),
       formerReaderIds: sql`array(select distinct unnest(former_reader_ids || reader_ids))`,
       changeSequence,

@@ -1,17 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Attachment } from '@field-reporting/domain/attachments';
 import { canSubmitReport } from '@field-reporting/domain/permissions';
 import type { InspectionReport } from '@field-reporting/domain/reports/inspection-report';
 import type { Labels } from '@field-reporting/domain/reports/references';
 import { createContentRules, type ReportType, type TypedContent } from '@field-reporting/domain/reports/report-content';
 import { getReportDate } from '@field-reporting/domain/reports/report-summary';
 import type { Submission, SubmittedAttachment } from '@field-reporting/domain/reports/submission';
+import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import { FORBIDDEN } from '../../http/errors';
 import { parseInput } from '../../http/validation';
-import { claimAttachments } from '../attachments/claim-attachments';
 import type { Member } from '../auth/caller';
-import type { Dependencies } from '../dependencies';
 import { ATTACHMENTS_MISMATCH } from './errors';
 import { resolveReferences } from './resolve-references';
 
@@ -26,7 +24,6 @@ export type ValidReport = TypedContent & {
   date: string;
   locationId: string | null;
   labels: Labels;
-  attachments: Attachment[];
 };
 
 function checkPointAttachments({ points }: InspectionReport, attachments: SubmittedAttachment[]): void {
@@ -41,7 +38,7 @@ function checkPointAttachments({ points }: InspectionReport, attachments: Submit
 }
 
 export async function validateSubmission(
-  dependencies: Dependencies,
+  database: Database,
   member: Member,
   submission: ReportSubmission,
 ): Promise<ValidReport> {
@@ -54,8 +51,7 @@ export async function validateSubmission(
   const report = { type, content: parseInput(createContentRules(type, context), submission.content) } as TypedContent;
   if (report.type === 'inspection') checkPointAttachments(report.content, submission.attachments);
 
-  const { labels, locationId } = await resolveReferences(dependencies.database, member, report);
-  const attachments = await claimAttachments(dependencies, member, id, submission.attachments);
+  const { labels, locationId } = await resolveReferences(database, member, report);
   const date = getReportDate(report, context);
-  return { ...report, id, revision, submittedAt, replacesReportId, date, locationId, labels, attachments };
+  return { ...report, id, revision, submittedAt, replacesReportId, date, locationId, labels };
 }

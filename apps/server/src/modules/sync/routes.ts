@@ -7,6 +7,7 @@ import {
 import { ProjectParamsSchema } from '../../http/params';
 import type { App } from '../../http/validation';
 import type { Dependencies } from '../dependencies';
+import { actionList } from './lists/actions';
 import { activityList } from './lists/activities';
 import { eventSummaryList } from './lists/event-summaries';
 import { inspectionList } from './lists/inspections';
@@ -23,6 +24,7 @@ const SYNC_LISTS: Record<SyncListName, SyncList> = {
   activities: activityList,
   manifests: manifestList,
   inspections: inspectionList,
+  actions: actionList,
   'event-summaries': eventSummaryList,
   reports: reportList,
 };
@@ -39,7 +41,7 @@ export function registerSyncRoutes(app: App, { database }: Dependencies): void {
           response: { 200: createSyncPageSchema(listName) },
         },
       },
-      ({ member, query }) => readSyncPage(database, member, SYNC_LISTS[listName], query.since),
+      ({ member, query }) => readSyncPage(database, member, SYNC_LISTS[listName], query),
     );
   }
 }

@@ -6,7 +6,7 @@ export const reportList: SyncList = {
   table: 'reports',
   idColumn: 'id',
   isVisible: isReadableBy,
-  wasEverVisible: (member) => sql`${isReadableBy(member)} or ${member.userId} = any(former_reader_ids)`,
+  wasEverVisible: (member) => sql`${isReadableBy(member)} or former_reader_ids @> ${[member.userId]}`,
   isInFirstSync: (fromDate) => sql`date >= ${fromDate} or status in ('open', 'in_progress', 'returned')`,
-  loadItems: (database, _member, ids) => selectReports(database).where('reports.id', 'in', ids).execute(),
+  loadItems: (database, member, ids) => selectReports(database, member).where('reports.id', 'in', ids).execute(),
 };

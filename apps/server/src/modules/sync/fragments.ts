@@ -1,0 +1,24 @@
+import { createHash } from 'node:crypto';
+import type { Fragment } from '@field-reporting/domain/sync';
+import type { Cursor } from './cursor';
+import { countFittingTexts } from './page-size';
+
+/**
+ * Returns the part of `itemJson` that follows `progress`, and the progress after that part, which is
+ * null after the last one. An item that changed since its previous part starts again.
+ */
+export async function buildNextFragment(
+  itemJson: string,
+  progress: Cursor['fragmentProgress'],
+): Promise<{ fragment: Fragment; fragmentProgress: Cursor['fragmentProgress'] }> {
+  const itemHash = createHash('sha256').update(itemJson).digest('base64url');
+  const start = progress?.itemHash === itemHash ? progress.offset : 0;
+
+  // Splitting by code point keeps surrogate pairs whole.
+  const characters = Array.from(itemJson.slice(start));
+  const text = characters.slice(0, await countFittingTexts(characters)).join('');
+
+  const offset = start + text.length;
+  const isLast = offset >= itemJson.length;
+  return { fragment: { text, isFirst: start === 0, isLast }, fragmentProgress: isLast ? null : { itemHash, offset } };
+}
