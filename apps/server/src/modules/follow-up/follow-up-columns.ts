@@ -2,7 +2,11 @@ import type { CorrectiveAction } from '@field-reporting/domain/follow-up/action'
 import type { FollowUp } from '@field-reporting/domain/follow-up/follow-up';
 import { canReadInjuries } from '@field-reporting/domain/follow-up/rules';
 import type { Role } from '@field-reporting/domain/permissions';
+import type { EventType } from '@field-reporting/domain/reports/qhsse-event';
 import { type RawBuilder, sql } from 'kysely';
+
+/** The type under which an event is shown and counted, in a query that joins `reports` and `qhsse_events`. */
+export const EVENT_TYPE = sql<EventType>`coalesce(reports.corrected_event_type, qhsse_events.type)`;
 
 /** Inside JSON, PostgreSQL would write a timestamp in the session's time zone. */
 function formatTimestampColumn(column: string): RawBuilder<string> {

@@ -5,6 +5,7 @@ import type { Labels } from '@field-reporting/domain/reports/references';
 import { createContentRules, type ReportType, type TypedContent } from '@field-reporting/domain/reports/report-content';
 import { getReportDate } from '@field-reporting/domain/reports/report-summary';
 import type { Submission, SubmittedAttachment } from '@field-reporting/domain/reports/submission';
+import * as v from 'valibot';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import { FORBIDDEN } from '../../http/errors';
@@ -48,7 +49,8 @@ export async function validateSubmission(
   }
 
   const context = { timezone: member.timezone, submittedAt };
-  const report = { type, content: parseInput(createContentRules(type, context), submission.content) } as TypedContent;
+  const { content } = parseInput(v.object({ content: createContentRules(type, context) }), submission);
+  const report = { type, content } as TypedContent;
   if (report.type === 'inspection') checkPointAttachments(report.content, submission.attachments);
 
   const { labels, locationId } = await resolveReferences(database, member, report);

@@ -1,6 +1,7 @@
 import type { EventSummary } from '@field-reporting/domain/reports/qhsse-event';
 import { WITHDRAWN_STATUSES } from '@field-reporting/domain/reports/report';
 import { sql } from 'kysely';
+import { EVENT_TYPE } from '../../follow-up/follow-up-columns';
 import type { SyncList } from '../sync-list';
 
 export const eventSummaryList: SyncList = {
@@ -14,7 +15,7 @@ export const eventSummaryList: SyncList = {
     database
       .selectFrom('reports')
       .innerJoin('qhsseEvents', 'qhsseEvents.reportId', 'reports.id')
-      .select(['id', 'qhsseEvents.type', 'occurredAt', 'locationId'])
+      .select(['id', EVENT_TYPE.as('type'), 'occurredAt', 'locationId'])
       .where('id', 'in', ids)
       .execute(),
 };

@@ -1,3 +1,4 @@
+import { OPEN_STATUSES } from '@field-reporting/domain/reports/open-statuses';
 import { sql } from 'kysely';
 import { isReadableBy, selectReports } from '../../reports/report-repository';
 import type { SyncList } from '../sync-list';
@@ -7,6 +8,6 @@ export const reportList: SyncList = {
   idColumn: 'id',
   isVisible: isReadableBy,
   wasEverVisible: (member) => sql`${isReadableBy(member)} or former_reader_ids @> ${[member.userId]}`,
-  isInFirstSync: (fromDate) => sql`date >= ${fromDate} or status in ('open', 'in_progress', 'returned')`,
+  isInFirstSync: (fromDate) => sql`date >= ${fromDate} or status = any(${OPEN_STATUSES})`,
   loadItems: (database, member, ids) => selectReports(database, member).where('reports.id', 'in', ids).execute(),
 };
