@@ -4,7 +4,7 @@ import type { FollowUpReceipt, FollowUpSubmission } from '@field-reporting/domai
 import type { Selectable } from 'kysely';
 import { advanceChangeSequence } from '../../database/change-sequence';
 import type { Tables } from '../../database/database';
-import { lockId } from '../../database/lock-id';
+import { lockUntilCommit } from '../../database/locks';
 import { ApiError } from '../../http/api-error';
 import { claimAttachments } from '../attachments/claim-attachments';
 import type { Member } from '../auth/caller';
@@ -63,7 +63,7 @@ export function recordEntry(
 ): Promise<FollowUpReceipt> {
   const { reportId, submittedAt, change } = submission;
   return database.transaction().execute(async (transaction) => {
-    await lockId(transaction, entryId);
+    await lockUntilCommit(transaction, entryId);
     const stored = await transaction
       .selectFrom('followUpEntries')
       .selectAll()
@@ -72,7 +72,7 @@ export function recordEntry(
     if (stored) return repeatReceipt(stored, author, submission);
 
     // A new revision takes this lock too. Without it, both could raise the event's alert and deadlock.
-    await lockId(transaction, reportId);
+    await lockUntilCommit(transaction, reportId);
     const storage = { database: transaction, mediaDirectory };
     const attachments = await claimAttachments(storage, author, entryId, submission.attachments, reportId);
 

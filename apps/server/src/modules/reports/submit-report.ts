@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
-import { lockId } from '../../database/lock-id';
+import { lockUntilCommit } from '../../database/locks';
 import { ApiError } from '../../http/api-error';
 import { claimAttachments } from '../attachments/claim-attachments';
 import type { Member } from '../auth/caller';
@@ -33,7 +33,8 @@ export async function submitReport(
   const { id, type, revision, date } = validReport;
   try {
     return await database.transaction().execute(async (transaction) => {
-      await lockId(transaction, id);
+      // The project counter would not serialize two PUTs of one id to different projects.
+      await lockUntilCommit(transaction, id);
       const stored = await findStoredReport(transaction, id);
       if (stored && !isOwnReport(stored, author, type)) {
         throw new ApiError(REPORT_ID_IN_USE, `Report ${id} has another author, project or type`);
