@@ -48,7 +48,10 @@ export const FILE_MESSAGES = {
 };
 
 export const CELL_MESSAGES = {
-  required: { en: 'This cell needs a value.', es: 'Esta celda necesita un valor.' },
+  required: {
+    en: 'This cell is empty. Fill it in, or delete the row if it only has totals, units or notes.',
+    es: 'Esta celda está vacía. Rellénala, o borra la fila si solo tiene totales, unidades o notas.',
+  },
   formulaError: (text: string): Message => ({
     en: `“${text}” is a formula error. Correct the cell.`,
     es: `«${text}» es un error de fórmula. Corrige la celda.`,
@@ -78,16 +81,16 @@ export const CELL_MESSAGES = {
     es: `«${text}» no es una coordenada para esta columna. Escribe grados, como 53,2648.`,
   }),
   invalidDate: (text: string): Message => ({
-    en: `“${text}” is not a date. Write it as 2027-01-31.`,
-    es: `«${text}» no es una fecha. Escríbela como 2027-01-31.`,
+    en: `“${text}” is not a date. Write it as 2027-01-31, or format the cell as a date.`,
+    es: `«${text}» no es una fecha. Escríbela como 2027-01-31, o da formato de fecha a la celda.`,
   }),
   ambiguousDate: (text: string): Message => ({
     en: `“${text}” could start with the day or the month. Choose the date order.`,
     es: `«${text}» puede empezar por el día o por el mes. Elige el orden de la fecha.`,
   }),
   invalidTime: (text: string): Message => ({
-    en: `“${text}” is not a time. Write it as 07:30.`,
-    es: `«${text}» no es una hora. Escríbela como 07:30.`,
+    en: `“${text}” is not a time. Write it as 07:30, or format the cell as a time.`,
+    es: `«${text}» no es una hora. Escríbela como 07:30, o da formato de hora a la celda.`,
   }),
   missingDate: (text: string): Message => ({
     en: `“${text}” has no date. Write it as 2027-01-31 07:30, or add a column named “Date”.`,

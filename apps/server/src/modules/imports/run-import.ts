@@ -23,8 +23,7 @@ export interface ImportRequest extends ImportContext {
 
 async function readFileTable({ kind, bytes, options }: ImportRequest): Promise<Table<string>> {
   if (bytes.length > MAX_IMPORT_BYTES) throw createImportError(FILE_MESSAGES.tooLarge);
-  const importer = IMPORTER_BY_KIND[kind];
-  return importer.readTable?.(bytes, options.encoding) ?? readTable(bytes, importer.columns, options.encoding);
+  return readTable(bytes, IMPORTER_BY_KIND[kind], options.encoding);
 }
 
 function getOutcome({ values, storedValues }: PlannedRecord<unknown>): ImportOutcome {

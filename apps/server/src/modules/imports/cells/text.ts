@@ -46,7 +46,7 @@ export function createChoiceParser<Choice extends string>(
   const labelLists = { en: Object.values(labels.en).join(', '), es: Object.values(labels.es).join(', ') };
 
   return (text) => {
-    const choice = choiceByName.get(normalizeText(text));
+    const choice = choiceByName.get(normalizeText(text).replace(/\.$/, ''));
     if (!choice) throw createImportError(CELL_MESSAGES.unknownChoice(text, labelLists));
     return choice;
   };

@@ -6,7 +6,9 @@ import type { SheetRow } from './sheet';
 export const HEADER_SEARCH_ROWS = 30;
 
 const BRACKETED_UNIT_PATTERN = /[([]([^()[\]]*)[)\]]/;
-const TRAILING_UNIT_PATTERN = / ([°º]?[cf]|km\/?h|kph|m[/p]?s|mph|kn|kts?|knots|nudos|deg|m|ft)$/i;
+// The lookbehind covers field names that have lost their letter case, such as WINDSPEEDKMH.
+const TRAILING_UNIT_PATTERN =
+  /(?<= |max|min|speed|gust|dir|height)([°º]?[cf]|km\/?h|kph|m[/p]?s|mph|kn|kts?|knots|nudos|deg|m|ft)$/i;
 
 export interface Column {
   /** The header in the template and the preview. */

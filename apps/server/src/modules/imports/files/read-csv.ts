@@ -40,7 +40,7 @@ export function readCsvRows(text: string, columns: Column[]): SheetRow[] {
   const [header] = DELIMITERS.flatMap((delimiter) => {
     const match = findHeader(splitRows(text, delimiter, HEADER_SEARCH_ROWS), columns);
     return match ? [{ ...match, delimiter }] : [];
-  }).sort(compareHeaderMatches);
+  }).sort((first, second) => compareHeaderMatches(first, second) || second.row.cells.length - first.row.cells.length);
   if (!header) return [];
 
   const rows = splitRows(text, header.delimiter, HEADER_SEARCH_ROWS + MAX_IMPORT_ROWS + 1);

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 /** Cells to the right of this many columns are not read. */
 export const MAX_COLUMN_COUNT = 250;
 
@@ -9,7 +11,7 @@ export interface SheetRow {
 
 /** Removes what a spreadsheet does not show: control characters, zero-width characters and surplus spaces. */
 export function cleanCellText(text: string): string {
-  return text
+  return stripVTControlCharacters(text)
     .normalize('NFC')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/[^\P{Cc}\n]|[\u200b\u200e\u200f\u202a-\u202e]/gu, '')

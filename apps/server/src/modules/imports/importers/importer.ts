@@ -1,10 +1,10 @@
 import type { AdminProject, LocationInput } from '@field-reporting/domain/admin/projects';
-import type { ImportOptions, TextEncoding } from '@field-reporting/domain/imports';
+import type { ImportOptions } from '@field-reporting/domain/imports';
 import type { Locale } from '@field-reporting/domain/locale';
 import type { Role } from '@field-reporting/domain/permissions';
 import type { Database } from '../../../database/database';
 import type { OrganisationWrite, ProjectWrite } from '../../admin/transactions';
-import type { Column } from '../files/columns';
+import type { TableFormat } from '../files/read-table';
 import type { Cells, Table } from '../files/table';
 
 export interface ImportContext {
@@ -38,10 +38,7 @@ export interface TemplateExamples {
   location: LocationInput;
 }
 
-export interface Importer<Key extends string = string, Values = unknown> {
-  columns: Record<Key, Column>;
-  /** Replaces the reader of CSV and XLSX, for a kind that has other formats too. */
-  readTable?(bytes: Buffer, encoding?: TextEncoding): Promise<Table<Key>>;
+export interface Importer<Key extends string = string, Values = unknown> extends TableFormat<Key> {
   /** Validates the rows and compares them with the stored records. Writes nothing. */
   planImport(database: Database, table: Table<Key>, context: ImportContext): Promise<ImportPlan<Key, Values>>;
   buildTemplateRows(examples: TemplateExamples): Cells<Key>[];

@@ -14,8 +14,8 @@ import { assertNoConflict, getDateRange, groupRows, validateRecord } from './rec
 
 const COLUMNS = {
   vesselName: {
-    header: { en: 'Vessel', es: 'Embarcación' },
-    aliases: ['vessel name', 'boat', 'ship', 'CTV', 'buque', 'barco'],
+    header: { en: 'Vessel', es: 'Buque' },
+    aliases: ['vessel name', 'boat', 'ship', 'CTV', 'embarcación', 'barco'],
     isRequired: true,
   },
   date: {
@@ -36,7 +36,7 @@ const COLUMNS = {
   ...PEOPLE_COLUMNS,
 } satisfies Record<string, Column>;
 
-const EXAMPLE_VESSEL_NAMES = { en: 'Example vessel', es: 'Embarcación de ejemplo' };
+const EXAMPLE_VESSEL_NAMES = { en: 'Example vessel', es: 'Buque de ejemplo' };
 
 function getVoyageKey({ vesselName, departAt }: Pick<ManifestInput, 'vesselName' | 'departAt'>): string {
   return `${departAt} ${normalizeText(vesselName)}`;

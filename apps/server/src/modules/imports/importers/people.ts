@@ -25,7 +25,7 @@ export const NAME_ALIASES = [
 
 export const SURNAME_COLUMN: Column = {
   header: { en: 'Surname', es: 'Apellidos' },
-  aliases: ['last name', 'family name', 'apellido'],
+  aliases: ['last name', 'family name', 'apellido', 'primer apellido', 'apellido 1'],
 };
 
 export const EMAIL_COLUMN: Column = {

@@ -8,9 +8,8 @@ import { listWeatherRecords, saveWeatherRecord } from '../../admin/weather-recor
 import { findDateOrder, parseDate } from '../cells/dates';
 import { assertUnambiguousNumbers, formatNumber, parseNumber } from '../cells/numbers';
 import { allowEmptyCell, requireCell } from '../cells/text';
-import { decodeText } from '../files/decode-text';
-import { readTable } from '../files/read-table';
-import { buildTable, type Cells, type ParsedRow, parseRows, type Table } from '../files/table';
+import { readCsvRows } from '../files/read-csv';
+import { type Cells, type ParsedRow, parseRows, type Table } from '../files/table';
 import { createImportError, mapCollectingIssues } from '../import-error';
 import { WEATHER_MESSAGES } from '../messages';
 import { WEATHER_COLUMNS, type WeatherColumnKey } from '../weather/columns';
@@ -84,10 +83,7 @@ function formatWeather(day: Omit<WeatherDay, 'date'>, locale: Locale): Cells<Wea
 export const weatherImporter: Importer<WeatherColumnKey, WeatherDay> = {
   columns: WEATHER_COLUMNS,
 
-  async readTable(bytes, encoding) {
-    if (!isJson(bytes)) return readTable(bytes, WEATHER_COLUMNS, encoding);
-    return buildTable(readJsonRows(decodeText(bytes, encoding)), WEATHER_COLUMNS);
-  },
+  readTextRows: (text, columns) => (isJson(text) ? readJsonRows(text) : readCsvRows(text, columns)),
 
   async planImport(database, table, { project, locale, options }) {
     const rows = parseDays(table, options).filter(({ values }) => hasWeather(values));

@@ -5,6 +5,8 @@ import { cleanCellText, MAX_COLUMN_COUNT, type SheetRow } from '../files/sheet';
 import { createImportError } from '../import-error';
 import { FILE_MESSAGES, WEATHER_MESSAGES } from '../messages';
 
+const JSON_PREFIX_LENGTH = 200;
+
 type JsonDay = Record<string, unknown>;
 
 const DayListSchema = v.array(v.record(v.string(), v.unknown()));
@@ -12,14 +14,14 @@ const DayListWrapperSchema = v.object({ days: DayListSchema });
 const SingleDaySchema = v.looseObject({ date: v.string() });
 
 const OpenMeteoSchema = v.object({
-  utc_offset_seconds: v.optional(v.number()),
+  utc_offset_seconds: v.optional(v.unknown()),
   daily_units: v.optional(v.record(v.string(), v.string())),
   daily: v.objectWithRest({ time: v.array(v.unknown()) }, v.array(v.unknown())),
 });
 
-/** True if a bracket comes before any letter or digit. This skips spaces and a byte-order mark. */
-export function isJson(bytes: Buffer): boolean {
-  return /^[^\w"]*[[{]/.test(bytes.toString('latin1', 0, 100));
+/** Every weather format in JSON opens an object near its start, which no table does. */
+export function isJson(text: string): boolean {
+  return /^\s*\[?\s*[{\]]|\{\s*"\w+"\s*:/.test(text.slice(0, JSON_PREFIX_LENGTH));
 }
 
 function parseJson(text: string): unknown {
@@ -27,14 +29,14 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch (error) {
     if (!(error instanceof SyntaxError)) throw error;
-    throw createImportError(WEATHER_MESSAGES.invalidJson(error.message));
+    throw createImportError(WEATHER_MESSAGES.invalidJson(error.message.replace(/\s+/g, ' ')));
   }
 }
 
 /** Open-Meteo has one list per variable. Each day gets its values under the names of Open-Meteo's CSV, which include the unit. */
 function listOpenMeteoDays(forecast: v.InferOutput<typeof OpenMeteoSchema>): JsonDay[] {
   const { time: times, ...variables } = forecast.daily;
-  const offsetSeconds = forecast.utc_offset_seconds ?? 0;
+  const offsetSeconds = Number(forecast.utc_offset_seconds ?? 0);
   const columns = Object.entries(variables)
     .slice(0, MAX_COLUMN_COUNT)
     .map(([name, values]) => {
