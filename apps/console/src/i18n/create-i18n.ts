@@ -1,6 +1,7 @@
 import { LABELS } from '@field-reporting/domain/labels';
 import { type Locale, resolveLocale } from '@field-reporting/domain/locale';
 import { createInstance, type i18n as I18n, type ResourceLanguage } from 'i18next';
+import { imports } from '../imports/translations';
 import { common } from './translations/common';
 import { checklists, inspections } from './translations/inspections';
 import { accessLog, members, people } from './translations/people';
@@ -16,6 +17,7 @@ const TRANSLATIONS = {
   activities,
   checklists,
   common,
+  imports,
   inspections,
   locations,
   manifests,
