@@ -1,0 +1,92 @@
+import { execFile } from 'node:child_process';
+import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { resetSync } from '../../../server/src/cli/reset-sync';
+import { createCrew } from './support/crew';
+import { createPhoto, MINUTE_MS } from './support/headless-phone';
+import { REPORT_PUT } from './support/network-faults';
+import { launchSignedInPhone } from './support/phones';
+import { PrivateServer } from './support/private-server';
+import { buildEvent } from './support/report-inputs';
+import { listRevisions, readStoredFiles } from './support/server-data';
+
+const runProgram = promisify(execFile);
+
+const server = new PrivateServer();
+beforeAll(() => server.start());
+afterAll(() => server.stop());
+
+async function setUpPhone() {
+  const { users, projects } = await createCrew(server.database);
+  return { project: projects[0], phone: await launchSignedInPhone(users[0], server) };
+}
+
+test('the phone keeps a report until the media directory can be written again', async () => {
+  const { project, phone } = await setUpPhone();
+  const photos = [createPhoto()];
+  // A file in the directory's place refuses writes even from root, which permissions do not.
+  await rm(server.mediaDirectory, { recursive: true });
+  await writeFile(server.mediaDirectory, '');
+  const report = await phone.submitReport(buildEvent(project), photos);
+  expect(await phone.getQueueItem(report)).toMatchObject({ state: 'pending', attempts: 1 });
+
+  await rm(server.mediaDirectory);
+  await mkdir(server.mediaDirectory);
+  await phone.advanceTime(MINUTE_MS);
+
+  expect(await readStoredFiles(server, project, report)).toEqual(photos);
+});
+
+describe('after a restore from an older backup', () => {
+  async function createBackup() {
+    const directory = await mkdtemp(path.join(tmpdir(), 'field-reporting-backup-'));
+    onTestFinished(() => rm(directory, { recursive: true }));
+    const backup = { dumpFile: path.join(directory, 'database.dump'), mediaDirectory: path.join(directory, 'media') };
+    await runProgram('pg_dump', ['--format=custom', '--file', backup.dumpFile, server.databaseUrl]);
+    await cp(server.mediaDirectory, backup.mediaDirectory, { recursive: true });
+    return backup;
+  }
+
+  async function restoreBackup({ dumpFile, mediaDirectory }) {
+    await runProgram('pg_restore', [
+      '--clean',
+      '--if-exists',
+      '--single-transaction',
+      '--dbname',
+      server.databaseUrl,
+      dumpFile,
+    ]);
+    await rm(server.mediaDirectory, { recursive: true });
+    await cp(mediaDirectory, server.mediaDirectory, { recursive: true });
+    await resetSync(server.database);
+    await server.restart();
+  }
+
+  test('a later report comes back with its photos', async () => {
+    const { project, phone } = await setUpPhone();
+    const backup = await createBackup();
+    const photos = [createPhoto(), createPhoto()];
+    const report = await phone.submitReport(buildEvent(project), photos);
+    await restoreBackup(backup);
+    expect(await listRevisions(server, report)).toEqual([]);
+
+    await phone.runSync();
+
+    expect(await listRevisions(server, report)).toMatchObject([{ content: report.content }]);
+    expect(await readStoredFiles(server, project, report)).toEqual(photos);
+  });
+
+  test('a report that is in the backup is not sent again', async () => {
+    const { project, phone } = await setUpPhone();
+    await phone.submitReport(buildEvent(project));
+    await restoreBackup(await createBackup());
+
+    await phone.runSync();
+
+    expect(phone.session.sync.status.getValue()).toBe('idle');
+    expect(phone.listRequests(REPORT_PUT)).toHaveLength(1);
+  });
+});

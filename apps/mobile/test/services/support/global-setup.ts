@@ -1,0 +1,2 @@
+export { default as setup } from '../../support/start-server';
+export { default as teardown } from '../../support/stop-server';
