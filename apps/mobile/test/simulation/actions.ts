@@ -1,0 +1,180 @@
+import { canSubmitReport } from '@field-reporting/domain/permissions';
+import { REPORT_TYPES } from '@field-reporting/domain/reports/report-content';
+import fc from 'fast-check';
+import { saveCurrentProjectId } from '../../src/database/projects';
+import { runBackgroundTask } from '../../src/services/background-task';
+import { deleteReport, returnToDraft, saveDraft, submitReport } from '../../src/services/reports/drafts';
+import { createPhoto, MINUTE_MS, TIMEZONE } from '../services/support/headless-phone';
+import { dropResponse } from '../services/support/network-faults';
+import { SESSION_REQUEST } from './faults';
+import { ModelReport } from './model';
+import { pickItem } from './world';
+
+const MAX_ATTEMPT_COUNT = 8;
+
+/** 60 values, which `pickItem` spreads evenly over up to six items. */
+const index = fc.nat(59);
+const photoCount = fc.nat(2);
+const NEW_REPORT = { typeIndex: index, isSerious: fc.boolean(), photoCount };
+
+function startReport(world, phone, { typeIndex, isSerious }) {
+  const types = REPORT_TYPES.filter((type) => canSubmitReport(phone.user.role, type));
+  const report = new ModelReport({
+    phone,
+    author: phone.user,
+    project: phone.project,
+    type: pickItem(types, typeIndex),
+    isSerious,
+  });
+  world.reports.push(report);
+  return report;
+}
+
+/** Changes the text, adds and removes photos, and stores the result. Returns the version, or null if the app refused. */
+async function editReport(phone, report, { photoCount, removesPhoto }, storeInput) {
+  let version = null;
+  let isRepeat = false;
+  const isAcknowledged = await phone.performAction(async (session) => {
+    // The user sees the report in the queue when Submit had committed before the app was killed.
+    if (isRepeat && phone.readDelivery(report)) return;
+    isRepeat = true;
+    const photos = report.photos.slice(removesPhoto ? 1 : 0);
+    for (let addedCount = 0; addedCount < photoCount; addedCount++) {
+      const bytes = createPhoto();
+      photos.push({ id: (await phone.attachPhoto(report.id, bytes)).id, bytes });
+    }
+    version = report.createVersion(photos);
+    await storeInput(session, version.input, TIMEZONE);
+  });
+  return isAcknowledged ? version : null;
+}
+
+async function editAndSave(phone, report, changes) {
+  const version = await editReport(phone, report, changes, saveDraft);
+  if (version) report.recordSave(version);
+}
+
+async function editAndSubmit(phone, report, changes) {
+  const version = await editReport(phone, report, changes, submitReport);
+  if (version) report.recordSubmit(version);
+}
+
+function listFailedReports(world, phone) {
+  return world.listReports(phone, 'submitted').filter((report) => phone.readDelivery(report)?.state === 'failed');
+}
+
+/** What users do. To add an action, give its `weight`, an arbitrary for each of its `parameters`, and `run`. */
+export const ACTIONS = {
+  submitNewReport: {
+    weight: 8,
+    parameters: NEW_REPORT,
+    run: (world, phone, parameters) => editAndSubmit(phone, startReport(world, phone, parameters), parameters),
+  },
+  saveNewDraft: {
+    weight: 3,
+    parameters: NEW_REPORT,
+    run: (world, phone, parameters) => editAndSave(phone, startReport(world, phone, parameters), parameters),
+  },
+  editDraft: {
+    weight: 2,
+    parameters: { index, photoCount, removesPhoto: fc.boolean() },
+    async run(world, phone, { index, ...changes }) {
+      const report = pickItem(world.listReports(phone, 'draft'), index);
+      if (report) await editAndSave(phone, report, changes);
+    },
+  },
+  submitDraft: {
+    weight: 3,
+    parameters: { index },
+    async run(world, phone, { index }) {
+      const report = pickItem(world.listReports(phone, 'draft'), index);
+      if (report) await editAndSubmit(phone, report, { photoCount: 0 });
+    },
+  },
+  // Leaves under Failed a report that the server has, which single faults seldom add up to.
+  submitWithoutResponses: {
+    weight: 2,
+    parameters: { typeIndex: index, isSerious: fc.boolean() },
+    async run(world, phone, parameters) {
+      phone.injectFault(SESSION_REQUEST, dropResponse);
+      await editAndSubmit(phone, startReport(world, phone, parameters), { photoCount: 0 });
+      await phone.performAction(() => phone.waitUntilIdle());
+      for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+        await phone.performAction(() => phone.advanceTime(30 * MINUTE_MS));
+      }
+      phone.clearFaults();
+    },
+  },
+  retryAll: {
+    weight: 2,
+    parameters: {},
+    async run(world, phone) {
+      const reportIds = world.listReports(phone, 'submitted').map(({ id }) => id);
+      await phone.performAction((session) => session.uploadQueue.retryItems(reportIds));
+    },
+  },
+  editAfterFailure: {
+    weight: 6,
+    parameters: { index, photoCount, removesPhoto: fc.boolean() },
+    async run(world, phone, { index, ...changes }) {
+      const report = pickItem(listFailedReports(world, phone), index);
+      if (!report || !(await phone.performAction((session) => returnToDraft(session, report.id)))) return;
+      report.state = 'draft';
+      await editAndSubmit(phone, report, changes);
+    },
+  },
+  deleteReport: {
+    weight: 2,
+    parameters: { index },
+    async run(world, phone, { index }) {
+      const report = pickItem([...listFailedReports(world, phone), ...world.listReports(phone, 'draft')], index);
+      if (report && (await phone.performAction((session) => deleteReport(session, report.id))))
+        report.state = 'deleted';
+    },
+  },
+  switchProject: {
+    weight: 2,
+    parameters: { index },
+    async run(world, phone, { index }) {
+      const project = pickItem(world.projects, index);
+      if (await phone.performAction((session) => saveCurrentProjectId(session.database, project.id)))
+        phone.project = project;
+    },
+  },
+  // Without a sign-out first, this is the sign-in that the banner offers.
+  switchUser: {
+    weight: 3,
+    parameters: { index, signsOutFirst: fc.boolean() },
+    async run(world, phone, { index, signsOutFirst }) {
+      phone.device.isKeychainLocked = false;
+      if (signsOutFirst) await phone.performAction(() => phone.services.auth.signOut());
+      await phone.signInAs(pickItem(world.users, index));
+    },
+  },
+  reconnect: {
+    weight: 2,
+    parameters: {},
+    run(_world, phone) {
+      phone.device.network.setConnected(false);
+      phone.device.network.setConnected(true);
+    },
+  },
+  // Also times out the requests in progress, which the server may still complete.
+  advanceTime: {
+    weight: 2,
+    parameters: { minuteCount: fc.constantFrom(1, 5, 30) },
+    run(_world, phone, { minuteCount }) {
+      phone.device.isKeychainLocked = false;
+      phone.device.clock.advanceTime(minuteCount * MINUTE_MS);
+    },
+  },
+  runInBackground: {
+    weight: 1,
+    parameters: { expiryMs: fc.nat(30) },
+    async run(_world, phone, { expiryMs }) {
+      phone.device.isForeground.setValue(false);
+      await phone.performAction(() => runBackgroundTask(phone.loadServices, AbortSignal.timeout(expiryMs)));
+      phone.device.isForeground.setValue(true);
+    },
+  },
+};
