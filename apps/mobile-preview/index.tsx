@@ -1,3 +1,5 @@
+import { BrowserFileStore } from '@field-reporting/mobile/dev/browser-file-store';
+import { BrowserMedia } from '@field-reporting/mobile/dev/browser-media';
 import { FakeDevice } from '@field-reporting/mobile/dev/fake-device';
 import { FakeDialogHost } from '@field-reporting/mobile/dev/fake-dialogs';
 import { FakeSystemUi } from '@field-reporting/mobile/dev/fake-system-ui';
@@ -11,13 +13,13 @@ import { createPersistentOpener, restoreFilesAndKeychain } from './src/persisten
 const searchParams = new URLSearchParams(location.search);
 const apiUrl = `http://127.0.0.1:${Number(searchParams.get('apiPort') ?? 3000)}`;
 
-const device = new FakeDevice(apiUrl, (url, init) => fetch(url, init));
+const device = new FakeDevice(apiUrl, (url, init) => fetch(url, init), new BrowserFileStore());
 device.languageTag = navigator.language;
 addEventListener('online', () => device.network.setConnected(true));
 addEventListener('offline', () => device.network.setConnected(false));
 addEventListener('visibilitychange', () => device.isForeground.setValue(!document.hidden));
 
-const systemUi = new FakeSystemUi(device);
+const systemUi = new FakeSystemUi(device, new BrowserMedia(device.files));
 const adapters = { ...systemUi.createAdapters(), openSqlite: createPersistentOpener(device) };
 const loadServices = createServiceLoader(adapters);
 

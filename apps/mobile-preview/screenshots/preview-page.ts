@@ -25,7 +25,10 @@ export class PreviewPage {
   }
 
   async typeText(label: string, text: string): Promise<void> {
-    await this.page.getByLabel(label, { exact: true }).last().fill(text);
+    const input = this.page.getByLabel(label, { exact: true }).last();
+    // The click waits for a closing modal, which would otherwise take the focus back.
+    await input.click();
+    await input.fill(text);
   }
 
   async openTab(routeName: string): Promise<void> {

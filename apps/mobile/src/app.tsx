@@ -12,6 +12,7 @@ import { FailureScreen } from './screens/failure/failure-screen';
 import type { ServiceLoader } from './services/app-services';
 import { type AppState, createAppState } from './state/app-state';
 import { AppContext } from './state/contexts';
+import { loadIconFont } from './ui/icon';
 
 interface Props {
   adapters: Adapters;
@@ -24,8 +25,8 @@ function AppProviders({ adapters, loadServices }: Props): ReactElement | null {
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    void loadServices()
-      .then((services) => createAppState(adapters, services))
+    void Promise.all([loadServices(), loadIconFont().catch(adapters.logError)])
+      .then(([services]) => createAppState(adapters, services))
       .then(setAppState, showBoundary)
       .finally(adapters.hideSplashScreen);
   }, [adapters, loadServices, showBoundary]);

@@ -1,4 +1,4 @@
-declare module '*.png' {
+declare module '*.svg' {
   const assetId: number;
   export default assetId;
 }

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, type Ref, useContext, useImperativeHandle, useRef } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useContext, useEffect, useImperativeHandle, useRef } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { ScrollToViewContext } from './form-layout';
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -25,6 +25,9 @@ export function Field({ label, note, error, ref, children }: Props): ReactElemen
       if (viewRef.current) scrollToView?.(viewRef.current);
     },
   }));
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [label, error]);
 
   return (
     <View ref={viewRef} collapsable={false} style={{ gap: SPACING.sm }}>
@@ -38,7 +41,7 @@ export function Field({ label, note, error, ref, children }: Props): ReactElemen
       </Row>
       {children}
       {error ? (
-        <Row gap="xs" aria-live="polite">
+        <Row gap="xs">
           <Icon name="alert-circle" color="danger" size={18} />
           <Text role="alert" variant="captionStrong" color="danger">
             {error}

@@ -17,7 +17,7 @@ export function ActionBar({
   onHeightChange,
 }: {
   children: ReactNode;
-  onHeightChange: (height: number) => void;
+  onHeightChange?: (height: number) => void;
 }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -25,7 +25,7 @@ export function ActionBar({
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <Row
         isWrapping
-        onLayout={(event) => onHeightChange(event.nativeEvent.layout.height - insets.bottom)}
+        onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height - insets.bottom)}
         style={[
           styles.actionBar,
           { backgroundColor: colors.surface, borderColor: colors.divider, paddingBottom: insets.bottom + SPACING.md },

@@ -4,6 +4,11 @@ import { type ColorName, useTheme } from './theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
+/** Until the font has loaded, every icon is blank and takes no space. */
+export function loadIconFont(): Promise<void> {
+  return MaterialCommunityIcons.loadFont();
+}
+
 interface Props {
   name: IconName;
   color?: ColorName;

@@ -2,7 +2,6 @@ import { defineTranslations } from '@field-reporting/domain/locale';
 
 export const signIn = defineTranslations({
   en: {
-    tagline: 'Wind farm reports, with or without coverage',
     title: 'Sign in',
     emailMessage: 'Use the address that your organisation gave you. We will send a code to it.',
     email: 'Organisation e-mail',
@@ -18,7 +17,6 @@ export const signIn = defineTranslations({
     sessionEnded: 'Sign in again to send your reports. They are safe on this phone.',
   },
   es: {
-    tagline: 'Informes de parque eólico, con o sin cobertura',
     title: 'Iniciar sesión',
     emailMessage: 'Usa la dirección que te ha dado tu organización. Te enviaremos un código.',
     email: 'Correo de la organización',

@@ -14,7 +14,6 @@ import { useProjectQuery } from '../../state/use-project-query';
 import { Icon } from '../../ui/icon';
 import { Card, Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
 import { ForecastTable } from './forecast-table';
 import { NoticeCard } from './notice-card';
 import { useWeatherFormatter } from './use-weather-formatter';
@@ -53,7 +52,7 @@ function TodayReadings({ day }: { day: WeatherDay }): ReactElement {
           <Reading label={t('home.waves')} value={formatNumber(day.waveHeightM, 1)} unit="m" />
         )}
       </Row>
-      <Row isWrapping gap="xs" style={styles.details}>
+      <Row isWrapping style={styles.spreadRow}>
         {day.windDirDeg !== null && (
           <Row gap="xs">
             <WindArrow directionDeg={day.windDirDeg} size={22} />
@@ -124,5 +123,4 @@ export function WeatherCard(): ReactElement | null {
 const styles = StyleSheet.create({
   reading: { alignItems: 'baseline' },
   spreadRow: { justifyContent: 'space-between' },
-  details: { columnGap: SPACING.lg },
 });

@@ -2,15 +2,15 @@ import { Image } from 'expo-image';
 import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import appIcon from '../../../assets/icon.png';
+import windFarmPicture from '../../../assets/wind-farm.svg';
 import { OtherAccountsNotice } from '../../components/other-accounts-notice';
 import { isConnectedAtom } from '../../state/atoms';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormLayout } from '../../ui/form-layout';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { CORNER_RADIUS, SPACING } from '../../ui/theme';
+import { CORNER_RADIUS } from '../../ui/theme';
 
 interface Props {
   title: string;
@@ -30,16 +30,11 @@ export function SignInLayout({ title, message, submitLabel, isBusy, onSubmit, ch
         <Button variant="filled" label={submitLabel} isBusy={isBusy} onPress={onSubmit} style={{ flexGrow: 1 }} />
       }
     >
-      <Row gap="lg" style={{ paddingVertical: SPACING.xl }}>
-        <Image source={appIcon} style={{ width: 64, height: 64, borderRadius: CORNER_RADIUS }} />
-        <Column isFlexible>
-          <Text variant="section">{t('common.appName')}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t('signIn.tagline')}
-          </Text>
-        </Column>
-      </Row>
+      <Image source={windFarmPicture} accessible={false} style={{ aspectRatio: 2.5, borderRadius: CORNER_RADIUS }} />
       <Column gap="sm">
+        <Text variant="strong" color="primary">
+          {t('common.appName')}
+        </Text>
         <Text role="heading" variant="screen">
           {title}
         </Text>
