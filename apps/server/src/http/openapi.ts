@@ -16,6 +16,11 @@ function convertSchema(schema: unknown): JsonSchema {
   return jsonSchema;
 }
 
+const ERROR_RESPONSE = {
+  description: 'Error',
+  content: { 'application/json': { schema: convertSchema(ErrorResponseSchema) } },
+};
+
 /** A route that declares `consumes` or `produces` without a schema takes or returns a file. */
 function convertRouteSchema(routeSchema: FastifySchema = {}): FastifySchema {
   const converted = { ...routeSchema };
@@ -24,7 +29,7 @@ function convertRouteSchema(routeSchema: FastifySchema = {}): FastifySchema {
     if (routeSchema[part]) converted[part] = convertSchema(routeSchema[part]);
   }
 
-  const response: Record<string, object> = { default: { description: 'Error', ...convertSchema(ErrorResponseSchema) } };
+  const response: Record<string, object> = { default: ERROR_RESPONSE };
   if (routeSchema.produces) response[200] = { description: 'Success', ...FILE_SCHEMA };
   for (const [status, schema] of Object.entries(routeSchema.response ?? {})) {
     response[status] = { description: 'Success', ...convertSchema(schema) };
