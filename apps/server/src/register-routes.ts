@@ -1,5 +1,6 @@
 import type { App } from './http/validation';
 import { registerAdminRoutes } from './modules/admin/routes';
+import { registerAlertRoutes } from './modules/alerts/routes';
 import {
   registerDownloadRoute,
   registerUploadContentRoute,
@@ -45,6 +46,7 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerReportRoutes(memberScope, dependencies);
     registerDownloadRoute(memberScope, dependencies);
     registerFollowUpRoutes(memberScope, dependencies);
+    registerAlertRoutes(memberScope, dependencies);
     registerWeatherRoutes(memberScope, dependencies);
     done();
   });

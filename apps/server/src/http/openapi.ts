@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { ErrorResponseSchema } from '@field-reporting/domain/errors';
 import { type JsonSchema, toJsonSchema } from '@valibot/to-json-schema';
 import type { FastifySchema } from 'fastify';
-import type * as v from 'valibot';
+import * as v from 'valibot';
 import type { App } from './validation';
 
 const FILE_SCHEMA = { type: 'string', format: 'binary' };
@@ -21,7 +21,7 @@ const ERROR_RESPONSE = {
   content: { 'application/json': { schema: convertSchema(ErrorResponseSchema) } },
 };
 
-/** A route that declares `consumes` or `produces` without a schema takes or returns a file. */
+/** `consumes` or `produces` without a schema means a file. A route that declares no response answers 204. */
 function convertRouteSchema(routeSchema: FastifySchema = {}): FastifySchema {
   const converted = { ...routeSchema };
   if (routeSchema.consumes) converted.body = FILE_SCHEMA;
@@ -31,6 +31,7 @@ function convertRouteSchema(routeSchema: FastifySchema = {}): FastifySchema {
 
   const response: Record<string, object> = { default: ERROR_RESPONSE };
   if (routeSchema.produces) response[200] = { description: 'Success', ...FILE_SCHEMA };
+  else if (!routeSchema.response) response[204] = { description: 'Success', type: 'null' };
   for (const [status, schema] of Object.entries(routeSchema.response ?? {})) {
     response[status] = { description: 'Success', ...convertSchema(schema) };
   }
@@ -48,5 +49,7 @@ export async function registerOpenApi(app: App, publicUrl: string): Promise<void
     },
     transform: ({ schema, url }) => ({ schema: convertRouteSchema(schema), url }),
   });
-  app.get('/openapi.json', { schema: { summary: 'Describe this API' } }, () => app.swagger());
+  app.get('/openapi.json', { schema: { summary: 'Describe this API', response: { 200: v.unknown() } } }, () =>
+    app.swagger(),
+  );
 }

@@ -10,13 +10,7 @@ export interface Job<Payload = unknown> {
   run(dependencies: Dependencies, payload: Payload): Promise<void>;
 }
 
-/** Queues `job` for `runAt`, or for now. It runs only if `transaction` commits. */
-export async function enqueueJob<Payload>(
-  transaction: Database,
-  job: Job<Payload>,
-  payload: Payload,
-  runAt?: Date,
-): Promise<void> {
-  await sql`select graphile_worker.add_job(
-    ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}::timestamptz)`.execute(transaction);
+/** Queues `job`. It runs only if `transaction` commits. */
+export async function enqueueJob<Payload>(transaction: Database, job: Job<Payload>, payload: Payload): Promise<void> {
+  await sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`.execute(transaction);
 }

@@ -2,6 +2,7 @@ import { type Selectable, sql } from 'kysely';
 import type { Database, Tables } from '../../database/database';
 import { lockUntilCommit } from '../../database/locks';
 import type { Member } from '../auth/caller';
+import { isCompletionAttachmentOf } from '../follow-up/action-repository';
 import { isReadableBy } from '../reports/report-repository';
 
 /** What an uploader declares about a file. It never changes while the row exists. */
@@ -58,6 +59,6 @@ export function findReadableUpload(
     .innerJoin('reports', 'reports.id', 'attachments.ownerReportId')
     .selectAll('attachments')
     .where('attachments.id', '=', attachmentId)
-    .where(isReadableBy(member))
+    .where((builder) => builder.or([isReadableBy(member), isCompletionAttachmentOf(member)]))
     .executeTakeFirst();
 }

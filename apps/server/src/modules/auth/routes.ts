@@ -6,7 +6,6 @@ import {
   TokensRequestSchema,
   TokensResponseSchema,
 } from '@field-reporting/domain/auth';
-import * as v from 'valibot';
 import { ApiError } from '../../http/api-error';
 import { RATE_LIMITED } from '../../http/errors';
 import type { App } from '../../http/validation';
@@ -75,10 +74,10 @@ export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
 
   app.post(
     '/auth/sign-out',
-    { schema: { summary: 'End a session', body: RefreshRequestSchema, response: { 204: v.null() } } },
+    { schema: { summary: 'End a session', body: RefreshRequestSchema } },
     async ({ body }, reply) => {
       await endSession(dependencies, body.refreshToken);
-      return reply.code(204).send(null);
+      return reply.code(204).send();
     },
   );
 }

@@ -7,6 +7,7 @@ import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import type { App } from '../../http/validation';
 import { UNAUTHENTICATED } from '../auth/errors';
+import { SIGN_IN_RATE_LIMIT } from '../auth/routes';
 import { endSession, refreshSession, startSession } from '../auth/sessions';
 import { redeemSignInCode } from '../auth/sign-in-codes';
 import { verifyToken } from '../auth/tokens';
@@ -39,6 +40,7 @@ export function registerConsoleSessionRoutes(app: App, dependencies: Dependencie
   app.post(
     '/auth/console/tokens',
     {
+      config: { rateLimit: SIGN_IN_RATE_LIMIT },
       schema: {
         summary: 'Exchange a sign-in code for an access token and a session cookie',
         body: TokensRequestSchema,

@@ -2,13 +2,10 @@ import { FollowUpReceiptSchema, FollowUpSubmissionSchema } from '@field-reportin
 import { UuidSchema } from '@field-reporting/domain/validation/primitives';
 import * as v from 'valibot';
 import type { App } from '../../http/validation';
-import { registerAlertRoutes } from '../alerts/routes';
 import type { Dependencies } from '../dependencies';
 import { recordEntry } from './record-entry';
 
 export function registerFollowUpRoutes(app: App, dependencies: Dependencies): void {
-  registerAlertRoutes(app, dependencies);
-
   app.put(
     '/projects/:projectId/follow-ups/:entryId',
     {
