@@ -5,7 +5,7 @@ import type { DateRange } from '@field-reporting/domain/admin/records';
 import type { Role } from '@field-reporting/domain/permissions';
 import { compareNames } from '@field-reporting/domain/text';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchItems } from './client';
+import { fetchItems, sendRequest } from './client';
 import { sortByName } from './projects';
 
 export type Member = Account & { role: Role };
@@ -37,6 +37,11 @@ export function useItemsInRange<Item>(path: string, range: DateRange): UseQueryR
     queryFn: () => fetchItems<Item>(`${path}?from=${range.from}&to=${range.to}`),
     placeholderData: keepPreviousData,
   });
+}
+
+/** Updates the record `id` of the list at `listPath`, or creates one if there is no `id`. */
+export function saveRecord(listPath: string, id: string | undefined, body: unknown): Promise<void> {
+  return id ? sendRequest('PUT', `${listPath}/${id}`, body) : sendRequest('POST', listPath, body);
 }
 
 export function listMembers(accounts: Account[], projectId: string): Member[] {

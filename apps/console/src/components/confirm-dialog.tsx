@@ -11,6 +11,7 @@ interface ConfirmDialogProps {
   /** Says what will happen. */
   message: string;
   confirmLabel: string;
+  isDestructive?: boolean;
   successMessage?: string;
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
@@ -20,6 +21,7 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  isDestructive = true,
   successMessage,
   onConfirm,
   onClose,
@@ -43,7 +45,7 @@ export function ConfirmDialog({
           <Button variant="default" data-autofocus onClick={onClose}>
             {t('common.cancel')}
           </Button>
-          <Button color="red" loading={mutation.isPending} onClick={() => mutation.mutate()}>
+          <Button color={isDestructive ? 'red' : 'blue'} loading={mutation.isPending} onClick={() => mutation.mutate()}>
             {confirmLabel}
           </Button>
         </Group>

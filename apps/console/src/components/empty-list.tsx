@@ -7,13 +7,8 @@ interface EmptyListProps {
   title: string;
   /** Names the next step. */
   hint: string;
-  children?: ReactNode;
 }
 
-export function EmptyList({ icon: Icon, title, hint, children }: EmptyListProps): ReactNode {
-  return (
-    <EmptyState px="md" py={56} variant="light" icon={<Icon stroke={1.25} />} title={title} description={hint}>
-      {children && <EmptyState.Actions>{children}</EmptyState.Actions>}
-    </EmptyState>
-  );
+export function EmptyList({ icon: Icon, title, hint }: EmptyListProps): ReactNode {
+  return <EmptyState px="md" py={56} variant="light" icon={<Icon stroke={1.25} />} title={title} description={hint} />;
 }

@@ -11,21 +11,14 @@ import { FormDialog } from '../form/form-dialog';
 import { IconButton } from '../icon-button';
 import { type Column, RecordTable } from './record-table';
 import { useArchive } from './use-archive';
-import type { DateFilter } from './use-date-filter';
+import type { DatedDialogProps, DateFilter } from './use-date-filter';
 
 interface ScheduledRow {
   id: string;
   date: string;
 }
 
-interface CopyDialogProps {
-  listPath: string;
-  rows: ScheduledRow[];
-  onSaved: (date: string) => void;
-  onClose: () => void;
-}
-
-function CopyDialog({ listPath, rows, onSaved, onClose }: CopyDialogProps): ReactNode {
+function CopyDialog({ listPath, rows, onSaved, onClose }: DatedDialogProps & { rows: ScheduledRow[] }): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const lastDate = rows.reduce((latest, { date }) => (date > latest ? date : latest), '');

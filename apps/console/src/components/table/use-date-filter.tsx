@@ -14,6 +14,13 @@ export interface DateFilter {
   includeDate: (date: string) => void;
 }
 
+/** The props of a dialog that writes to a list with a date filter. */
+export interface DatedDialogProps {
+  listPath: string;
+  onSaved: DateFilter['includeDate'];
+  onClose: () => void;
+}
+
 /** From and To fields for a list. An empty or half-typed date leaves that end of the range open. */
 export function useDateFilter(initialFrom: string): DateFilter {
   const { t } = useTranslation();

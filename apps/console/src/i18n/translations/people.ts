@@ -18,6 +18,8 @@ export const people = defineTranslations({
     deactivated: 'Deactivated',
     deactivate: 'Deactivate',
     reactivate: 'Reactivate',
+    reactivateTitle: 'Reactivate {{name}}?',
+    reactivateHint: 'They get back the projects and roles that they had, and can sign in again.',
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateHint:
       'They are signed out at once and cannot sign in. Their reports stay. Reports still on their phone cannot be sent until you reactivate them.',
@@ -44,6 +46,8 @@ export const people = defineTranslations({
     deactivated: 'Desactivada',
     deactivate: 'Desactivar',
     reactivate: 'Reactivar',
+    reactivateTitle: '¿Reactivar a {{name}}?',
+    reactivateHint: 'Recupera los proyectos y roles que tenía, y puede volver a iniciar sesión.',
     deactivateTitle: '¿Desactivar a {{name}}?',
     deactivateHint:
       'Su sesión se cierra al instante y no podrá iniciar otra. Sus partes se conservan. Los que sigan en su móvil no se podrán enviar hasta que reactives la cuenta.',
