@@ -1,0 +1,162 @@
+import { describe, expect, test } from 'vitest';
+import { insertMembership } from '../../dev/factories/accounts';
+import { createMember, createProject, createSignedInUser, sendRequest } from '../support/accounts';
+import { completeInspection, createSite, createSiteWithInspection, putAccount, syncList } from '../support/admin';
+import { buildEvent, putReport } from '../support/reports';
+import { app, database } from '../support/test-server';
+
+const ACCOUNT = { displayName: 'New person', email: null, locale: 'en', isAdmin: false };
+
+const postAccount = (admin, values) => sendRequest(admin, 'POST', '/admin/accounts', { ...ACCOUNT, ...values });
+const putStatus = (admin, user, isActive) =>
+  sendRequest(admin, 'PUT', `/admin/accounts/${user.id}/status`, { isActive });
+const getProjectsStatus = async (user) => (await sendRequest(user, 'GET', '/me/projects')).statusCode;
+
+describe('a new account', () => {
+  test('can ask for a sign-in code', async () => {
+    const { admin } = await createSite();
+    await postAccount(admin, { email: ' New.Person@Example.com ' });
+
+    const response = await app.inject({
+      method: 'POST',
+      url: '/auth/codes',
+      payload: { email: 'new.person@example.com' },
+    });
+
+    expect(response.statusCode).toBe(200);
+  });
+
+  test("cannot take another account's e-mail", async () => {
+    const { admin, technician } = await createSite();
+
+    const response = await postAccount(admin, { email: technician.email.toUpperCase() });
+
+    expect(response.json().error.code).toBe('email_taken');
+  });
+
+  test('cannot be an admin without an e-mail', async () => {
+    const { admin } = await createSite();
+
+    const response = await postAccount(admin, { isAdmin: true });
+
+    expect(response.json().error.fields).toEqual({ email: 'An admin needs an e-mail address to sign in' });
+  });
+
+  test('is not listed in another organisation', async () => {
+    const [{ admin }, otherSite] = await Promise.all([createSite(), createSite()]);
+    const { id } = (await postAccount(admin, { orgId: otherSite.project.orgId })).json();
+
+    const response = await sendRequest(otherSite.admin, 'GET', '/admin/accounts');
+
+    expect(response.json().items.map((account) => account.id)).not.toContain(id);
+  });
+});
+
+describe('a renamed person', () => {
+  test('reaches the member list of a second project', async () => {
+    const { admin, technician, project } = await createSite();
+    const secondProject = await createProject({ orgId: project.orgId });
+    await insertMembership(database, { projectId: secondProject.id, userId: technician.id, role: 'technician' });
+    const colleague = await createMember(secondProject, 'technician');
+    const firstPage = await syncList(colleague, 'members');
+
+    await putAccount(admin, technician, { displayName: 'Renamed' });
+
+    expect((await syncList(colleague, 'members', firstPage)).items).toMatchObject([{ displayName: 'Renamed' }]);
+  });
+
+  test('reaches the reports that they wrote', async () => {
+    const { admin, technician, project } = await createSite();
+    await putReport(technician, buildEvent(project));
+    const firstPage = await syncList(technician, 'reports');
+
+    await putAccount(admin, technician, { displayName: 'Renamed' });
+
+    expect((await syncList(technician, 'reports', firstPage)).items).toMatchObject([{ authorName: 'Renamed' }]);
+  });
+
+  test('reaches the findings that they recorded', async () => {
+    const { admin, technician, inspection } = await createSiteWithInspection();
+    await completeInspection(technician, inspection);
+    const firstPage = await syncList(technician, 'inspections');
+
+    await putAccount(admin, technician, { displayName: 'Renamed' });
+
+    const { items } = await syncList(technician, 'inspections', firstPage);
+    expect(items[0].points[0].findings).toMatchObject([{ authorName: 'Renamed' }]);
+  });
+});
+
+describe('sessions end', () => {
+  test('when an admin signs the person out', async () => {
+    const { admin, technician } = await createSite();
+
+    await sendRequest(admin, 'POST', `/admin/accounts/${technician.id}/sign-out`);
+
+    expect(await getProjectsStatus(technician)).toBe(401);
+  });
+
+  test('when the e-mail changes', async () => {
+    const { admin, technician } = await createSite();
+
+    await putAccount(admin, technician, { email: null });
+
+    expect(await getProjectsStatus(technician)).toBe(401);
+  });
+
+  test('for good when the account is deactivated', async () => {
+    const { admin, technician } = await createSite();
+
+    await putStatus(admin, technician, false);
+    await putStatus(admin, technician, true);
+
+    expect(await getProjectsStatus(technician)).toBe(401);
+  });
+});
+
+test("a deactivated person leaves colleagues' member lists", async () => {
+  const { admin, technician, project } = await createSite();
+  const colleague = await createMember(project, 'technician');
+  const firstPage = await syncList(colleague, 'members');
+
+  await putStatus(admin, technician, false);
+
+  expect((await syncList(colleague, 'members', firstPage)).removedIds).toEqual([technician.id]);
+});
+
+test.each([
+  ['edit', (admin, user) => putAccount(admin, user, { email: 'taken-over@example.com' })],
+  ['deactivate', (admin, user) => putStatus(admin, user, false)],
+  ['sign out', (admin, user) => sendRequest(admin, 'POST', `/admin/accounts/${user.id}/sign-out`)],
+])("an admin cannot %s another organisation's account", async (_action, sendChange) => {
+  const [{ admin }, otherSite] = await Promise.all([createSite(), createSite()]);
+
+  const response = await sendChange(admin, otherSite.technician);
+
+  expect(response.statusCode).toBe(404);
+});
+
+describe('the last admin', () => {
+  test('cannot be demoted', async () => {
+    const { admin } = await createSite();
+
+    expect((await putAccount(admin, admin, { isAdmin: false })).json().error.code).toBe('last_admin');
+  });
+
+  test('cannot be deactivated', async () => {
+    const { admin } = await createSite();
+
+    expect((await putStatus(admin, admin, false)).json().error.code).toBe('last_admin');
+  });
+
+  test('remains when every admin steps down at once', async () => {
+    const { admin } = await createSite();
+    const others = await Promise.all(
+      Array.from({ length: 7 }, () => createSignedInUser({ orgId: admin.orgId, isAdmin: true })),
+    );
+
+    const responses = await Promise.all([admin, ...others].map((user) => putAccount(user, user, { isAdmin: false })));
+
+    expect(responses.map((response) => response.statusCode).sort()).toEqual([...Array(7).fill(204), 409]);
+  });
+});

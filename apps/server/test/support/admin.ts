@@ -1,0 +1,54 @@
+import { createMember, createProject, createSignedInUser, sendRequest } from './accounts';
+import { buildReport, putReport } from './reports';
+
+/** A day that every first sync includes. */
+export const PLAN_DATE = '2099-03-27';
+
+/** Creates an organisation with an admin, and a project with a technician. */
+export async function createSite() {
+  const project = await createProject();
+  const admin = await createSignedInUser({ orgId: project.orgId, displayName: 'Test admin', isAdmin: true });
+  const technician = await createMember(project, 'technician', { displayName: 'Test technician' });
+  return { project, admin: { ...admin, project }, technician };
+}
+
+export function sendProjectRequest(admin, method, path, body) {
+  return sendRequest(admin, method, `/admin/projects/${admin.project.id}${path}`, body);
+}
+
+export function putAccount(admin, { id, displayName, email, locale, isAdmin }, changes) {
+  return sendRequest(admin, 'PUT', `/admin/accounts/${id}`, { displayName, email, locale, isAdmin, ...changes });
+}
+
+/** Reads a list as a phone does: all of it, or what changed since `previousPage`. */
+export async function syncList(member, listName, previousPage) {
+  const query = previousPage ? `?since=${previousPage.cursor}` : '';
+  return (await sendRequest(member, 'GET', `/projects/${member.project.id}/${listName}${query}`)).json();
+}
+
+export async function planChecklist(admin, plan) {
+  const checklist = await sendProjectRequest(admin, 'POST', '/checklists', {
+    name: 'Tower',
+    pointLabels: ['Ladder', 'Bolts', 'Lights'],
+  });
+  return sendProjectRequest(admin, 'POST', '/inspections', {
+    checklistId: checklist.json().id,
+    locationIds: [admin.project.locationId],
+    date: PLAN_DATE,
+    assigneeIds: [],
+    ...plan,
+  });
+}
+
+/** Creates a site whose technician has synced one assigned inspection. */
+export async function createSiteWithInspection() {
+  const site = await createSite();
+  await planChecklist(site.admin, { assigneeIds: [site.technician.id] });
+  const firstPage = await syncList(site.technician, 'inspections');
+  return { ...site, firstPage, inspection: firstPage.items[0] };
+}
+
+export function completeInspection(member, inspection) {
+  const points = inspection.points.map(({ id }) => ({ id, result: 'ok', comment: '', attachmentIds: [] }));
+  return putReport(member, buildReport('inspection', { inspectionId: inspection.id, points }));
+}
