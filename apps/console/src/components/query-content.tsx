@@ -10,10 +10,13 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a query's data, or else its loading or error state. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
+  return query.data === undefined ? <QueryStatus query={query} /> : children(query.data);
+}
+
+/** The loading or error state of a query that has no data yet. */
+export function QueryStatus({ query }: { query: UseQueryResult }): ReactNode {
   const { t } = useTranslation();
-  if (query.data !== undefined) return children(query.data);
   if (!query.error) {
     return (
       <Center p={64}>

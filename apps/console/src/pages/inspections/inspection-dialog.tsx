@@ -3,7 +3,7 @@ import {
   type PlannedInspection,
   type PlannedPoint,
 } from '@field-reporting/domain/admin/inspections';
-import { LoadingOverlay, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { FieldRow } from '../../components/form/field-row';
 import { FormDialog } from '../../components/form/form-dialog';
 import { MemberPicker } from '../../components/form/member-picker';
 import type { DatedDialogProps } from '../../components/table/use-date-filter';
-import { QueryError } from '../../components/query-content';
+import { QueryStatus } from '../../components/query-content';
 import { type InspectionValues, PointsField } from './points-field';
 
 interface InspectionDialogProps extends DatedDialogProps {
@@ -72,10 +72,10 @@ export function InspectionDialog(props: InspectionDialogProps): ReactNode {
   const pointsQuery = useQuery({ queryKey: [path], queryFn: () => fetchItems<PlannedPoint>(path), gcTime: 0 });
   const title = t('inspections.edit', { location: props.inspection.locationName });
   if (pointsQuery.data) return <InspectionForm {...props} title={title} points={pointsQuery.data} />;
-  if (!pointsQuery.error) return <LoadingOverlay visible pos="fixed" />;
+  if (pointsQuery.failureCount === 0) return null;
   return (
     <Dialog title={title} onClose={props.onClose}>
-      <QueryError error={pointsQuery.error} onRetry={() => void pointsQuery.refetch()} />
+      <QueryStatus query={pointsQuery} />
     </Dialog>
   );
 }
