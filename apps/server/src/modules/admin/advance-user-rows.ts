@@ -46,10 +46,24 @@ async function advanceInspections(
   await transaction.updateTable('inspections').set({ changeSequence }).where('id', 'in', inspectedIds).execute();
 }
 
+async function renameActionOwner(
+  { transaction, projectId, changeSequence }: ProjectWrite,
+  userId: string,
+): Promise<void> {
+  const ownerName = transaction.selectFrom('users').select('displayName').where('id', '=', userId);
+  await transaction
+    .updateTable('correctiveActions')
+    .set({ ownerName, changeSequence })
+    .where('projectId', '=', projectId)
+    .where('ownerId', '=', userId)
+    .execute();
+}
+
 /** Makes phones fetch every synced row that embeds the user's name. */
 export async function advanceRowsNamingUser(transaction: Database, userId: string): Promise<void> {
   for (const write of await advanceMemberships(transaction, userId)) {
     await advanceReports(write, userId);
     await advanceInspections(write, userId);
+    await renameActionOwner(write, userId);
   }
 }
