@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { insertMembership } from '../../dev/factories/accounts';
 import { createMember, createProject, createSignedInUser, sendRequest } from '../support/accounts';
-import { completeInspection, createSite, createSiteWithInspection, putAccount, syncList } from '../support/admin';
+import { completeInspection, createSite, createSiteWithInspection, putAccount } from '../support/admin';
+import { assignAction } from '../support/follow-up';
 import { buildEvent, putReport } from '../support/reports';
+import { syncList } from '../support/sync-lists';
 import { app, database } from '../support/test-server';
 
 const ACCOUNT = { displayName: 'New person', email: null, locale: 'en', isAdmin: false };
@@ -58,31 +60,49 @@ describe('a renamed person', () => {
     const secondProject = await createProject({ orgId: project.orgId });
     await insertMembership(database, { projectId: secondProject.id, userId: technician.id, role: 'technician' });
     const colleague = await createMember(secondProject, 'technician');
-    const firstPage = await syncList(colleague, 'members');
+    const firstSync = await syncList(colleague, 'members');
 
     await putAccount(admin, technician, { displayName: 'Renamed' });
 
-    expect((await syncList(colleague, 'members', firstPage)).items).toMatchObject([{ displayName: 'Renamed' }]);
+    expect((await syncList(colleague, 'members', { since: firstSync.cursor })).items).toMatchObject([
+      { displayName: 'Renamed' },
+    ]);
   });
 
   test('reaches the reports that they wrote', async () => {
     const { admin, technician, project } = await createSite();
     await putReport(technician, buildEvent(project));
-    const firstPage = await syncList(technician, 'reports');
+    const firstSync = await syncList(technician, 'reports');
 
     await putAccount(admin, technician, { displayName: 'Renamed' });
 
-    expect((await syncList(technician, 'reports', firstPage)).items).toMatchObject([{ authorName: 'Renamed' }]);
+    expect((await syncList(technician, 'reports', { since: firstSync.cursor })).items).toMatchObject([
+      { authorName: 'Renamed' },
+    ]);
+  });
+
+  test('reaches the reports on which they own an action', async () => {
+    const { admin, technician, project } = await createSite();
+    const officer = await createMember(project, 'qhsse');
+    const event = buildEvent(project);
+    await putReport(officer, event);
+    await assignAction(officer, event, technician);
+    const firstSync = await syncList(officer, 'reports');
+
+    await putAccount(admin, technician, { displayName: 'Renamed' });
+
+    const { items } = await syncList(officer, 'reports', { since: firstSync.cursor });
+    expect(items[0].followUp.actions).toMatchObject([{ ownerName: 'Renamed' }]);
   });
 
   test('reaches the findings that they recorded', async () => {
     const { admin, technician, inspection } = await createSiteWithInspection();
     await completeInspection(technician, inspection);
-    const firstPage = await syncList(technician, 'inspections');
+    const firstSync = await syncList(technician, 'inspections');
 
     await putAccount(admin, technician, { displayName: 'Renamed' });
 
-    const { items } = await syncList(technician, 'inspections', firstPage);
+    const { items } = await syncList(technician, 'inspections', { since: firstSync.cursor });
     expect(items[0].points[0].findings).toMatchObject([{ authorName: 'Renamed' }]);
   });
 });
@@ -117,11 +137,11 @@ describe('sessions end', () => {
 test("a deactivated person leaves colleagues' member lists", async () => {
   const { admin, technician, project } = await createSite();
   const colleague = await createMember(project, 'technician');
-  const firstPage = await syncList(colleague, 'members');
+  const firstSync = await syncList(colleague, 'members');
 
   await putStatus(admin, technician, false);
 
-  expect((await syncList(colleague, 'members', firstPage)).removedIds).toEqual([technician.id]);
+  expect((await syncList(colleague, 'members', { since: firstSync.cursor })).removedIds).toEqual([technician.id]);
 });
 
 test.each([

@@ -8,8 +8,8 @@ import {
   PLAN_DATE,
   planChecklist,
   sendProjectRequest,
-  syncList,
 } from '../support/admin';
+import { syncList } from '../support/sync-lists';
 import { database } from '../support/test-server';
 
 const putInspection = (admin, inspection, changes) =>
@@ -59,14 +59,14 @@ describe('planning', () => {
 
 describe('editing', () => {
   test('sends the changed points to the phone', async () => {
-    const { admin, technician, inspection, firstPage } = await createSiteWithInspection();
+    const { admin, technician, inspection, firstSync } = await createSiteWithInspection();
     const [ladder, , lights] = inspection.points;
 
     await putInspection(admin, inspection, {
       points: [lights, { id: null, label: 'Hoist' }, { id: ladder.id, label: 'Rungs' }],
     });
 
-    const { items } = await syncList(technician, 'inspections', firstPage);
+    const { items } = await syncList(technician, 'inspections', { since: firstSync.cursor });
     expect(items[0].points).toMatchObject([
       { id: lights.id, order: 1 },
       { label: 'Hoist', order: 2 },
@@ -103,12 +103,14 @@ describe('editing', () => {
   });
 
   test('removes the inspection from the phone of someone taken off two edits ago', async () => {
-    const { admin, technician, inspection, firstPage } = await createSiteWithInspection();
+    const { admin, technician, inspection, firstSync } = await createSiteWithInspection();
 
     await putInspection(admin, inspection, { assigneeIds: [] });
     await putInspection(admin, inspection, { assigneeIds: [], title: 'Second edit' });
 
-    expect((await syncList(technician, 'inspections', firstPage)).removedIds).toEqual([inspection.id]);
+    expect((await syncList(technician, 'inspections', { since: firstSync.cursor })).removedIds).toEqual([
+      inspection.id,
+    ]);
   });
 
   test('a checklist leaves planned inspections unchanged', async () => {
@@ -127,11 +129,13 @@ describe('editing', () => {
 
 describe('changing several inspections', () => {
   test('to another date keeps their assignees', async () => {
-    const { admin, technician, inspection, firstPage } = await createSiteWithInspection();
+    const { admin, technician, inspection, firstSync } = await createSiteWithInspection();
 
     await patchInspections(admin, { ids: [inspection.id], date: '2099-04-01' });
 
-    expect((await syncList(technician, 'inspections', firstPage)).items).toMatchObject([{ date: '2099-04-01' }]);
+    expect((await syncList(technician, 'inspections', { since: firstSync.cursor })).items).toMatchObject([
+      { date: '2099-04-01' },
+    ]);
   });
 
   test("to other assignees still accepts a former assignee's report", async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { sendRequest } from '../support/accounts';
-import { createSite, putAccount, sendProjectRequest, syncList } from '../support/admin';
+import { createSite, putAccount, sendProjectRequest } from '../support/admin';
+import { syncList } from '../support/sync-lists';
 import { database } from '../support/test-server';
 
 const patchMembers = (admin, userIds, role) => sendProjectRequest(admin, 'PATCH', '/members', { userIds, role });
@@ -10,7 +11,7 @@ const readAccessLog = async (admin, query = '') =>
 
 test('a new member without an e-mail reaches phones', async () => {
   const { admin, technician } = await createSite();
-  const firstPage = await syncList(technician, 'members');
+  const firstSync = await syncList(technician, 'members');
 
   await sendProjectRequest(admin, 'POST', '/members', {
     displayName: 'Deckhand',
@@ -20,16 +21,18 @@ test('a new member without an e-mail reaches phones', async () => {
     role: 'technician',
   });
 
-  expect((await syncList(technician, 'members', firstPage)).items).toMatchObject([{ displayName: 'Deckhand' }]);
+  expect((await syncList(technician, 'members', { since: firstSync.cursor })).items).toMatchObject([
+    { displayName: 'Deckhand' },
+  ]);
 });
 
 test('a changed role makes the phone sync from the start', async () => {
   const { admin, technician } = await createSite();
-  const firstPage = await syncList(technician, 'inspections');
+  const firstSync = await syncList(technician, 'inspections');
 
   await patchMembers(admin, [technician.id], 'supervisor');
 
-  expect((await syncList(technician, 'inspections', firstPage)).requiresFullSync).toBe(true);
+  expect((await syncList(technician, 'inspections', { since: firstSync.cursor })).requiresFullSync).toBe(true);
 });
 
 test('a removed member loses the project', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { sendRequest } from '../support/accounts';
-import { createSite, createSiteWithInspection, sendProjectRequest, syncList } from '../support/admin';
+import { createSite, createSiteWithInspection, sendProjectRequest } from '../support/admin';
+import { syncList } from '../support/sync-lists';
 
 const PROJECT = {
   name: 'North Bank',
@@ -61,38 +62,44 @@ describe('a location', () => {
 
   test('reaches phones when it is created', async () => {
     const { admin, technician } = await createSite();
-    const firstPage = await syncList(technician, 'locations');
+    const firstSync = await syncList(technician, 'locations');
 
     await sendProjectRequest(admin, 'POST', '/locations', LOCATION);
 
-    expect((await syncList(technician, 'locations', firstPage)).items).toMatchObject([LOCATION]);
+    expect((await syncList(technician, 'locations', { since: firstSync.cursor })).items).toMatchObject([LOCATION]);
   });
 
   test('leaves phones when it is archived', async () => {
     const { admin, technician, project } = await createSite();
-    const firstPage = await syncList(technician, 'locations');
+    const firstSync = await syncList(technician, 'locations');
 
     await postArchive(admin, project.locationId, true);
 
-    expect((await syncList(technician, 'locations', firstPage)).removedIds).toEqual([project.locationId]);
+    expect((await syncList(technician, 'locations', { since: firstSync.cursor })).removedIds).toEqual([
+      project.locationId,
+    ]);
   });
 
   test('returns to phones when it is restored', async () => {
     const { admin, technician, project } = await createSite();
     await postArchive(admin, project.locationId, true);
-    const firstPage = await syncList(technician, 'locations');
+    const firstSync = await syncList(technician, 'locations');
 
     await postArchive(admin, project.locationId, false);
 
-    expect((await syncList(technician, 'locations', firstPage)).items).toMatchObject([{ name: 'T1' }]);
+    expect((await syncList(technician, 'locations', { since: firstSync.cursor })).items).toMatchObject([
+      { name: 'T1' },
+    ]);
   });
 
   test('passes its new name to synced inspections', async () => {
-    const { admin, technician, project, firstPage } = await createSiteWithInspection();
+    const { admin, technician, project, firstSync } = await createSiteWithInspection();
 
     await sendProjectRequest(admin, 'PUT', `/locations/${project.locationId}`, LOCATION);
 
-    expect((await syncList(technician, 'inspections', firstPage)).items).toMatchObject([{ locationName: 'T2' }]);
+    expect((await syncList(technician, 'inspections', { since: firstSync.cursor })).items).toMatchObject([
+      { locationName: 'T2' },
+    ]);
   });
 
   test('cannot repeat a name in another letter case', async () => {

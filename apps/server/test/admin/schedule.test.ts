@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createMember } from '../support/accounts';
-import { createSite, PLAN_DATE, sendProjectRequest, syncList } from '../support/admin';
+import { createSite, PLAN_DATE, sendProjectRequest } from '../support/admin';
+import { syncList } from '../support/sync-lists';
 
 function buildManifest(_project, personIds) {
   return {
@@ -19,7 +20,7 @@ async function createSiteWithRecord(listName, buildRecord) {
   const site = await createSite();
   const record = buildRecord(site.project, [site.technician.id]);
   const { id } = (await sendProjectRequest(site.admin, 'POST', `/${listName}`, record)).json();
-  return { ...site, id, record, firstPage: await syncList(site.technician, listName) };
+  return { ...site, id, record, firstSync: await syncList(site.technician, listName) };
 }
 
 describe.each([
@@ -27,26 +28,26 @@ describe.each([
   ['activities', buildActivity, 'userIds'],
 ])('%s', (listName, buildRecord, peopleField) => {
   test('reach the people on them', async () => {
-    const { record, firstPage } = await createSiteWithRecord(listName, buildRecord);
+    const { record, firstSync } = await createSiteWithRecord(listName, buildRecord);
 
-    expect(firstPage.items).toMatchObject([record]);
+    expect(firstSync.items).toMatchObject([record]);
   });
 
   test('leave the phone of someone who is taken off', async () => {
-    const { admin, technician, project, id, firstPage } = await createSiteWithRecord(listName, buildRecord);
+    const { admin, technician, project, id, firstSync } = await createSiteWithRecord(listName, buildRecord);
     const colleague = await createMember(project, 'technician');
 
     await sendProjectRequest(admin, 'PUT', `/${listName}/${id}`, buildRecord(project, [colleague.id]));
 
-    expect((await syncList(technician, listName, firstPage)).removedIds).toEqual([id]);
+    expect((await syncList(technician, listName, { since: firstSync.cursor })).removedIds).toEqual([id]);
   });
 
   test('leave phones when archived', async () => {
-    const { admin, technician, id, firstPage } = await createSiteWithRecord(listName, buildRecord);
+    const { admin, technician, id, firstSync } = await createSiteWithRecord(listName, buildRecord);
 
     await sendProjectRequest(admin, 'POST', `/${listName}/archive`, { ids: [id], isArchived: true });
 
-    expect((await syncList(technician, listName, firstPage)).removedIds).toEqual([id]);
+    expect((await syncList(technician, listName, { since: firstSync.cursor })).removedIds).toEqual([id]);
   });
 
   test('cannot name someone outside the project', async () => {
@@ -93,11 +94,11 @@ describe.each([
 });
 
 test('a manifest copied into summer time keeps its wall-clock times', async () => {
-  const { admin, technician, id, firstPage } = await createSiteWithRecord('manifests', buildManifest);
+  const { admin, technician, id, firstSync } = await createSiteWithRecord('manifests', buildManifest);
 
   await sendProjectRequest(admin, 'POST', '/manifests/copy', { ids: [id], date: '2099-04-10' });
 
-  expect((await syncList(technician, 'manifests', firstPage)).items).toMatchObject([
+  expect((await syncList(technician, 'manifests', { since: firstSync.cursor })).items).toMatchObject([
     { departAt: '2099-04-10T06:00:00.000Z', returnAt: '2099-04-10T18:00:00.000Z' },
   ]);
 });
@@ -112,7 +113,7 @@ test('a manifest cannot return before it departs', async () => {
 });
 
 test("an activity takes its location's new name to the phone", async () => {
-  const { admin, technician, project, firstPage } = await createSiteWithRecord('activities', buildActivity);
+  const { admin, technician, project, firstSync } = await createSiteWithRecord('activities', buildActivity);
 
   await sendProjectRequest(admin, 'PUT', `/locations/${project.locationId}`, {
     name: 'A01',
@@ -121,5 +122,7 @@ test("an activity takes its location's new name to the phone", async () => {
     lon: null,
   });
 
-  expect((await syncList(technician, 'activities', firstPage)).items).toMatchObject([{ locationName: 'A01' }]);
+  expect((await syncList(technician, 'activities', { since: firstSync.cursor })).items).toMatchObject([
+    { locationName: 'A01' },
+  ]);
 });

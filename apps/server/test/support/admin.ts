@@ -20,12 +20,6 @@ export function putAccount(admin, { id, displayName, email, locale, isAdmin }, c
   return sendRequest(admin, 'PUT', `/admin/accounts/${id}`, { displayName, email, locale, isAdmin, ...changes });
 }
 
-/** Reads a list as a phone does: all of it, or what changed since `previousPage`. */
-export async function syncList(member, listName, previousPage) {
-  const query = previousPage ? `?since=${previousPage.cursor}` : '';
-  return (await sendRequest(member, 'GET', `/projects/${member.project.id}/${listName}${query}`)).json();
-}
-
 export async function planChecklist(admin, plan) {
   const checklist = await sendProjectRequest(admin, 'POST', '/checklists', {
     name: 'Tower',

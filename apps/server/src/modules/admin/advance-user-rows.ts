@@ -24,11 +24,16 @@ export async function advanceMemberships(transaction: Database, userId: string):
 }
 
 async function advanceReports({ transaction, projectId, changeSequence }: ProjectWrite, userId: string): Promise<void> {
+  const reportIdsWithOwnedAction = transaction
+    .selectFrom('correctiveActions')
+    .select('reportId')
+    .where('projectId', '=', projectId)
+    .where('ownerId', '=', userId);
   await transaction
     .updateTable('reports')
     .set({ changeSequence })
     .where('projectId', '=', projectId)
-    .where('authorId', '=', userId)
+    .where((eb) => eb('authorId', '=', userId).or('id', 'in', reportIdsWithOwnedAction))
     .execute();
 }
 
