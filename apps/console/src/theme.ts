@@ -104,7 +104,13 @@ export const theme = createTheme({
     Paper: Paper.extend({ defaultProps: { radius: 12, withBorder: true } }),
     Radio: Radio.extend({ defaultProps: { iconColor: ON_PRIMARY }, classNames: { radio: 'input-edge' } }),
     Select: Select.extend({
-      defaultProps: { searchable: true, allowDeselect: false, selectFirstOptionOnChange: true },
+      defaultProps: {
+        searchable: true,
+        allowDeselect: false,
+        selectFirstOptionOnChange: true,
+        // Typing then replaces the current choice instead of adding to its text.
+        onClick: (event) => event.currentTarget.select(),
+      },
     }),
   },
 });

@@ -12,14 +12,14 @@ async function createProject(page) {
   const dialog = await openDialog(page, 'New project');
   await fillFields(dialog, { Name: 'North Bank', Latitude: '53.25', Longitude: '1,38' });
   await dialog.getByRole('combobox', { name: 'Time zone' }).fill('London');
-  await page.keyboard.press('Enter');
+  await page.getByRole('option', { name: 'Europe/London' }).click();
   await submitDialog(dialog);
 }
 
 async function importLocations(page) {
   const dialog = await openDialog(page, 'Import');
   await dialog.locator('input[type=file]').setInputFiles(path.join(import.meta.dirname, 'fixtures/locations.csv'));
-  await submitDialog(dialog, /^Import/);
+  await submitDialog(dialog, 'Import 4 records');
 }
 
 async function addTechnician(page, email) {

@@ -11,6 +11,7 @@ import { FormDialog } from '../../components/form/form-dialog';
 import { parseNumber } from '../../components/form/parse-number';
 import type { DatedDialogProps } from '../../components/table/use-date-filter';
 import { useLocale } from '../../i18n/use-locale';
+import { MEASUREMENTS } from './measurements';
 
 export function WeatherDialog({ listPath, day, onSaved, onClose }: DatedDialogProps & { day?: WeatherDay }): ReactNode {
   const { t } = useTranslation();
