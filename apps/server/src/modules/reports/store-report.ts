@@ -1,12 +1,10 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
 import { getStatusAfterRevision } from '@field-reporting/domain/follow-up/status';
-import { isSeriousEvent } from '@field-reporting/domain/reports/qhsse-event';
 import { getInitialStatus } from '@field-reporting/domain/reports/report';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
 import { sql } from 'kysely';
 import { advanceChangeSequence } from '../../database/change-sequence';
 import type { Database } from '../../database/database';
-import { raiseAlert } from '../alerts/raise-alert';
 import type { Member } from '../auth/caller';
 import { advanceDependentRows } from './advance-dependent-rows';
 import { inheritFollowUp, withdrawPredecessor } from './replace-report';
@@ -21,11 +19,8 @@ function listReaderIds(author: Member, { type, content }: ValidReport): string[]
   return type === 'work_log' ? [author.userId, ...content.memberIds] : [author.userId];
 }
 
-/** Does the writes that need no lock on the project's counter. Returns `receivedAt`. */
+/** Writes the bulk of a report, which needs no lock on the project's counter. Returns `receivedAt`. */
 async function insertRevision(transaction: Database, author: Member, report: CompleteReport): Promise<string> {
-  if (report.type === 'qhsse_event' && isSeriousEvent(report.content)) {
-    await raiseAlert(transaction, { ...report, projectId: author.projectId, authorId: author.userId }, report.content);
-  }
   await insertTypedRows(transaction, author, report.id, report);
   const { receivedAt } = await transaction
     .insertInto('reportRevisions')

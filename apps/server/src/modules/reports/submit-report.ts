@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { isSeriousEvent } from '@field-reporting/domain/reports/qhsse-event';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
 import { lockUntilCommit } from '../../database/locks';
 import { ApiError } from '../../http/api-error';
+import { raiseAlert } from '../alerts/raise-alert';
 import { claimAttachments } from '../attachments/claim-attachments';
 import type { Member } from '../auth/caller';
 import type { Dependencies } from '../dependencies';
@@ -43,6 +45,14 @@ export async function submitReport(
       const storage = { database: transaction, mediaDirectory };
       const attachments = await claimAttachments(storage, author, id, submission.attachments);
       const report = { ...validReport, attachments };
+      if (report.type === 'qhsse_event' && isSeriousEvent(report.content)) {
+        await raiseAlert(
+          transaction,
+          { ...report, projectId: author.projectId, authorId: author.userId },
+          report.content,
+        );
+      }
+
       if (!stored) return storeNewReport(transaction, author, report);
       if (revision > stored.revision) return storeNextRevision(transaction, author, report, stored);
       return repeatReceipt(stored, report);
