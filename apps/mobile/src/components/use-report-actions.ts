@@ -1,5 +1,5 @@
 import type { ReportType } from '@field-reporting/domain/reports/report-content';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { deleteReport, returnToDraft } from '../services/reports/drafts';
 import { useAdapters, useSession } from '../state/contexts';
@@ -28,6 +28,7 @@ interface ReportActions {
 export function useReportActions(): ReportActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const session = useSession();
   const { dialogs } = useAdapters();
   const runAction = useActionRunner();
@@ -41,7 +42,10 @@ export function useReportActions(): ReportActions {
 
   async function editReport({ id, type }: ReportKey): Promise<void> {
     await returnToDraft(session, id);
-    navigation.navigate(FORM_ROUTE_BY_TYPE[type], { reportId: id });
+    // Submit opens the detail again, so going back must not find it a second time.
+    if (route.name === 'ReportDetail')
+      navigation.dispatch(StackActions.replace(FORM_ROUTE_BY_TYPE[type], { reportId: id }));
+    else navigation.navigate(FORM_ROUTE_BY_TYPE[type], { reportId: id });
   }
 
   async function confirmAndDelete({ id }: ReportKey, onDeleted?: () => void): Promise<void> {

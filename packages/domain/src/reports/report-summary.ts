@@ -37,3 +37,8 @@ export function getReportDate({ type, content }: DraftContent, { submittedAt, ti
 export function isSeriousReport({ type, content }: DraftContent): boolean {
   return type === 'qhsse_event' && isSeriousEvent(content);
 }
+
+/** True when the author's clock was ahead. Times are shown to the minute, so a smaller lead is not marked. */
+export function isSubmittedAfterReceipt(report: { submittedAt: string; receivedAt: string }): boolean {
+  return Date.parse(report.submittedAt) - Date.parse(report.receivedAt) >= 60_000;
+}

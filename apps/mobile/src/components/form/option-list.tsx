@@ -19,7 +19,7 @@ export interface Option {
 interface Props {
   options: Option[];
   selectedIds: string[];
-  /** Today's and recent choices, listed first. */
+  /** Today's and recent choices, listed first and in this order. */
   suggestedIds?: string[];
   isMultiple?: boolean;
   onPress: (id: string) => void;
@@ -47,7 +47,7 @@ export function OptionList({
     normalizeText(`${option.label} ${option.detail ?? ''}`).includes(normalizeText(searchText.trim())),
   );
   const sections = [
-    { title: t('forms.suggested'), data: matches.filter((option) => suggestedIds.includes(option.id)) },
+    { title: t('forms.suggested'), data: suggestedIds.flatMap((id) => matches.filter((option) => option.id === id)) },
     { title: t('forms.all'), data: matches.filter((option) => !suggestedIds.includes(option.id)) },
   ].filter((section) => section.data.length > 0);
 
@@ -111,6 +111,7 @@ export function OptionList({
           />
         }
         initialNumToRender={20}
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

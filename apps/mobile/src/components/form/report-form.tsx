@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { FormLayout } from '../../ui/form-layout';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { AttachmentEditor } from '../attachments/attachment-editor';
 import type { ReportFormController, ReportValues } from './use-report-form';
 
@@ -11,6 +14,19 @@ interface Props<Content> {
   controller: ReportFormController<Content>;
   /** The fields of one report type. */
   children: ReactNode;
+}
+
+/** Sits above the buttons, where it is in view wherever the form is scrolled. */
+function AutosaveWarning(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row aria-live="polite" style={{ width: '100%' }}>
+      <Icon name="content-save-alert-outline" color="danger" />
+      <Text role="alert" variant="captionStrong" color="danger">
+        {t('forms.autosaveFailed')}
+      </Text>
+    </Row>
+  );
 }
 
 /** What every report form has around its own fields: attachments, Save draft and Submit. */
@@ -24,11 +40,13 @@ export function ReportForm<Content>({ controller, children }: Props<Content>): R
     <FormLayout
       actions={
         <>
+          {controller.hasAutosaveFailed && <AutosaveWarning />}
           <Button label={t('forms.saveDraft')} onPress={controller.handleSaveDraft} style={{ flexGrow: 1 }} />
           <Button
             variant="filled"
             icon="send"
             label={t('forms.submit')}
+            isBusy={controller.isSubmitting}
             onPress={controller.handleSubmit}
             style={{ flexGrow: 3 }}
           />

@@ -1,34 +1,47 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Unsubscribe } from '../../platform/service-adapters';
 import { useAdapters } from '../../state/contexts';
 
 const AUTOSAVE_DELAY_MS = 700;
 
 interface Autosave {
+  /** True from a failed save until the next one succeeds. */
+  hasFailed: boolean;
   /** Saves within a second. Further calls do not postpone that, so steady typing is saved too. */
   scheduleSave: () => void;
   cancelSave: () => void;
-  /** Runs a scheduled save now. */
+  /** Runs a scheduled or failed save now. Never rejects. */
   flushSave: () => Promise<void>;
 }
 
-/** Also flushes when the app leaves the foreground, since the system may then end it. `saveInput` must not reject. */
+/** Also flushes when the app leaves the foreground, since the system may then end it. */
 export function useAutosave(saveInput: () => Promise<void>): Autosave {
-  const { clock, lifecycle } = useAdapters();
+  const { clock, lifecycle, logError } = useAdapters();
+  const [hasFailed, setHasFailed] = useState(false);
+  const needsSaveRef = useRef(false);
   const cancelTimerRef = useRef<Unsubscribe | null>(null);
 
   function cancelSave(): void {
+    needsSaveRef.current = false;
     cancelTimerRef.current?.();
     cancelTimerRef.current = null;
   }
 
   async function flushSave(): Promise<void> {
-    if (!cancelTimerRef.current) return;
+    if (!needsSaveRef.current) return;
     cancelSave();
-    await saveInput();
+    try {
+      await saveInput();
+      setHasFailed(false);
+    } catch (error) {
+      logError(error);
+      needsSaveRef.current = true;
+      setHasFailed(true);
+    }
   }
 
   function scheduleSave(): void {
+    needsSaveRef.current = true;
     cancelTimerRef.current ??= clock.setTimer(() => void flushSave(), AUTOSAVE_DELAY_MS);
   }
 
@@ -41,5 +54,5 @@ export function useAutosave(saveInput: () => Promise<void>): Autosave {
     };
   }, [lifecycle]);
 
-  return { scheduleSave, cancelSave, flushSave };
+  return { hasFailed, scheduleSave, cancelSave, flushSave };
 }

@@ -1,3 +1,4 @@
+import type { Labels } from '@field-reporting/domain/reports/references';
 import { createContentRules, type ReportType } from '@field-reporting/domain/reports/report-content';
 import { createDraftRules } from '@field-reporting/domain/validation/draft-rules';
 import { valibotResolver } from '@hookform/resolvers/valibot';
@@ -9,7 +10,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
+import { type Resolver, set, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { findSnapshot } from '../../database/form-snapshots';
@@ -33,11 +34,18 @@ interface ReportFormOptions<Content> {
   reportId: string;
   /** Used when the report has neither a snapshot nor a draft. */
   createContent: () => Content | Promise<Content>;
+  /** A rule that needs the phone's other reports. Its error blocks Save draft and Submit alike. */
+  findConflict?: (content: Content) => Promise<{ field: keyof Content & string; message: string } | null>;
 }
 
 export interface ReportFormController<Content> {
   reportId: string;
   form: UseFormReturn<ReportValues<Content>>;
+  /** The names that the saved draft copied, for records that have since left the phone. */
+  savedLabels: Labels;
+  hasAutosaveFailed: boolean;
+  /** True while Submit waits for a form task or for its write. */
+  isSubmitting: boolean;
   /** Runs work that will change the form, such as attaching a photo. It autosaves first, and Save and Submit wait for it. */
   runFormTask: (runTask: () => Promise<void>) => Promise<void>;
   handleSaveDraft: () => void;
@@ -49,23 +57,28 @@ export function useReportForm<Content>({
   type,
   reportId,
   createContent,
+  findConflict,
 }: ReportFormOptions<Content>): ReportFormController<Content> {
   const { t } = useTranslation();
   const locale = useLocale();
   const navigation = useNavigation();
   const session = useSession();
   const { id: projectId, timezone } = useProject();
-  const { clock, dialogs, logError, playHaptic } = useAdapters();
+  const { clock, dialogs, playHaptic } = useAdapters();
   const runAction = useActionRunner();
   const [hasChanges, setHasChanges] = useState(false);
+  const [savedLabels, setSavedLabels] = useState<Labels>({});
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const isSavingDraftRef = useRef(false);
   const isClosingRef = useRef(false);
   const formTasksRef = useRef<Promise<unknown>>(Promise.resolve());
 
   async function loadValues(): Promise<ReportValues<Content>> {
     const snapshot = await findSnapshot(session.database, reportId);
+    const draft = await findLocalReport(session.database, reportId);
     setHasChanges(snapshot !== null);
-    const stored = snapshot ?? (await findLocalReport(session.database, reportId));
+    if (draft) setSavedLabels(draft.labels);
+    const stored = snapshot ?? draft;
     if (!stored) return { content: await createContent(), attachmentIds: [], replacesReportId: null };
     return {
       content: stored.content as Content,
@@ -74,16 +87,19 @@ export function useReportForm<Content>({
     };
   }
 
-  const validateValues: Resolver<ReportValues<Content>> = (values, context, options) => {
+  const validateValues: Resolver<ReportValues<Content>> = async (values, context, options) => {
     const rules = createContentRules(type, { timezone, submittedAt: getCurrentTimestamp(clock) });
     const schema: v.GenericSchema = v.looseObject({
       content: isSavingDraftRef.current ? createDraftRules(rules) : rules,
     });
-    return valibotResolver(schema as v.GenericSchema<ReportValues<Content>>, { lang: locale })(
+    const result = await valibotResolver(schema as v.GenericSchema<ReportValues<Content>>, { lang: locale })(
       values,
       context,
       options,
     );
+    const conflict = await findConflict?.(values.content);
+    if (conflict) set(result.errors, `content.${conflict.field}`, { type: 'conflict', message: conflict.message });
+    return result;
   };
 
   const form = useForm<ReportValues<Content>>({ defaultValues: loadValues, resolver: validateValues });
@@ -92,7 +108,7 @@ export function useReportForm<Content>({
     return { id: reportId, projectId, type, ...form.getValues() } as ReportInput;
   }
 
-  const autosave = useAutosave(() => saveSnapshot(session, getInput()).catch(logError));
+  const autosave = useAutosave(() => saveSnapshot(session, getInput()));
   const handleChange = useEffectEvent(() => {
     if (isClosingRef.current) return;
     setHasChanges(true);
@@ -163,11 +179,19 @@ export function useReportForm<Content>({
     return task;
   }
 
+  function handleSubmit(): void {
+    setIsSubmitting(true);
+    runAction(() => submitAndExit().finally(() => setIsSubmitting(false)));
+  }
+
   return {
     reportId,
     form,
+    savedLabels,
+    hasAutosaveFailed: autosave.hasFailed,
+    isSubmitting,
     runFormTask,
     handleSaveDraft: () => runAction(() => saveDraftAndExit(CommonActions.goBack())),
-    handleSubmit: () => runAction(submitAndExit),
+    handleSubmit,
   };
 }

@@ -1,10 +1,9 @@
-import type { Draft } from '@field-reporting/domain/reports/draft-content';
-import { EVENT_SEVERITIES, EVENT_TYPES, type QhsseEvent } from '@field-reporting/domain/reports/qhsse-event';
+import { EVENT_TYPES, isSeriousEvent } from '@field-reporting/domain/reports/qhsse-event';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { EmergencyNotice } from '../../components/emergency-notice';
 import { ChoiceField } from '../../components/form/choice-field';
-import { LocationPicker } from '../../components/form/location-picker';
 import { NumberField } from '../../components/form/number-field';
 import { ReportForm } from '../../components/form/report-form';
 import { TextField } from '../../components/form/text-field';
@@ -12,13 +11,26 @@ import { useReportForm } from '../../components/form/use-report-form';
 import { EVENT_TYPE_ICONS } from '../../components/report-icons';
 import { getCurrentTimestamp } from '../../services/current-time';
 import { useAdapters } from '../../state/contexts';
-import { Field } from '../../ui/field';
 import type { ScreenProps } from '../route-params';
+import type { EventDraft, EventFieldProps } from './event-field-props';
+import { EventLocationField } from './event-location-field';
+import { OccurredAtField } from './occurred-at-field';
+import { SeverityField } from './severity-field';
+
+function SeriousEventNotice({ controller }: EventFieldProps): ReactElement | null {
+  const { t } = useTranslation();
+  const [type, injury, severity] = useWatch({
+    control: controller.form.control,
+    name: ['content.type', 'content.injury', 'content.severity'],
+  });
+  if (!isSeriousEvent({ type, injury, severity })) return null;
+  return <EmergencyNotice title={t('forms.event.radioNotice')} advice={t('forms.event.radioAdvice')} />;
+}
 
 export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactElement {
   const { t } = useTranslation();
   const { clock } = useAdapters();
-  const controller = useReportForm<Draft<QhsseEvent>>({
+  const controller = useReportForm<EventDraft>({
     type: 'qhsse_event',
     reportId: route.params.reportId,
     createContent: () => ({
@@ -35,6 +47,7 @@ export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactEleme
   });
   const { control } = controller.form;
 
+  // The three answers that make an event serious come first, so that the notice is seen before any typing.
   return (
     <ReportForm controller={controller}>
       <ChoiceField
@@ -47,42 +60,35 @@ export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactEleme
           icon: EVENT_TYPE_ICONS[type],
         }))}
       />
-      <Controller
-        control={control}
-        name="content.locationId"
-        render={({ field, fieldState }) => (
-          <Field ref={field.ref} label={t('labels.field.location')} error={fieldState.error?.message}>
-            <LocationPicker locationId={field.value} onChange={field.onChange} isInvalid={fieldState.invalid} />
-          </Field>
-        )}
-      />
-      <ChoiceField
-        control={control}
-        name="content.severity"
-        label={t('labels.field.severity')}
-        choices={EVENT_SEVERITIES.map((severity) => ({
-          value: severity,
-          label: `${severity} ${t(`labels.eventSeverity.${severity}`)}`,
-        }))}
-      />
-      <TextField control={control} name="content.description" label={t('labels.field.description')} multiline />
-      <TextField
-        control={control}
-        name="content.immediateAction"
-        label={t('labels.field.immediateAction')}
-        multiline
-        isOptional
-      />
-      <NumberField control={control} name="content.personsInvolved" label={t('labels.field.personsInvolved')} />
       <ChoiceField
         control={control}
         name="content.injury"
-        label={t('labels.field.injury')}
+        label={t('forms.event.injury')}
         choices={[
           { value: false, label: t('labels.no') },
           { value: true, label: t('labels.yes') },
         ]}
       />
+      <SeverityField controller={controller} />
+      <SeriousEventNotice controller={controller} />
+      <EventLocationField controller={controller} />
+      <OccurredAtField controller={controller} />
+      <TextField
+        control={control}
+        name="content.description"
+        label={t('labels.field.description')}
+        placeholder={t('forms.event.descriptionHint')}
+        multiline
+      />
+      <TextField
+        control={control}
+        name="content.immediateAction"
+        label={t('labels.field.immediateAction')}
+        placeholder={t('forms.event.immediateActionHint')}
+        multiline
+        isOptional
+      />
+      <NumberField control={control} name="content.personsInvolved" label={t('labels.field.personsInvolved')} />
     </ReportForm>
   );
 }

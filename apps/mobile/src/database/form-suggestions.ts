@@ -1,0 +1,58 @@
+import type { PlannedActivity } from '@field-reporting/domain/plans';
+import type { Draft } from '@field-reporting/domain/reports/draft-content';
+import { listReferences } from '@field-reporting/domain/reports/references';
+import type { WorkLog } from '@field-reporting/domain/reports/work-log';
+import { parseJson } from './json-column';
+import { listStoredReports, type ReportStore } from './stored-reports';
+import type { Database } from './user-database';
+
+const RECENT_REPORT_COUNT = 10;
+const MAX_SUGGESTED_LOCATION_COUNT = 5;
+
+/** The choices that a user is most likely to make, likeliest first. */
+export interface Suggestions {
+  locationIds: string[];
+  memberIds: string[];
+}
+
+export async function findActivity(
+  database: Database,
+  projectId: string,
+  activityId: string,
+): Promise<PlannedActivity | null> {
+  const row = await database
+    .selectFrom('activities')
+    .select('data')
+    .where('projectId', '=', projectId)
+    .where('id', '=', activityId)
+    .executeTakeFirst();
+  return row ? parseJson(row.data) : null;
+}
+
+/** Returns the last work log that the user submitted. */
+export async function findPreviousWorkLog(store: ReportStore, projectId: string): Promise<Draft<WorkLog> | null> {
+  const filter = { type: 'work_log', authorId: store.user.id } as const;
+  const reports = await listStoredReports(store, projectId, filter, RECENT_REPORT_COUNT);
+  const previous = reports.find(({ state }) => state !== 'draft');
+  return previous?.type === 'work_log' ? previous.content : null;
+}
+
+/** Suggests the places and people of today's activities, then those of the user's recent reports. */
+export async function findSuggestions(store: ReportStore, projectId: string, today: string): Promise<Suggestions> {
+  const activityRows = await store.database
+    .selectFrom('activities')
+    .select('data')
+    .where('projectId', '=', projectId)
+    .where('date', '=', today)
+    .execute();
+  const activities = activityRows.map((row) => parseJson(row.data));
+  const reports = await listStoredReports(store, projectId, { authorId: store.user.id }, RECENT_REPORT_COUNT);
+
+  const locationIds = new Set([...activities, ...reports].flatMap(({ locationId }) => locationId ?? []));
+  const memberIds = new Set([
+    store.user.id,
+    ...activities.flatMap(({ userIds }) => userIds),
+    ...reports.flatMap((report) => listReferences(report).memberIds),
+  ]);
+  return { locationIds: [...locationIds].slice(0, MAX_SUGGESTED_LOCATION_COUNT), memberIds: [...memberIds] };
+}

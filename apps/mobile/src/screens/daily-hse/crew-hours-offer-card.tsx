@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../i18n/use-locale';
+import { type CrewHoursOffer, findCrewHoursOffer } from '../../services/reports/daily-reports';
+import { useProject, useSession } from '../../state/contexts';
+import { useProjectQuery } from '../../state/use-project-query';
+import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
+import { Card, Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { TOUCH_SIZE } from '../../ui/theme';
+import type { DailyHseFieldProps } from './daily-hse-field-props';
+
+function Figure({ label, value }: { label: string; value: number }): ReactElement {
+  const locale = useLocale();
+  return (
+    <Column accessible style={{ flexGrow: 1 }}>
+      <Text variant="screen">{value.toLocaleString(locale, { useGrouping: false })}</Text>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+/** Offers the headcount and hours of the day's work logs. Using them records which logs the report covers. */
+export function CrewHoursOfferCard({ controller: { form, reportId } }: DailyHseFieldProps): ReactElement | null {
+  const { t } = useTranslation();
+  const session = useSession();
+  const project = useProject();
+  const [date, coveredIds] = useWatch({ control: form.control, name: ['content.date', 'content.workLogIds'] });
+  const offer = useProjectQuery(['crew-hours-offer', reportId, date], () =>
+    findCrewHoursOffer(session, project, { reportId, date }),
+  );
+  if (!offer) return null;
+
+  function applyOffer({ workLogIds, headcount, hoursWorked }: CrewHoursOffer): void {
+    form.setValue('content.workLogIds', workLogIds);
+    form.setValue('content.headcount', headcount, { shouldValidate: true });
+    form.setValue('content.hoursWorked', hoursWorked, { shouldValidate: true });
+  }
+
+  return (
+    <Card gap="md">
+      <Column>
+        <Text variant="strong">{t('forms.daily.offerTitle')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('forms.daily.offerNote')}
+        </Text>
+      </Column>
+      <Row isWrapping gap="lg">
+        <Figure label={t('forms.daily.people')} value={offer.headcount} />
+        <Figure label={t('forms.daily.hours')} value={offer.hoursWorked} />
+        <Figure label={t('forms.daily.workLogs')} value={offer.workLogIds.length} />
+      </Row>
+      {offer.workLogIds.every((id) => coveredIds?.includes(id)) ? (
+        <Row aria-live="polite" style={{ minHeight: TOUCH_SIZE }}>
+          <Icon name="check-circle" color="success" />
+          <Text variant="strong" color="success">
+            {t('forms.daily.offerUsed')}
+          </Text>
+        </Row>
+      ) : (
+        <Button icon="arrow-down" label={t('forms.daily.useOffer')} onPress={() => applyOffer(offer)} />
+      )}
+    </Card>
+  );
+}
