@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ReportState } from '../database/stored-reports';
 import { Chip, type ChipAppearance } from '../ui/chip';
 
-export const STATE_APPEARANCES: Record<ReportState, ChipAppearance> = {
+const STATE_APPEARANCES: Record<ReportState, ChipAppearance> = {
   draft: { icon: 'pencil-outline', tone: 'textSecondary' },
   queued: { icon: 'clock-outline', tone: 'warning' },
   sent: { icon: 'check-circle', tone: 'success' },

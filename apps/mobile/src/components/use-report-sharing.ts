@@ -36,7 +36,8 @@ export function useReportSharing(): (reportId: string) => void {
         cancelLabel: t('common.done'),
       });
       if (choice === null) return;
-      if (choice === 'share') await sharing.shareFile(files.getUri(attachment.path), attachment.mime);
+      if (choice === 'share')
+        await sharing.shareFile(files.getUri(attachment.path), attachment.mime, attachment.fileName);
     }
   }
 

@@ -13,6 +13,7 @@ export type ReportState = 'draft' | 'queued' | 'sent' | 'failed';
 export type StoredReport = DescribableReport & {
   id: string;
   state: ReportState;
+  revision: number;
   date: string;
   /** When it was last saved or submitted. */
   updatedAt: string;

@@ -1,3 +1,131 @@
-export function ReportListScreen(): null {
-  return null; // TODO
+import { PROJECT_WIDE_REPORT_TYPES } from '@field-reporting/domain/permissions';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { UnfinishedForms } from '../../components/unfinished-forms';
+import { useDayFormatter } from '../../components/use-day-formatter';
+import type { ReportFilter, StoredReport } from '../../database/stored-reports';
+import { useProject, useSession } from '../../state/contexts';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Input } from '../../ui/input';
+import { Column } from '../../ui/layout';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { useRefreshControl } from '../../ui/use-refresh-control';
+import { ReportFilters } from './report-filters';
+import { ReportListRow } from './report-list-row';
+import { ReportTiles } from './report-tiles';
+import { useReportPages } from './use-report-pages';
+
+function EmptyList({ isFiltered, onClear }: { isFiltered: boolean; onClear: () => void }): ReactElement {
+  const { t } = useTranslation();
+  if (!isFiltered)
+    return (
+      <EmptyState icon="file-document-outline" title={t('reports.emptyTitle')} message={t('reports.emptyMessage')} />
+    );
+  return (
+    <EmptyState icon="magnify" title={t('reports.noMatchesTitle')} message={t('reports.noMatchesMessage')}>
+      <Button label={t('reports.clearFilters')} onPress={onClear} />
+    </EmptyState>
+  );
 }
+
+export function ReportListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { role, isMember } = useProject();
+  const formatDay = useDayFormatter();
+  const refreshControl = useRefreshControl(session.sendAndSync);
+  const listRef = useRef<FlatList<StoredReport>>(null);
+  const [searchOffset, setSearchOffset] = useState(0);
+  const [scope, setScope] = useState<'mine' | 'project'>('mine');
+  const [filter, setFilter] = useState<ReportFilter>({});
+  useScrollToTop(listRef);
+
+  // A technician has one list, which includes the work logs that name them.
+  const hasProjectList = PROJECT_WIDE_REPORT_TYPES[role].length > 0;
+  const authorId = hasProjectList && scope === 'mine' ? session.user.id : undefined;
+  const { reports, loadNextPage } = useReportPages({ ...filter, authorId });
+
+  function changeFilter(changes: ReportFilter): void {
+    setFilter({ ...filter, ...changes });
+  }
+
+  const header = (
+    <Column gap="lg" style={styles.header}>
+      <Text role="heading" variant="screen">
+        {t('common.tabs.Report')}
+      </Text>
+      <UnfinishedForms />
+      {isMember && <ReportTiles />}
+      <Column gap="sm" style={styles.controls} onLayout={(event) => setSearchOffset(event.nativeEvent.layout.y)}>
+        {hasProjectList ? (
+          <SegmentedControl
+            label={t('reports.scope')}
+            choices={[
+              { value: 'mine', label: t('reports.mine') },
+              { value: 'project', label: t('reports.project') },
+            ]}
+            value={scope}
+            onChange={setScope}
+          />
+        ) : (
+          <Text role="heading" variant="section">
+            {t('reports.myReports')}
+          </Text>
+        )}
+        <Input
+          label={t('reports.search')}
+          placeholder={t('reports.search')}
+          value={filter.searchText ?? ''}
+          onChangeText={(searchText) => changeFilter({ searchText })}
+          // The tiles scroll away, so that the results fit above the keyboard.
+          onFocus={() => listRef.current?.scrollToOffset({ offset: searchOffset })}
+          inputMode="search"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          maxLength={200}
+        />
+        <ReportFilters filter={filter} onChange={changeFilter} />
+      </Column>
+    </Column>
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="report-list"
+      data={reports}
+      renderItem={({ item, index }) => (
+        <>
+          {item.date !== reports?.[index - 1]?.date && (
+            <Text role="heading" variant="strong" color="textSecondary" style={styles.day}>
+              {formatDay(item.date)}
+            </Text>
+          )}
+          <ReportListRow report={item} isProjectList={scope === 'project'} />
+        </>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        reports && <EmptyList isFiltered={Object.values(filter).some(Boolean)} onClear={() => setFilter({})} />
+      }
+      onEndReached={loadNextPage}
+      refreshControl={refreshControl}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.lg },
+  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  controls: { paddingTop: SPACING.sm },
+  day: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+});

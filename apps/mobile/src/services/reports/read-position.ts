@@ -1,5 +1,6 @@
 import type { Position } from '@field-reporting/domain/reports/qhsse-event';
 import type { Adapters } from '../../platform/adapters';
+import { awaitWithTimeout } from '../attachments/await-with-timeout';
 
 /** Inside a tower a fix never comes, and the system does not give up by itself. */
 export const GPS_TIMEOUT_MS = 30_000;
@@ -13,12 +14,9 @@ export async function readPosition({
 }: Pick<Adapters, 'gps' | 'clock'>): Promise<Position | PositionFailure> {
   try {
     if (!(await gps.requestPermission())) return 'denied';
-    return await new Promise((resolve, reject) => {
-      const cancelTimer = clock.setTimer(() => resolve('unavailable'), GPS_TIMEOUT_MS);
-      gps.getPosition().finally(cancelTimer).then(resolve, reject);
-    });
+    return await awaitWithTimeout(clock, GPS_TIMEOUT_MS, gps.getPosition());
   } catch {
-    // The system rejects when location services are switched off.
+    // The timeout passed, or location services are switched off.
     return 'unavailable';
   }
 }
