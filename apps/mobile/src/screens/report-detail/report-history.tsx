@@ -66,3 +66,10 @@ export function ReportHistory({ report }: { report: StoredReport }): ReactElemen
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  marker: { alignItems: 'center' },
+  line: { flex: 1, width: 2 },
+  textAboveNext: { paddingBottom: SPACING.lg },
+});
