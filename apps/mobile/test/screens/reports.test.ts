@@ -1,0 +1,281 @@
+import { addDays, getProjectDate } from '@field-reporting/domain/time';
+import { screen, waitFor } from '@testing-library/react-native';
+import { insertActivity } from '../../../server/dev/factories/plans';
+import { takePhotos } from '../page-objects/attachments';
+import {
+  chooseOption,
+  openTab,
+  pickDateOrTime,
+  pressButton,
+  pressDialogButton,
+  typeText,
+} from '../page-objects/controls';
+import { fillInDailyReport } from '../page-objects/daily-hse-form';
+import { fillInNearMiss } from '../page-objects/event-form';
+import { launchSignedInPhone } from '../page-objects/phone';
+import {
+  findReportRow,
+  openListedReport,
+  saveDraft,
+  startReport,
+  submitAndWaitUntilSent,
+} from '../page-objects/report-tab';
+import { addTeamMember, fillInWorkLog, toggleEndsNextDay } from '../page-objects/work-log-form';
+import { createMember, createProject, listServerReports, serverDatabase } from '../support/server';
+import { getServerContent } from '../support/server-contents';
+
+let project;
+let today;
+
+beforeEach(async () => {
+  project = await createProject({ timezone: 'Asia/Taipei' });
+  today = getProjectDate(new Date().toISOString(), project.timezone);
+});
+
+async function launchAs(role, values) {
+  return launchSignedInPhone(await createMember(project, role, values));
+}
+
+describe('the work log form', () => {
+  test('shows the worked time as the break is typed', async () => {
+    await launchAs('technician');
+    await fillInWorkLog('08:00', '16:00');
+
+    await typeText('Break (minutes)', '45');
+
+    expect(await screen.findByText('7 h 15 min')).toBeOnTheScreen();
+  });
+
+  test('clears the end time’s error when “Ends next day” is turned on', async () => {
+    await launchAs('technician');
+    await fillInWorkLog('22:00', '06:00');
+    await pressButton('Submit');
+    await screen.findByRole('alert');
+
+    await toggleEndsNextDay();
+
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
+  });
+
+  test('starts from a planned activity', async () => {
+    const technician = await createMember(project, 'technician', { displayName: 'First technician' });
+    const colleague = await createMember(project, 'technician', { displayName: 'Second technician' });
+    const userIds = [technician.id, colleague.id];
+    const plan = { date: today, locationId: project.locationId, startTime: '22:00', endTime: '06:00' };
+    await insertActivity(serverDatabase, { ...plan, projectId: project.id, userIds, title: 'Oil change' });
+    await launchSignedInPhone(technician);
+
+    await pressButton(/^Oil change/);
+    await chooseOption('Maintenance');
+    await submitAndWaitUntilSent();
+
+    expect(await getServerContent(project, 'work_log')).toMatchObject({
+      ...plan,
+      memberIds: userIds,
+      endsNextDay: true,
+      notes: 'Oil change',
+    });
+  });
+
+  test('offers the previous log’s team', async () => {
+    await createMember(project, 'technician', { displayName: 'Second technician' });
+    await launchAs('technician', { displayName: 'First technician' });
+    await fillInWorkLog();
+    await addTeamMember('Second technician');
+    await submitAndWaitUntilSent();
+
+    await startReport('Work log');
+    await pressButton('Same team as last time');
+
+    expect(await screen.findByText('First technician, Second technician')).toBeOnTheScreen();
+  });
+});
+
+describe('the daily HSE form', () => {
+  test.each(['7,5', '7.5'])('reads %s as seven and a half hours', async (hoursText) => {
+    await launchAs('supervisor');
+    await fillInDailyReport(hoursText);
+
+    await submitAndWaitUntilSent();
+
+    expect(await getServerContent(project, 'daily_hse')).toMatchObject({ hoursWorked: 7.5 });
+  });
+
+  test('refuses 1.250 hours as ambiguous', async () => {
+    await launchAs('supervisor');
+    await fillInDailyReport('1.250');
+
+    await pressButton('Submit');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a number such as 7.5 or 1250/);
+  });
+
+  test('counts an event that the supervisor cannot read', async () => {
+    const technicianPhone = await launchAs('technician');
+    await fillInNearMiss();
+    await submitAndWaitUntilSent();
+    await technicianPhone.quitApp();
+    await launchAs('supervisor');
+
+    await startReport('Daily HSE report');
+
+    expect(await screen.findByLabelText('Events')).toHaveDisplayValue('1');
+  });
+
+  test('records the work logs whose figures it used', async () => {
+    await launchAs('supervisor');
+    await fillInWorkLog('08:00', '15:30');
+    await submitAndWaitUntilSent();
+    const [workLog] = await listServerReports(project);
+
+    await startReport('Daily HSE report');
+    await pressButton('Use these figures');
+    await submitAndWaitUntilSent();
+
+    expect(await getServerContent(project, 'daily_hse')).toMatchObject({
+      headcount: 1,
+      hoursWorked: 7.5,
+      workLogIds: [workLog.id],
+    });
+  });
+
+  test('drops the figures of one day’s work logs when the date changes', async () => {
+    await launchAs('supervisor');
+    await fillInWorkLog('08:00', '15:30');
+    await submitAndWaitUntilSent();
+    await startReport('Daily HSE report');
+    await pressButton('Use these figures');
+    await screen.findByDisplayValue('7.5');
+
+    await pickDateOrTime('Date', addDays(today, -1));
+
+    await waitFor(() => expect(screen.getByLabelText('Hours worked')).toHaveDisplayValue(''));
+  });
+});
+
+describe('the Report tab', () => {
+  test('lists another person’s work log under Project alone', async () => {
+    const technicianPhone = await launchAs('technician', { displayName: 'First technician' });
+    await fillInWorkLog();
+    await submitAndWaitUntilSent();
+    await technicianPhone.quitApp();
+    const phone = await launchAs('supervisor');
+    phone.device.network.setConnected(false);
+    await openTab('Report');
+    await screen.findByText('No reports yet');
+
+    await chooseOption('Project');
+
+    expect(await findReportRow(/^Work log, Received, .*First technician/)).toBeOnTheScreen();
+  });
+
+  test('narrows the list to the search text', async () => {
+    await launchAs('technician');
+    await fillInNearMiss('Falta la señal de aviso.');
+    await saveDraft();
+    await fillInNearMiss('Oil on the deck.');
+    await saveDraft();
+    await findReportRow(/Oil on the deck/);
+
+    await typeText('Search reports', 'SENAL');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: /^Near miss,/ })).toHaveTextContent(/señal/));
+  });
+
+  test('narrows the list to the chosen day', async () => {
+    await launchAs('technician');
+    await fillInNearMiss();
+    await saveDraft();
+    await findReportRow(/^Near miss/);
+
+    await pressButton('Date');
+    await pressButton('Yesterday');
+
+    expect(await screen.findByText('No reports match')).toBeOnTheScreen();
+  });
+
+  test('deletes a draft after confirmation', async () => {
+    await launchAs('technician');
+    await fillInWorkLog();
+    await saveDraft();
+
+    await pressButton('Share or delete this draft');
+    await pressDialogButton('Delete');
+    await screen.findByText('Delete this report?');
+    await pressDialogButton('Delete');
+
+    expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the report detail', () => {
+  test('marks a report from a phone whose clock was ahead', async () => {
+    const phone = await launchAs('technician');
+    phone.device.clock.offsetMs = 10 * 60_000;
+    await fillInNearMiss();
+
+    await pressButton('Submit');
+
+    expect(await screen.findByText('The phone’s clock was ahead')).toBeOnTheScreen();
+  });
+});
+
+describe('after the user has lost the project', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchAs('technician');
+    phone.device.network.setConnected(false);
+    await fillInNearMiss('A spanner fell from the nacelle.');
+  });
+
+  async function removeMembership() {
+    await serverDatabase
+      .updateTable('projectMemberships')
+      .set({ isActive: false })
+      .where('projectId', '=', project.id)
+      .execute();
+    phone.device.network.setConnected(true);
+    await phone.getSession().sendAndSync();
+  }
+
+  async function submitAndGetRefused() {
+    await pressButton('Submit');
+    await screen.findByText(/^Saved on this phone/);
+    await removeMembership();
+    await screen.findByText('Not sent');
+  }
+
+  test('a draft can be shared as text', async () => {
+    await saveDraft();
+    await removeMembership();
+    await openTab('Report');
+
+    await pressButton('Share or delete this draft');
+    await pressDialogButton('Share');
+
+    await waitFor(() =>
+      expect(phone.systemUi.sharedTexts).toEqual([expect.stringMatching(/Location: T1.*A spanner fell/s)]),
+    );
+  });
+
+  test('a refused report’s photo can be shared', async () => {
+    await takePhotos(1);
+    await submitAndGetRefused();
+
+    await pressButton('Share');
+    await pressDialogButton('Share');
+
+    await waitFor(() => expect(phone.systemUi.sharedFileUris).toHaveLength(1));
+  });
+
+  test('a refused report becomes a draft on Edit', async () => {
+    await submitAndGetRefused();
+
+    await pressButton('Edit');
+    await saveDraft();
+    await openListedReport(/^Near miss, .*, Draft/);
+
+    expect(await screen.findByLabelText('Description')).toHaveDisplayValue('A spanner fell from the nacelle.');
+  });
+});
