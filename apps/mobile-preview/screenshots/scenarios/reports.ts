@@ -14,7 +14,6 @@ async function pickTime(preview: PreviewPage, label: string, time: string): Prom
 async function captureEventForm(preview: PreviewPage): Promise<void> {
   const { t } = preview;
   await preview.openDemoProject('technician');
-  await preview.setConnected(false);
   await preview.pressButton(t('home.reportEvent'));
   await preview.chooseOption(t('labels.eventType.near_miss'));
   await preview.saveScreenshot('event-form');
@@ -28,6 +27,7 @@ async function captureEventForm(preview: PreviewPage): Promise<void> {
   await preview.pressButton(t('forms.event.useGps'));
   await preview.saveScreenshot('event-form-serious');
   await preview.typeText(t('labels.field.description'), 'A shackle fell from the davit crane and landed on the deck.');
+  await preview.setConnected(false);
   await preview.pressButton(t('forms.submit'));
   await preview.saveScreenshot('event-unsent');
 }
@@ -48,6 +48,7 @@ async function captureWorkLogForm(preview: PreviewPage): Promise<void> {
   await preview.typeText(t('labels.field.breakMinutes'), '30');
   await scrollBy(preview, 2000);
   await preview.saveScreenshot('work-log-form-times');
+  await preview.setConnected(false);
   await preview.pressButton(t('forms.submit'));
   await preview.pressButton(t('common.done'));
 }
@@ -66,7 +67,6 @@ async function captureDailyHseForm(preview: PreviewPage): Promise<void> {
 
 async function captureShiftEnd(preview: PreviewPage): Promise<void> {
   await preview.openDemoProject('supervisor');
-  await preview.setConnected(false);
   await preview.openTab('Report');
   await captureWorkLogForm(preview);
   await captureDailyHseForm(preview);

@@ -7,6 +7,7 @@ import { useSession } from '../state/contexts';
 import { useToday } from '../state/use-now';
 import { useProjectQuery } from '../state/use-project-query';
 import { Button } from '../ui/button';
+import { Icon } from '../ui/icon';
 import { Divider } from '../ui/layout';
 import { ListRow } from '../ui/list-row';
 import { PageModal } from '../ui/page-modal';
@@ -38,6 +39,7 @@ function PastDayList({ onSelect }: { onSelect: (date: string) => void }): ReactE
             icon={state ? 'file-document-outline' : 'plus'}
             title={formatDay(date)}
             subtitle={state ? t(`reports.state.${state}`) : t('forms.daily.noReport')}
+            accessory={state === 'sent' ? <Icon name="check-circle" color="success" /> : undefined}
             onPress={() => onSelect(date)}
           />
         );

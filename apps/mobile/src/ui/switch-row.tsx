@@ -16,7 +16,7 @@ export function SwitchRow({ label, isOn, onChange }: Props): ReactElement {
   return (
     <Touchable role="switch" label={label} aria-checked={isOn} onPress={() => onChange(!isOn)} style={styles.row}>
       <Text>{label}</Text>
-      <View aria-hidden pointerEvents="none">
+      <View aria-hidden style={{ pointerEvents: 'none' }}>
         <Switch value={isOn} trackColor={{ true: colors.primary, false: colors.inputBorder }} />
       </View>
     </Touchable>

@@ -21,7 +21,6 @@ export function DateField<Values extends FieldValues>({
   } = useController({ control, name });
 
   function changeDate(date: string): void {
-    if (date === value) return;
     onChange(date);
     onDateChange?.(date);
   }

@@ -17,6 +17,7 @@ interface DateTimeInput {
   /** Where the picker starts while `value` is null. The default is today. */
   initialValue?: string;
   isInvalid?: boolean;
+  /** Not called when the user confirms the current value. */
   onChange: (value: string) => void;
 }
 
@@ -57,7 +58,7 @@ export function DateTimeRow({ inputs }: { inputs: DateTimeInput[] }): ReactEleme
           value={openInput.value ?? openInput.initialValue ?? today}
           maxDate={openInput.mode === 'date' ? today : undefined}
           locale={locale}
-          onChange={openInput.onChange}
+          onChange={(value) => value !== openInput.value && openInput.onChange(value)}
           onClose={() => setOpenLabel(null)}
         />
       )}

@@ -93,4 +93,4 @@ export function NumberField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({ input: { width: 128, textAlign: 'center', fontWeight: '600' } });
+const styles = StyleSheet.create({ input: { flex: 1, minWidth: 0, textAlign: 'center', fontWeight: '600' } });

@@ -1,11 +1,11 @@
 import { normalizeText } from '@field-reporting/domain/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
-import { Input } from '../../ui/input';
 import { Column, Divider } from '../../ui/layout';
+import { SearchInput } from '../../ui/search-input';
 import { Text } from '../../ui/text';
 import { PRIMARY_TOUCH_SIZE, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -80,15 +80,9 @@ export function OptionList({
 
   return (
     <>
-      <Input
-        label={t('common.search')}
-        placeholder={t('common.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        inputMode="search"
-        autoCorrect={false}
-        style={styles.search}
-      />
+      <View style={styles.search}>
+        <SearchInput label={t('common.search')} value={searchText} onChangeText={setSearchText} />
+      </View>
       <SectionList
         sections={sections}
         renderItem={renderOption}

@@ -22,6 +22,7 @@ import { discardChanges, saveDraft, saveSnapshot, submitReport } from '../../ser
 import { useAdapters, useProject, useSession } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';
 import { useAutosave } from './use-autosave';
+import { useFormTasks } from './use-form-tasks';
 
 export interface ReportValues<Content> {
   content: Content;
@@ -46,7 +47,10 @@ export interface ReportFormController<Content> {
   hasAutosaveFailed: boolean;
   /** True while Submit waits for a form task or for its write. */
   isSubmitting: boolean;
-  /** Runs work that will change the form, such as attaching a photo. It autosaves first, and Save and Submit wait for it. */
+  /**
+   * Runs work that will change the form, such as attaching a photo. It autosaves first.
+   * Save draft and Submit wait for it, and stop if it rejects.
+   */
   runFormTask: (runTask: () => Promise<void>) => Promise<void>;
   handleSaveDraft: () => void;
   handleSubmit: () => void;
@@ -71,7 +75,7 @@ export function useReportForm<Content>({
   const [isSubmitting, setIsSubmitting] = useState(false);
   const isSavingDraftRef = useRef(false);
   const isClosingRef = useRef(false);
-  const formTasksRef = useRef<Promise<unknown>>(Promise.resolve());
+  const { trackTask, waitForTasks } = useFormTasks();
 
   async function loadValues(): Promise<ReportValues<Content>> {
     const snapshot = await findSnapshot(session.database, reportId);
@@ -102,18 +106,24 @@ export function useReportForm<Content>({
     return result;
   };
 
-  const form = useForm<ReportValues<Content>>({ defaultValues: loadValues, resolver: validateValues });
+  const form = useForm<ReportValues<Content>>({
+    defaultValues: loadValues,
+    resolver: validateValues,
+    // Otherwise the resolver skips the rules that compare fields for as long as any field is invalid.
+    criteriaMode: 'all',
+  });
 
   function getInput(): ReportInput {
     return { id: reportId, projectId, type, ...form.getValues() } as ReportInput;
   }
 
   const autosave = useAutosave(() => saveSnapshot(session, getInput()));
-  const handleChange = useEffectEvent(() => {
+  function markChanged(): void {
     if (isClosingRef.current) return;
     setHasChanges(true);
     autosave.scheduleSave();
-  });
+  }
+  const handleChange = useEffectEvent(markChanged);
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: ({ name }) => name && handleChange() }),
     [form],
@@ -135,13 +145,13 @@ export function useReportForm<Content>({
   }
 
   async function saveDraftAndExit(exitAction: NavigationAction): Promise<void> {
-    await formTasksRef.current;
+    if (!(await waitForTasks())) return;
     isSavingDraftRef.current = true;
     await form.handleSubmit(() => closeForm(() => saveDraft(session, getInput(), timezone), exitAction))();
   }
 
   async function submitAndExit(): Promise<void> {
-    await formTasksRef.current;
+    if (!(await waitForTasks())) return;
     isSavingDraftRef.current = false;
     await form.handleSubmit(
       async () => {
@@ -155,6 +165,11 @@ export function useReportForm<Content>({
     )();
   }
 
+  async function discardAndExit(exitAction: NavigationAction): Promise<void> {
+    await waitForTasks();
+    await closeForm(() => discardChanges(session, reportId), exitAction);
+  }
+
   async function confirmExit(exitAction: NavigationAction): Promise<void> {
     const choice = await dialogs.showDialog({
       title: t('forms.unsavedTitle'),
@@ -165,7 +180,7 @@ export function useReportForm<Content>({
       cancelLabel: t('forms.keepEditing'),
     });
     if (choice === 'save') await saveDraftAndExit(exitAction);
-    if (choice === 'discard') await closeForm(() => discardChanges(session, reportId), exitAction);
+    if (choice === 'discard') await discardAndExit(exitAction);
   }
 
   usePreventRemove(hasChanges, ({ data }) => {
@@ -174,9 +189,9 @@ export function useReportForm<Content>({
   });
 
   function runFormTask(runTask: () => Promise<void>): Promise<void> {
-    const task = autosave.flushSave().then(runTask).then(autosave.flushSave);
-    formTasksRef.current = Promise.allSettled([formTasksRef.current, task]);
-    return task;
+    // Even an untouched form needs a snapshot, since Android can end the app behind a picker.
+    markChanged();
+    return trackTask(autosave.flushSave().then(runTask).then(autosave.flushSave));
   }
 
   function handleSubmit(): void {

@@ -38,6 +38,7 @@ export const reports = defineTranslations({
     received: 'Received as {{reportNumber}}',
     clockAhead: 'The phone’s clock was ahead',
     clockAheadMessage: 'This report is dated after it was received, so its times may be wrong.',
+    detailTitle: 'Report',
   },
   es: {
     savedOnPhone: 'Guardado en este móvil. Se enviará cuando haya cobertura',
@@ -77,5 +78,6 @@ export const reports = defineTranslations({
     clockAhead: 'El reloj del móvil iba adelantado',
     clockAheadMessage:
       'La fecha de este informe es posterior a su recepción, así que sus horas pueden ser incorrectas.',
+    detailTitle: 'Informe',
   },
 });

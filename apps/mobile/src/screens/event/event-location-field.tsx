@@ -95,6 +95,7 @@ export function EventLocationField({ controller }: EventFieldProps): ReactElemen
             label={t('forms.event.useGps')}
             isBusy={isReading}
             onPress={() => void fillInPosition()}
+            style={{ flexGrow: 1 }}
           />
         )}
       </Row>

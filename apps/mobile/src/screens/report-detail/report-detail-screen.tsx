@@ -98,7 +98,7 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
           message={t('reports.clockAheadMessage')}
         />
       )}
-      <ReportFields rows={rows.filter((row) => !row.point)} />
+      <ReportFields rows={rows.filter((row) => !row.point && row.key !== 'type')} />
       {isOwnReport && report.type === 'daily_hse' && <AnotherDayButton />}
     </Column>
   );

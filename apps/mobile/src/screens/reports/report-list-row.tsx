@@ -1,4 +1,4 @@
-import { getReportTypeLabel } from '@field-reporting/domain/reports/describe-report';
+import { type DisplayOptions, getReportTypeLabel } from '@field-reporting/domain/reports/describe-report';
 import { getInitialStatus, type ReportStatus } from '@field-reporting/domain/reports/report';
 import { getReportTitle } from '@field-reporting/domain/reports/report-summary';
 import { getProjectTime } from '@field-reporting/domain/time';
@@ -17,9 +17,11 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-function formatTimes({ type, content }: StoredReport, timezone: string): string | null {
+function formatTimes({ type, content }: StoredReport, { locale, timezone }: DisplayOptions): string | null {
   if (type === 'qhsse_event' && content.occurredAt) return getProjectTime(content.occurredAt, timezone);
   if (type === 'work_log' && content.startTime && content.endTime) return `${content.startTime}–${content.endTime}`;
+  if (type === 'daily_hse' && content.hoursWorked !== null)
+    return `${content.hoursWorked.toLocaleString(locale, { useGrouping: false })} h`;
   return null;
 }
 
@@ -77,7 +79,7 @@ export const ReportListRow = memo(function ReportListRow({ report, isProjectList
   const details = [
     report.reportNumber,
     report.locationId && report.labels[report.locationId],
-    formatTimes(report, timezone),
+    formatTimes(report, { locale, timezone }),
     report.authorId !== user.id && report.authorName,
   ].filter(Boolean);
 

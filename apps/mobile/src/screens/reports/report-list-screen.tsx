@@ -2,15 +2,15 @@ import { PROJECT_WIDE_REPORT_TYPES } from '@field-reporting/domain/permissions';
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { UnfinishedForms } from '../../components/unfinished-forms';
 import { useDayFormatter } from '../../components/use-day-formatter';
 import type { ReportFilter, StoredReport } from '../../database/stored-reports';
 import { useProject, useSession } from '../../state/contexts';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Input } from '../../ui/input';
 import { Column } from '../../ui/layout';
+import { SearchInput } from '../../ui/search-input';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
@@ -39,6 +39,7 @@ export function ReportListScreen(): ReactElement {
   const { role, isMember } = useProject();
   const formatDay = useDayFormatter();
   const refreshControl = useRefreshControl(session.sendAndSync);
+  const { height } = useWindowDimensions();
   const listRef = useRef<FlatList<StoredReport>>(null);
   const [searchOffset, setSearchOffset] = useState(0);
   const [scope, setScope] = useState<'mine' | 'project'>('mine');
@@ -77,17 +78,12 @@ export function ReportListScreen(): ReactElement {
             {t('reports.myReports')}
           </Text>
         )}
-        <Input
+        <SearchInput
           label={t('reports.search')}
-          placeholder={t('reports.search')}
           value={filter.searchText ?? ''}
           onChangeText={(searchText) => changeFilter({ searchText })}
           // The tiles scroll away, so that the results fit above the keyboard.
           onFocus={() => listRef.current?.scrollToOffset({ offset: searchOffset })}
-          inputMode="search"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          maxLength={200}
         />
         <ReportFilters filter={filter} onChange={changeFilter} />
       </Column>
@@ -118,7 +114,8 @@ export function ReportListScreen(): ReactElement {
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      // Few results must not shorten the list, which would push the search field back under the keyboard.
+      contentContainerStyle={[styles.content, filter.searchText ? { minHeight: searchOffset + height } : null]}
     />
   );
 }
