@@ -1,8 +1,10 @@
 export const reportsMigration = `
   -- reader_ids holds who reads the report whatever their role: its author and a work log's team.
   -- predecessor_ids is the whole chain of replaces_report_id.
+  -- arrival_sequence orders the reports of one date in a list. Unlike change_sequence, it never changes.
   create table reports (
     id uuid primary key,
+    arrival_sequence bigint generated always as identity,
     project_id uuid not null references projects,
     author_id uuid not null references users,
     type text not null,
@@ -19,7 +21,11 @@ export const reportsMigration = `
     unique (project_id, report_number)
   );
   create index on reports (project_id, change_sequence, id);
-  create index on reports (project_id, type, date);
+  create index on reports (project_id, date, arrival_sequence);
+  create index on reports (project_id, type, date, arrival_sequence);
+  create index on reports (project_id, status);
+  create index on reports (author_id);
+  create index on reports (location_id);
   -- A technician's first sync finds their few reports without scanning the project's.
   create index on reports using gin (reader_ids, former_reader_ids) with (fastupdate = off);
   create unique index on reports (replaces_report_id) where replaces_report_id is not null;
@@ -36,8 +42,11 @@ export const reportsMigration = `
     content jsonb not null,
     labels jsonb not null,
     attachments jsonb not null,
+    search_text text not null,
     primary key (report_id, revision)
   );
+  create extension if not exists pg_trgm;
+  create index on report_revisions using gin (search_text gin_trgm_ops);
 
   create table qhsse_events (
     report_id uuid primary key references reports deferrable initially deferred,
@@ -52,7 +61,7 @@ export const reportsMigration = `
     persons_involved integer not null,
     injury boolean not null
   );
-  create index on qhsse_events (project_id);
+  create index on qhsse_events (project_id, injury);
 
   create table daily_hse_reports (
     report_id uuid primary key references reports deferrable initially deferred,

@@ -5,6 +5,7 @@ export const followUpMigration = `
     add column corrected_event_type text,
     add column is_high_potential boolean not null default false,
     add column injuries jsonb;
+  create index on reports (project_id) where is_high_potential;
 
   -- Append-only, so names are copied as they were at the time.
   create table follow_up_entries (

@@ -20,6 +20,7 @@ interface ReportKeyColumns {
 export interface ReportTables {
   reports: {
     id: string;
+    arrivalSequence: Generated<number>;
     projectId: string;
     authorId: string;
     type: ReportType;
@@ -46,6 +47,7 @@ export interface ReportTables {
     content: JSONColumnType<ReportContent>;
     labels: JSONColumnType<Labels>;
     attachments: JSONColumnType<Attachment[]>;
+    searchText: string;
   };
   qhsseEvents: ReportKeyColumns &
     Omit<QhsseEvent, 'locationId' | 'gps'> & { gpsLat: number | null; gpsLon: number | null };

@@ -11,6 +11,22 @@ const PREFIX_BY_TYPE: Record<ReportType, string> = {
   work_log: 'LOG',
 };
 
+function formatReportNumber(prefix: string, count: number | undefined): string {
+  return `${prefix}-${String(count).padStart(4, '0')}`;
+}
+
+/** Reads a report number as people type it: `ncr 7` gives `NCR-0007`. Returns null for any other text. */
+export function parseReportNumber(text: string): string | null {
+  const [, prefix = '', digits] = /^([A-Z]+)[ -]*0*([1-9]\d*)$/.exec(text.toUpperCase()) ?? [];
+  return Object.values(PREFIX_BY_TYPE).includes(prefix) ? formatReportNumber(prefix, Number(digits)) : null;
+}
+
+/** Whether `word` is a report number's prefix, its digits, or both. */
+export function isReportNumberPart(word: string): boolean {
+  const prefix = word.toUpperCase().replace(/-?\d*$/, '');
+  return prefix === '' || Object.values(PREFIX_BY_TYPE).includes(prefix);
+}
+
 /**
  * Returns the project's next number for `type`, such as `NCR-0007`. The same statement does the work
  * of `advanceChangeSequence`, which saves a round trip while the counter is locked.
@@ -29,5 +45,5 @@ export async function issueReportNumber(
     .where('projectId', '=', projectId)
     .returning(['reportCounts', 'changeSequence'])
     .executeTakeFirstOrThrow();
-  return { reportNumber: `${PREFIX_BY_TYPE[type]}-${String(reportCounts[type]).padStart(4, '0')}`, changeSequence };
+  return { reportNumber: formatReportNumber(PREFIX_BY_TYPE[type], reportCounts[type]), changeSequence };
 }

@@ -1,6 +1,7 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
 import { getStatusAfterRevision } from '@field-reporting/domain/follow-up/status';
 import { getInitialStatus } from '@field-reporting/domain/reports/report';
+import { buildSearchText } from '@field-reporting/domain/reports/search-text';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
 import { sql } from 'kysely';
 import { advanceChangeSequence } from '../../database/change-sequence';
@@ -31,6 +32,8 @@ async function insertRevision(transaction: Database, author: Member, report: Com
       content: JSON.stringify(report.content),
       labels: JSON.stringify(report.labels),
       attachments: JSON.stringify(report.attachments),
+      // The number is not issued yet and the author's name can change, so a search looks both up.
+      searchText: buildSearchText({ ...report, reportNumber: null, authorName: '' }),
     })
     .returning('receivedAt')
     .executeTakeFirstOrThrow();
