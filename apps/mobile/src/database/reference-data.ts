@@ -1,7 +1,7 @@
+import type { Attachment } from '@field-reporting/domain/attachments';
 import type { Inspection } from '@field-reporting/domain/plans';
 import type { Location, ProjectMember } from '@field-reporting/domain/projects';
 import { compareNames } from '@field-reporting/domain/text';
-import { sql } from 'kysely';
 import { parseJson } from './json-column';
 import type { Database } from './user-database';
 
@@ -17,18 +17,27 @@ export async function listMembers(database: Database, projectId: string): Promis
     .sort((first, second) => compareNames(first.displayName, second.displayName));
 }
 
+export async function listInspections(
+  database: Database,
+  projectId: string,
+  inspectionIds: string[],
+): Promise<Inspection[]> {
+  const rows = await database
+    .selectFrom('inspections')
+    .select('data')
+    .where('projectId', '=', projectId)
+    .where('id', 'in', inspectionIds)
+    .execute();
+  return rows.map((row) => parseJson(row.data));
+}
+
 export async function findInspection(
   database: Database,
   projectId: string,
   inspectionId: string,
 ): Promise<Inspection | null> {
-  const row = await database
-    .selectFrom('inspections')
-    .select('data')
-    .where('projectId', '=', projectId)
-    .where('id', '=', inspectionId)
-    .executeTakeFirst();
-  return row ? parseJson(row.data) : null;
+  const [inspection] = await listInspections(database, projectId, [inspectionId]);
+  return inspection ?? null;
 }
 
 export async function findInspectionByPoint(
@@ -36,12 +45,25 @@ export async function findInspectionByPoint(
   projectId: string,
   pointId: string,
 ): Promise<Inspection | null> {
+  const point = await database
+    .selectFrom('inspectionPoints')
+    .select('inspectionId')
+    .where('projectId', '=', projectId)
+    .where('id', '=', pointId)
+    .executeTakeFirst();
+  return point ? findInspection(database, projectId, point.inspectionId) : null;
+}
+
+export async function listSyncedAttachments(
+  database: Database,
+  projectId: string,
+  reportId: string,
+): Promise<Attachment[]> {
   const row = await database
-    .selectFrom('inspections')
+    .selectFrom('reports')
     .select('data')
     .where('projectId', '=', projectId)
-    .where(sql<boolean>`exists (select 1 from json_each(data, '$.points') where value ->> 'id' = ${pointId})`)
-    .limit(1)
+    .where('id', '=', reportId)
     .executeTakeFirst();
-  return row ? parseJson(row.data) : null;
+  return row ? parseJson(row.data).attachments : [];
 }

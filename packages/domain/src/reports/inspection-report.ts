@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 import { MAX_ATTACHMENT_COUNT } from '../attachments';
 import { createMessage } from '../validation/messages';
-import { createIdListSchema, hasUniqueItems, OptionalTextSchema, UuidSchema } from '../validation/primitives';
+import { createIdListSchema, createTextSchema, hasUniqueItems, UuidSchema } from '../validation/primitives';
 
 export const MAX_POINT_COUNT = 500;
+export const MAX_COMMENT_LENGTH = 4000;
 
 /** In ascending order of precedence: a point shows the last of these that any inspector found. */
 export const POINT_RESULTS = ['pending', 'na', 'ok', 'not_ok'] as const;
@@ -15,7 +16,7 @@ const PointAnswerSchema = v.object({
     v.picklist(POINT_RESULTS, createMessage('chooseOne')),
     v.notValue('pending', createMessage('pointPending')),
   ),
-  comment: OptionalTextSchema,
+  comment: v.optional(createTextSchema(0, MAX_COMMENT_LENGTH), ''),
   attachmentIds: v.optional(createIdListSchema(0, MAX_ATTACHMENT_COUNT), []),
 });
 export type PointAnswer = v.InferOutput<typeof PointAnswerSchema>;

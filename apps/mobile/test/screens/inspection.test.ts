@@ -1,0 +1,146 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listUnsyncedInspectionReports } from '../../src/database/local-inspection-work';
+import { pressButton, pressDialogButton } from '../page-objects/controls';
+import {
+  findPoint,
+  launchPhoneOnInspection,
+  openInspection,
+  pressPointButton,
+  setResult,
+  typeComment,
+} from '../page-objects/inspections';
+
+const NCR_PROMPT = /Raise an NCR so that it gets corrected/;
+
+async function waitForSavedAnswer({ phone, project }, pointNumber, expectedAnswer) {
+  await waitFor(async () => {
+    const [draft] = await listUnsyncedInspectionReports(phone.getSession().database, project.id);
+    expect(draft.content.points[pointNumber - 1]).toMatchObject(expectedAnswer);
+  });
+}
+
+function listHostElements() {
+  return screen.UNSAFE_root.findAll((element) => typeof element.type === 'string');
+}
+
+/** A render gives each of its elements a new props object. */
+async function listElementsRenderedBy(runAction) {
+  const previousProps = new Set(listHostElements().map(({ props }) => props));
+  await runAction();
+  return listHostElements().filter(({ props }) => !previousProps.has(props));
+}
+
+function findClosestTestId(element) {
+  return element.props.testID ?? findClosestTestId(element.parent);
+}
+
+test('prompts a supervisor for an NCR on Not OK', async () => {
+  await launchPhoneOnInspection('supervisor', 2);
+
+  await setResult(2, 'Not OK');
+
+  expect(await (await findPoint(2)).findByRole('alert', { name: NCR_PROMPT })).toBeOnTheScreen();
+});
+
+test('offers a technician no NCR on Not OK', async () => {
+  await launchPhoneOnInspection('technician', 2);
+
+  await setResult(2, 'Not OK');
+  await screen.findByText('1 Not OK');
+
+  expect(screen.queryAllByText(/NCR/)).toHaveLength(0);
+});
+
+test('keeps a comment when the app is killed after typing', async () => {
+  const context = await launchPhoneOnInspection('technician', 2);
+  await pressPointButton(1, 'Comment or photo');
+  await typeComment(1, 'Rung 12 is bent.');
+  await waitForSavedAnswer(context, 1, { comment: 'Rung 12 is bent.' });
+
+  await context.phone.restartApp();
+  await openInspection();
+
+  expect(await screen.findByDisplayValue('Rung 12 is bent.')).toBeOnTheScreen();
+});
+
+test('saves a tap on Retry after a failed save', async () => {
+  const context = await launchPhoneOnInspection('technician', 2);
+  const { device } = context.phone;
+  device.logError = () => undefined;
+  device.failWrites();
+  await setResult(1, 'OK');
+  await screen.findByText('Not saved');
+
+  device.restoreWrites();
+  await pressButton('Retry');
+
+  await waitForSavedAnswer(context, 1, { result: 'ok' });
+  await waitFor(() => expect(screen.queryAllByText('Not saved').length).toBe(0));
+});
+
+test('returns a point to Pending', async () => {
+  await launchPhoneOnInspection('technician', 2);
+  await setResult(1, 'OK');
+
+  await pressPointButton(1, 'Set to Pending');
+
+  expect(await (await findPoint(1)).findByText('Pending')).toBeOnTheScreen();
+});
+
+test('offers Retry when the user leaves with a comment that cannot be saved', async () => {
+  const context = await launchPhoneOnInspection('technician', 2);
+  const { device } = context.phone;
+  device.logError = () => undefined;
+  device.failWrites();
+  await pressPointButton(1, 'Comment or photo');
+  await typeComment(1, 'Rung 12 is bent.');
+  fireEvent(screen.getByTestId('point-list'), 'dismissed', { nativeEvent: { dismissCount: 1 } });
+  await screen.findByTestId('dialog');
+
+  device.restoreWrites();
+  await pressDialogButton('Retry');
+
+  await waitForSavedAnswer(context, 1, { comment: 'Rung 12 is bent.' });
+});
+
+test('is read-only once queued', async () => {
+  const { phone } = await launchPhoneOnInspection('technician', 1);
+  phone.device.network.setConnected(false);
+  await setResult(1, 'OK');
+  await pressButton('Complete');
+  await pressButton('Done');
+
+  await openInspection('Completed');
+
+  expect((await findPoint(1)).getByText('OK')).toBeOnTheScreen();
+  expect(screen.queryAllByRole('radio', { name: 'OK' }).length).toBe(0);
+  expect(screen.queryAllByRole('button', { name: 'Complete' }).length).toBe(0);
+});
+
+describe('with 300 points', () => {
+  test('a result tap renders only its point and the progress bar', async () => {
+    const context = await launchPhoneOnInspection('supervisor', 300);
+
+    const elements = await listElementsRenderedBy(async () => {
+      await setResult(2, 'OK');
+      await waitForSavedAnswer(context, 2, { result: 'ok' });
+      await screen.findByText('1 of 300 done');
+    });
+
+    expect([...new Set(elements.map(findClosestTestId))]).toEqual(['inspection-progress', 'point-2']);
+  });
+
+  test('a keystroke renders only its field', async () => {
+    const context = await launchPhoneOnInspection('supervisor', 300);
+    await pressPointButton(2, 'Comment or photo');
+    await typeComment(2, 'R');
+    await waitForSavedAnswer(context, 2, { comment: 'R' });
+
+    const elements = await listElementsRenderedBy(async () => {
+      await typeComment(2, 'Ru');
+      await waitForSavedAnswer(context, 2, { comment: 'Ru' });
+    });
+
+    expect(elements.map(({ type }) => type)).toEqual(['TextInput']);
+  });
+});
