@@ -1,10 +1,11 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { openTab, pressButton } from './controls';
 
 /** `typeLabel` is the name of a tile, such as "Work log". */
 export async function startReport(typeLabel) {
   await openTab('Report');
-  await pressButton(typeLabel);
+  // A query by role would also match the listed reports of this type, by their text.
+  fireEvent.press(await screen.findByLabelText(typeLabel));
 }
 
 /** A row's name is its type, title, state and details, separated by commas. */

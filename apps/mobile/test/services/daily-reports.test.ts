@@ -12,7 +12,7 @@ import {
   insertSyncedItems,
   insertSyncedReport,
   PROJECT,
-} from '../support/report-store';
+} from './support/report-store';
 
 let store;
 

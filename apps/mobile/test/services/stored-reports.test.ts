@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { listStoredReports } from '../../src/database/stored-reports';
-import { createReportStore, insertLocalReport, insertSyncedReport, PROJECT } from '../support/report-store';
+import { createReportStore, insertLocalReport, insertSyncedReport, PROJECT } from './support/report-store';
 
 let store;
 

@@ -123,7 +123,7 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
         ListFooterComponent={footer}
         contentContainerStyle={styles.content}
       />
-      <ActionBar onHeightChange={() => undefined}>
+      <ActionBar>
         <Button
           icon="share-variant-outline"
           label={t('reports.share')}

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { FakeSqlite } from '../../dev/fake-sqlite';
-import { updateLocalReport, upsertLocalReport } from '../../src/database/local-reports';
-import { openDatabase } from '../../src/database/open-database';
-import { insertQueueItem } from '../../src/database/queue-items';
-import { savePage } from '../../src/database/synced-rows';
-import { USER_MIGRATIONS } from '../../src/database/user-migrations';
+import { FakeSqlite } from '../../../dev/fake-sqlite';
+import { updateLocalReport, upsertLocalReport } from '../../../src/database/local-reports';
+import { openDatabase } from '../../../src/database/open-database';
+import { insertQueueItem } from '../../../src/database/queue-items';
+import { savePage } from '../../../src/database/synced-rows';
+import { USER_MIGRATIONS } from '../../../src/database/user-migrations';
 
 export const PROJECT = { id: 'project', timezone: 'Europe/Madrid' };
 export const DATE = '2026-12-10';
