@@ -14,7 +14,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{acceptance,screens}/**/*.test.{ts,tsx}'],
+    testMatch: ['<rootDir>/test/{acceptance,screens,platform}/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/support/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: {

@@ -1,9 +1,13 @@
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const BASE_LETTERS: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', æ: 'ae', ß: 'ss' };
+
 /** Removes case and accents, so that `senal` finds `Señal`. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[łøđæß]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
 function createSortKey(name: string): string {

@@ -65,7 +65,11 @@ export function ProjectNavigator(): ReactElement {
           component={InspectionScreen}
           options={{ title: t('labels.reportType.inspection') }}
         />
-        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} options={{ title: t('common.tabs.Report') }} />
+        <Stack.Screen
+          name="ReportDetail"
+          component={ReportDetailScreen}
+          options={{ title: t('reports.detailTitle') }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -39,7 +39,11 @@ export function ChoiceGroup<Value>({ label, choices, value, onChange, isInvalid 
             label={choice.label}
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.choice, isSelected ? selectedStyle : unselectedStyle]}
+            style={[
+              styles.choice,
+              choices.length === 4 && styles.halfWidth,
+              isSelected ? selectedStyle : unselectedStyle,
+            ]}
           >
             {choice.icon && <Icon name={choice.icon} color={isSelected ? 'onPrimary' : 'primary'} size={22} />}
             <Text variant="strong" color={isSelected ? 'onPrimary' : 'text'}>
@@ -53,6 +57,7 @@ export function ChoiceGroup<Value>({ label, choices, value, onChange, isInvalid 
 }
 
 const styles = StyleSheet.create({
+  halfWidth: { minWidth: '45%' },
   choice: {
     flexDirection: 'row',
     alignItems: 'center',
