@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import path from 'node:path';
-import plist from '@expo/plist';
+
+// Node and TypeScript disagree about the default import of this CommonJS package.
+const plist = (createRequire(import.meta.url)('@expo/plist') as typeof import('@expo/plist')).default;
 
 const EXPECTED_PERMISSION_KEYS = [
   'NSCameraUsageDescription',
@@ -35,7 +38,7 @@ async function checkPermissions(appDirectory: string, infoPlist: InfoPlist): Pro
 
 export async function checkIosProject(projectDirectory: string): Promise<void> {
   const appDirectory = path.join(projectDirectory, 'ios/FieldReporting');
-  const infoPlist = plist.default.parse(await readFile(path.join(appDirectory, 'Info.plist'), 'utf8')) as InfoPlist;
+  const infoPlist = plist.parse(await readFile(path.join(appDirectory, 'Info.plist'), 'utf8')) as InfoPlist;
   const appDelegate = await readFile(path.join(appDirectory, 'AppDelegate.swift'), 'utf8');
 
   await checkPermissions(appDirectory, infoPlist);

@@ -22,9 +22,10 @@ export interface FakeFile extends Omit<PickedFile, 'uri'> {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-function FakeViewfinder({ ref, onReady, media }: ViewfinderProps & { media: FakeMedia }): ReactElement {
+function FakeViewfinder({ ref, isTorchOn, onReady, media }: ViewfinderProps & { media: FakeMedia }): ReactElement {
   useImperativeHandle(ref, () => ({ capturePhoto: () => media.capturePhoto() }));
   useEffect(onReady, [onReady]);
+  useEffect(() => media.setTorch(isTorchOn), [isTorchOn, media]);
   return <View testID="viewfinder" />;
 }
 
@@ -34,11 +35,16 @@ export class FakeMedia implements Media {
   photos: FakeFile[] = [{ fileName: 'IMG_0412.HEIC', mime: 'image/heic', bytes: createSampleJpeg() }];
   documents: FakeFile[] = [{ fileName: 'Permit to work.pdf', mime: 'application/pdf', bytes: createSamplePdf() }];
   undeliveredPhotos: FakeFile[] = [];
+  isTorchOn = false;
   readonly conversions: (ImageSize & { quality: number })[] = [];
 
   constructor(private readonly files: FakeFileStore) {}
 
   readonly Viewfinder = (props: ViewfinderProps): ReactElement => <FakeViewfinder {...props} media={this} />;
+
+  setTorch(isOn: boolean): void {
+    this.isTorchOn = isOn;
+  }
 
   capturePhoto(): Promise<string> {
     return Promise.resolve(this.files.writeCacheFile(createSampleJpeg()));

@@ -10,7 +10,7 @@ import type { ImageResizer, PickedFile } from '../../platform/media-adapters';
 import type { UserContext } from '../user-context';
 import { awaitWithTimeout } from './await-with-timeout';
 import { loadAttachmentPath } from './downloads';
-import { type AllowedMime, calculatePhotoSize, findAllowedMime, isImageMime, normalizeFileName } from './file-rules';
+import { type AllowedMime, calculatePhotoSize, findAllowedMime, isImageFile, normalizeFileName } from './file-rules';
 import { getAttachmentDirectory } from './storage';
 
 const JPEG_OPTIONS = { calculateSize: calculatePhotoSize, quality: 0.8 };
@@ -85,7 +85,7 @@ export async function attachDocument(
 ): Promise<LocalAttachment> {
   const mime = findAllowedMime(file);
   if (mime) return attachCachedFile(context, reportId, { ...file, mime, kind: 'document' });
-  if (file.mime && isImageMime(file.mime)) return attachPhoto(context, imageResizer, reportId, file);
+  if (isImageFile(file)) return attachPhoto(context, imageResizer, reportId, file);
   throw new FileRejectedError('unsupported_type', `mime ${file.mime} is not allowed`);
 }
 

@@ -15,6 +15,10 @@ export function isImageMime(mime: string): boolean {
   return mime.startsWith('image/');
 }
 
+export function isImageFile({ mime, fileName }: PickedFile): boolean {
+  return isImageMime(mime ?? '') || /\.(jpeg|heic|heif)$/i.test(fileName);
+}
+
 /** Scales the long edge down to the limit, and never up. */
 export function calculatePhotoSize({ width, height }: ImageSize): ImageSize {
   const scale = Math.min(1, MAX_PHOTO_EDGE_PX / Math.max(width, height));
