@@ -28,6 +28,7 @@ export interface DateTimePickerProps {
 }
 
 export interface Gps {
+  /** Also resolves to false when only an approximate position is allowed, which can be kilometres off. */
   requestPermission(): Promise<boolean>;
   getPosition(): Promise<{ lat: number; lon: number }>;
 }

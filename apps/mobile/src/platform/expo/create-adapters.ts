@@ -19,7 +19,10 @@ const HAPTICS = {
 };
 
 const gps: Gps = {
-  requestPermission: async () => (await requestForegroundPermissionsAsync()).granted,
+  async requestPermission() {
+    const { granted, ios, android } = await requestForegroundPermissionsAsync();
+    return granted && ios?.accuracy !== 'reduced' && android?.accuracy !== 'coarse';
+  },
   async getPosition() {
     // A lower accuracy relies on mobile masts and Wi-Fi, which a wind farm lacks.
     const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
