@@ -44,6 +44,19 @@ async function captureAttachments(preview: PreviewPage): Promise<void> {
   await preview.pressButton(t('attachments.open', { name: t('attachments.photoName', { number: 2 }) }));
   await preview.pressButton(t('attachments.viewer.next'));
   await preview.saveScreenshot('photo-viewer');
+  await page.getByTestId('photo-viewer').dblclick({ delay: 40 });
+  await preview.saveScreenshot('photo-viewer-zoomed');
 }
 
-export const attachmentScenarios = { attachments: captureAttachments };
+async function captureDeniedCamera(preview: PreviewPage): Promise<void> {
+  const { page, t } = preview;
+  await page.goto(page.url().replace('hideControls&', ''));
+  await page.getByLabel('Deny camera').check();
+  await page.addStyleTag({ content: '[aria-label="Preview controls"] { display: none !important }' });
+  await preview.openDemoProject('technician');
+  await preview.pressButton(t('home.reportEvent'));
+  await preview.pressButton(t('attachments.takePhoto'));
+  await preview.saveScreenshot('camera-denied');
+}
+
+export const attachmentScenarios = { attachments: captureAttachments, 'camera-denied': captureDeniedCamera };

@@ -13,6 +13,7 @@ import { fileTransfer } from '../../src/platform/expo/file-transfer';
 import { networkMonitor } from '../../src/platform/expo/network-monitor';
 
 // These tests run the libraries' JavaScript on Expo's mocks of the native modules.
+jest.mock('expo-crypto', () => ({ randomUUID: () => globalThis.crypto.randomUUID() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 
 afterEach(() => jest.clearAllMocks());

@@ -64,14 +64,17 @@ export function CameraPage({ capture, attachmentCount, lastPhoto, onDone }: Prop
   const { t } = useTranslation();
   const { camera, logError } = useAdapters();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
-  const [status, setStatus] = useState<'starting' | 'ready' | 'failed'>('starting');
+  // On iOS a capture that never ended blocks all later ones, so each failure mounts a new viewfinder.
+  const viewfinderKey = capture.failureCount;
+  const [readyViewfinderKey, setReadyViewfinderKey] = useState<number | null>(null);
+  const [hasStartFailed, setHasStartFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const isFull = attachmentCount >= MAX_ATTACHMENT_COUNT;
-  const canCapture = status === 'ready' && !capture.isCapturing && !isFull;
+  const canCapture = readyViewfinderKey === viewfinderKey && !capture.isCapturing && !isFull;
 
   function handleStartError(error: Error): void {
     logError(error);
-    setStatus('failed');
+    setHasStartFailed(true);
   }
 
   return (
@@ -84,21 +87,20 @@ export function CameraPage({ capture, attachmentCount, lastPhoto, onDone }: Prop
       </Row>
       <View style={styles.body}>
         <View style={styles.viewfinder}>
-          {/* On iOS a capture that never ended blocks all later ones, so a failure restarts the camera. */}
           <camera.Viewfinder
-            key={capture.failureCount}
+            key={viewfinderKey}
             ref={viewfinderRef}
             isTorchOn={isTorchOn}
-            onReady={() => setStatus('ready')}
+            onReady={() => setReadyViewfinderKey(viewfinderKey)}
             onError={handleStartError}
           />
         </View>
         <Column gap="sm" style={styles.notices}>
-          {(capture.hasFailed || status === 'failed') && (
+          {(capture.hasFailed || hasStartFailed) && (
             <Banner
               tone="danger"
               icon="camera-off"
-              title={t(status === 'failed' ? 'attachments.camera.startFailed' : 'attachments.camera.captureFailed')}
+              title={t(hasStartFailed ? 'attachments.camera.startFailed' : 'attachments.camera.captureFailed')}
               message={t('attachments.camera.failureAdvice')}
             />
           )}
@@ -113,7 +115,9 @@ export function CameraPage({ capture, attachmentCount, lastPhoto, onDone }: Prop
       </View>
       <Row style={[styles.bar, styles.controls]}>
         <Column isFlexible>
-          {capture.photoCount > 0 && <PhotoCounter photoCount={capture.photoCount} lastPhoto={lastPhoto} />}
+          {capture.photoCount > 0 && attachmentCount > 0 && (
+            <PhotoCounter photoCount={capture.photoCount} lastPhoto={lastPhoto} />
+          )}
         </Column>
         <Touchable
           label={t('attachments.camera.shutter')}
