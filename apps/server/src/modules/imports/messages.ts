@@ -123,6 +123,10 @@ export const RECORD_MESSAGES = {
     en: `“${name}” could be more than one person. Give the e-mail address, or a fuller name.`,
     es: `«${name}» puede ser más de una persona. Indica el correo o un nombre más completo.`,
   }),
+  emailMismatch: (name: string): Message => ({
+    en: `The member “${name}” has a different e-mail address from the one in this row.`,
+    es: `El correo de «${name}» en el proyecto no coincide con el de esta fila.`,
+  }),
   deactivatedAccount: (name: string): Message => ({
     en: `The account of ${name} is deactivated. Reactivate it, or remove this row.`,
     es: `La cuenta de ${name} está desactivada. Reactívala o quita esta fila.`,

@@ -79,7 +79,7 @@ export const activitiesImporter: Importer<keyof typeof COLUMNS, ActivityInput> =
       locationId: requireCell(createLocationParser(locations)),
       startTime: requireCell(parseTime),
       endTime: requireCell((text) => (text === '24:00' ? '00:00' : parseTime(text))),
-      ...directory.parsers,
+      people: directory.parsePeople,
     });
 
     const dateRange = getDateRange(rows.map(({ values }) => values.date));

@@ -57,7 +57,7 @@ export const manifestsImporter: Importer<keyof typeof COLUMNS, ManifestInput> = 
       departAt: requireCell((text) => parseLocalTime(text, dateOrder)),
       returnDate: allowEmptyCell((text) => parseDate(text, dateOrder)),
       returnAt: requireCell((text) => parseLocalTime(text, dateOrder)),
-      ...directory.parsers,
+      people: directory.parsePeople,
     });
 
     const rows = mapCollectingIssues(localRows, ({ rowNumber, values }) => {

@@ -3,7 +3,7 @@ import type { Role } from '@field-reporting/domain/permissions';
 import { normalizeText } from '@field-reporting/domain/text';
 import type { Database } from '../../../database/database';
 import { listAccounts } from '../../admin/accounts';
-import { allowEmptyCell, requireCell } from '../cells/text';
+import { requireCell } from '../cells/text';
 import type { Column } from '../files/columns';
 import type { Cells, ParsedRow } from '../files/table';
 import { createImportError, mapCollectingIssues } from '../import-error';
@@ -50,18 +50,10 @@ export const PEOPLE_COLUMNS = {
   email: EMAIL_COLUMN,
 } satisfies Record<string, Column>;
 
-/** The user ids that a row's cells name. */
-interface PeopleValues {
-  people: string[];
-  email: string[] | null;
-}
-
 interface PeopleDirectory {
-  parsers: {
-    people: (text: string | undefined, cells: Cells<keyof typeof PEOPLE_COLUMNS>) => string[];
-    email: (text: string | undefined) => string[] | null;
-  };
-  formatNames(userIds: string[]): string;
+  /** Returns the user ids of the members whom a row names. */
+  parsePeople: (text: string | undefined, cells: Cells<keyof typeof PEOPLE_COLUMNS>) => string[];
+  formatNames: (userIds: string[]) => string;
 }
 
 export function findRole({ memberships }: Account, projectId: string): Role | undefined {
@@ -75,8 +67,8 @@ export function joinName(name: string | undefined, surname: string | undefined):
 }
 
 /** Returns everyone whom the rows of one record name, once each. */
-export function collectUserIds(rows: ParsedRow<PeopleValues>[]): string[] {
-  return [...new Set(rows.flatMap(({ values }) => [...values.people, ...(values.email ?? [])]))];
+export function collectUserIds(rows: ParsedRow<{ people: string[] }>[]): string[] {
+  return [...new Set(rows.flatMap(({ values }) => values.people))];
 }
 
 export async function loadPeopleDirectory(
@@ -104,25 +96,24 @@ export async function loadPeopleDirectory(
       .filter(Boolean);
   }
 
-  /** `rowEmails` tells apart members who have the same name. */
-  function parseUserIds(text: string, rowEmails: string[] = []): string[] {
-    return mapCollectingIssues(splitPeople(text), (person) => {
-      const matches = findMembers(person);
-      if (matches.length === 0) throw createImportError(RECORD_MESSAGES.unknownMember(person));
-      const member =
-        matches.length === 1 ? matches[0] : matches.find(({ email }) => email && rowEmails.includes(email));
-      if (!member) throw createImportError(RECORD_MESSAGES.ambiguousPerson(person));
-      return member.id;
-    });
+  /** `rowEmails`, from the e-mail column, tells apart people who have the same name. */
+  function findUserId(person: string, rowEmails: string[]): string {
+    const matches = findMembers(person);
+    const memberWithEmail = matches.find(({ email }) => email !== null && rowEmails.includes(email));
+    if (memberWithEmail) return memberWithEmail.id;
+
+    const [member, otherMember] = matches;
+    if (!member) throw createImportError(RECORD_MESSAGES.unknownMember(person));
+    if (otherMember) throw createImportError(RECORD_MESSAGES.ambiguousPerson(person));
+    if (member.email !== null && rowEmails.length > 0) throw createImportError(RECORD_MESSAGES.emailMismatch(person));
+    return member.id;
   }
 
   return {
-    parsers: {
-      people(text, { surname, email = '' }) {
-        const rowEmails = splitPeople(email.toLowerCase());
-        return requireCell((names) => parseUserIds(names, rowEmails))(joinName(text, surname));
-      },
-      email: allowEmptyCell(parseUserIds),
+    parsePeople(text, { surname, email }) {
+      const rowEmails = splitPeople(email?.toLowerCase() ?? '').filter((part) => part.includes('@'));
+      const people = requireCell(splitPeople)(joinName(text, surname) ?? email);
+      return mapCollectingIssues(people, (person) => findUserId(person, rowEmails));
     },
     formatNames: (userIds) => userIds.map((userId) => nameById.get(userId)).join('; '),
   };

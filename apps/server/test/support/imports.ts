@@ -1,0 +1,39 @@
+import writeXlsxFile from 'write-excel-file/node';
+import { createProject, createSignedInUser } from './accounts';
+import { app, database } from './test-server';
+
+/** Creates a project in Europe/London with the turbine T1, and an admin of its organisation. */
+export async function createProjectWithAdmin() {
+  const project = await createProject();
+  return { ...project, admin: await createSignedInUser({ orgId: project.orgId, isAdmin: true }) };
+}
+
+export function requestImportRoute(project, method, path, payload, { locale = 'en', ...query } = {}) {
+  return app.inject({
+    method,
+    url: `/admin/projects/${project.id}/imports/${path}`,
+    query,
+    payload,
+    headers: {
+      authorization: `Bearer ${project.admin.accessToken}`,
+      'accept-language': locale,
+      'content-type': 'application/octet-stream',
+    },
+  });
+}
+
+export async function previewFile(project, kind, content, options) {
+  return (await requestImportRoute(project, 'POST', `${kind}/preview`, content, options)).json();
+}
+
+export function importFile(project, kind, content, options) {
+  return requestImportRoute(project, 'POST', kind, content, options);
+}
+
+export function listStoredRows(project, table) {
+  return database.selectFrom(table).selectAll().where('projectId', '=', project.id).execute();
+}
+
+export function buildWorkbook(rowsBySheetName) {
+  return writeXlsxFile(Object.entries(rowsBySheetName).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
+}
