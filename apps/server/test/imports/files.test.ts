@@ -119,6 +119,12 @@ describe('limits', () => {
     expect(issues[0].message).toContain(`more than ${MAX_IMPORT_ROWS} rows`);
   });
 
+  test('refuses a million empty rows', async () => {
+    const { issues } = await previewLocations(`${HEADER}${'\n'.repeat(1_000_000)}${ROW}`);
+
+    expect(issues[0].message).toContain('too many empty rows');
+  });
+
   test('refuses a body over the size limit', async () => {
     const response = await importFile(await createProjectWithAdmin(), 'locations', Buffer.alloc(MAX_IMPORT_BYTES + 1));
 

@@ -12,6 +12,10 @@ export const FILE_MESSAGES = {
     en: `The file has more than ${MAX_IMPORT_ROWS} rows. Split it into smaller files.`,
     es: `El archivo tiene más de ${MAX_IMPORT_ROWS} filas. Divídelo en archivos más pequeños.`,
   },
+  tooManyEmptyRows: {
+    en: 'The file has too many empty rows. Copy the table into a new file.',
+    es: 'El archivo tiene demasiadas filas vacías. Copia la tabla en un archivo nuevo.',
+  },
   workbookTooLarge: {
     en: 'The workbook holds too much data. Copy the table into a new workbook.',
     es: 'El libro contiene demasiados datos. Copia la tabla en un libro nuevo.',

@@ -1,12 +1,15 @@
 import { MAX_IMPORT_ROWS } from '@field-reporting/domain/imports';
 import Papa from 'papaparse';
-import { ImportError } from '../import-error';
+import { createImportError, ImportError } from '../import-error';
 import { FILE_MESSAGES } from '../messages';
 import { type Column, compareHeaderMatches, findHeader, HEADER_SEARCH_ROWS } from './columns';
 import { cleanCellText, hasValues, MAX_COLUMN_COUNT, type SheetRow } from './sheet';
 
 // Every delimiter matches a header of one column equally. The tab then wins, and commas stay in the text.
 const DELIMITERS = ['\t', ';', ',', '|'];
+const HEADER_SEARCH_CHARACTERS = 64 * 1024;
+/** Counts empty rows too. */
+const MAX_ROW_NUMBER = 100_000;
 
 interface CsvRow extends SheetRow {
   hasQuoteError: boolean;
@@ -23,6 +26,7 @@ function splitRows(text: string, delimiter: string, maxRowCount: number): CsvRow
     newline: '\n',
     step({ data, errors }, parser) {
       rowNumber += 1;
+      if (rowNumber > MAX_ROW_NUMBER) throw createImportError(FILE_MESSAGES.tooManyEmptyRows);
       const row = {
         rowNumber,
         cells: data.slice(0, MAX_COLUMN_COUNT).map(cleanCellText),
@@ -38,7 +42,10 @@ function splitRows(text: string, delimiter: string, maxRowCount: number): CsvRow
 /** Splits `text` at the delimiter that yields the best header. Title rows and decimal commas mislead a count of delimiters. */
 export function readCsvRows(text: string, columns: Column[]): SheetRow[] {
   const [header] = DELIMITERS.flatMap((delimiter) => {
-    const match = findHeader(splitRows(text, delimiter, HEADER_SEARCH_ROWS), columns);
+    const match = findHeader(
+      splitRows(text.slice(0, HEADER_SEARCH_CHARACTERS), delimiter, HEADER_SEARCH_ROWS),
+      columns,
+    );
     return match ? [{ ...match, delimiter }] : [];
   }).sort((first, second) => compareHeaderMatches(first, second) || second.row.cells.length - first.row.cells.length);
   if (!header) return [];
