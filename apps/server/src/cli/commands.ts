@@ -20,7 +20,8 @@ const IMPORT_HELP = `
 An import is all or nothing, and repeating it changes nothing.
 docs/imports.md lists each kind's columns.
 
-Unit systems: metric (km/h, °C), uk (mph, °C), us (mph, °F), base (m/s, K).
+Unit systems: metric (km/h, °C, m), uk (mph, °C, m), us (mph, °F, ft),
+base (m/s, K, m).
 Excel on Windows saves plain "CSV" as windows-1252 in English and Spanish.
 
 Examples:

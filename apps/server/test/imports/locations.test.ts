@@ -22,6 +22,14 @@ test('keeps coordinates that the file lacks', async () => {
   expect(await listStoredRows(project, 'locations')).toMatchObject([{ kind: 'other', lat: 53.25, lon: 1.5 }]);
 });
 
+test('reads the hemisphere from the header', async () => {
+  const project = await createProjectWithAdmin();
+
+  await importFile(project, 'locations', 'Name,Type,Latitude (°N),Longitude (°W)\nT1,turbine,53.5,3.25');
+
+  expect(await listStoredRows(project, 'locations')).toMatchObject([{ lat: 53.5, lon: -3.25 }]);
+});
+
 test('restores an archived location', async () => {
   const project = await createProjectWithAdmin();
   const { id } = await insertLocation(database, { projectId: project.id, name: 'A1', isArchived: true });

@@ -89,6 +89,18 @@ describe('manifests', () => {
     expect(issues).toMatchObject([{ column: 'Email', message: expect.stringContaining('not a member') }]);
   });
 
+  test('refuses a column of UTC times', async () => {
+    const { project } = await createCrew();
+
+    const { issues } = await previewFile(
+      project,
+      'manifests',
+      `Vessel,Date,ETD (UTC),Return,People\n${VOYAGE},Ana Muñoz`,
+    );
+
+    expect(issues).toMatchObject([{ column: 'ETD (UTC)', message: expect.stringContaining('Europe/London') }]);
+  });
+
   test('refuses a return before the departure', async () => {
     const { project } = await createCrew();
 

@@ -41,6 +41,10 @@ export const FILE_MESSAGES = {
     en: 'Two columns have this name. Remove or rename one.',
     es: 'Hay dos columnas con este nombre. Quita una o cámbiale el nombre.',
   },
+  utcColumn: (timezone: string): Message => ({
+    en: `Give these times in the project’s time zone, ${timezone}, and remove the zone from the header.`,
+    es: `Indica estas horas en la zona horaria del proyecto, ${timezone}, y quita la zona del encabezado.`,
+  }),
   extraCells: {
     en: 'This row has more cells than the header. Put quotation marks around text that contains the separator.',
     es: 'Esta fila tiene más celdas que el encabezado. Pon entre comillas el texto que contenga el separador.',

@@ -1,4 +1,5 @@
 import type { Locale } from '@field-reporting/domain/locale';
+import { getHeaderUnit } from '../files/columns';
 import type { Table } from '../files/table';
 import { createImportError, ImportError } from '../import-error';
 import { CELL_MESSAGES } from '../messages';
@@ -13,6 +14,7 @@ const SIGN_BY_HEMISPHERE: Record<'lat' | 'lon', Partial<Record<string, number>>>
   lat: { '': 1, '+': 1, '-': -1, N: 1, S: -1 },
   lon: { '': 1, '+': 1, '-': -1, E: 1, W: -1, O: -1 },
 };
+const NEGATIVE_HEMISPHERE_PATTERN = /^[°º]? ?([swo]|south|west|sur|oeste)$/i;
 const COORDINATE_DECIMALS = 7;
 
 function normalizeNumber(text: string): string {
@@ -44,6 +46,12 @@ export function parseCoordinate(text: string, axis: 'lat' | 'lon'): number {
 
   const [degrees = 0, minutes = 0, seconds = 0] = angle.split(' ').map(Number);
   return roundNumber(sign * (degrees + minutes / 60 + seconds / 3600), COORDINATE_DECIMALS);
+}
+
+/** Under a header such as `Longitude (°W)`, a number without a sign is negative. */
+export function createCoordinateParser(axis: 'lat' | 'lon', header = ''): (text: string) => number {
+  const isNegative = NEGATIVE_HEMISPHERE_PATTERN.test(getHeaderUnit(header) ?? '');
+  return (text) => parseCoordinate(isNegative && /^\d[^a-z]*$/i.test(text) ? `-${text}` : text, axis);
 }
 
 /** Refuses `1.234` in a column that has decimal commas, and `1,234` in one that has decimal points. */

@@ -1,7 +1,7 @@
 import type { DateOrder } from '@field-reporting/domain/imports';
 import { DateTime } from 'luxon';
 import { createImportError } from '../import-error';
-import { CELL_MESSAGES } from '../messages';
+import { CELL_MESSAGES, FILE_MESSAGES } from '../messages';
 import { parseDate } from './dates';
 
 const TIME_PATTERN = /^(\d\d?)(?:[:.h]?([0-5]\d)(?::[0-5]\d(?:\.\d+)?)?)? ?(?:([ap])\.? ?m\.?|h|hrs)?$/i;
@@ -35,6 +35,12 @@ export function parseLocalTime(text: string, dateOrder?: DateOrder): LocalTime {
     date: parseDate(dateText, dateOrder),
     offset: offset?.toUpperCase().replace('UTC', 'Z'),
   };
+}
+
+/** Refuses a header such as `Start (UTC)`, whose times would otherwise be read in the project's zone. */
+export function assertLocalTimeHeaders(headers: (string | undefined)[], timezone: string): void {
+  const column = headers.find((header) => /\b(UTC|GMT)\b/i.test(header ?? ''));
+  if (column) throw createImportError(FILE_MESSAGES.utcColumn(timezone), { column });
 }
 
 /** Returns the UTC timestamp. Refuses a wall-clock time that a clock change skips or repeats in `timezone`. */

@@ -6,7 +6,7 @@ import { createActivity, listActivities, updateActivity } from '../../admin/acti
 import { listLocations } from '../../admin/locations';
 import { findDateOrder, parseDate } from '../cells/dates';
 import { parseName, requireCell } from '../cells/text';
-import { parseTime } from '../cells/times';
+import { assertLocalTimeHeaders, parseTime } from '../cells/times';
 import type { Column } from '../files/columns';
 import { fillDown, parseRows } from '../files/table';
 import { createImportError, mapCollectingIssues } from '../import-error';
@@ -68,6 +68,7 @@ export const activitiesImporter: Importer<keyof typeof COLUMNS, ActivityInput> =
 
   async planImport(database, table, { project, locale, options }) {
     const headers = { ...table.headers, userIds: table.headers.people };
+    assertLocalTimeHeaders([headers.startTime, headers.endTime], project.timezone);
     const directory = await loadPeopleDirectory(database, project);
     const locations = await listLocations(database, project.id);
     const locationNameById = new Map(locations.map(({ id, name }) => [id, name]));

@@ -4,7 +4,7 @@ import type { Locale } from '@field-reporting/domain/locale';
 import type { LocationKind } from '@field-reporting/domain/projects';
 import { setArchived } from '../../admin/archive-records';
 import { createLocation, listLocations, updateLocation } from '../../admin/locations';
-import { assertUnambiguousNumbers, formatNumber, parseCoordinate } from '../cells/numbers';
+import { assertUnambiguousNumbers, createCoordinateParser, formatNumber } from '../cells/numbers';
 import { allowEmptyCell, createChoiceParser, parseName, requireCell } from '../cells/text';
 import type { Column } from '../files/columns';
 import { type Cells, parseRows } from '../files/table';
@@ -69,8 +69,8 @@ export const locationsImporter: Importer<ColumnKey, LocationInput> = {
     const rows = parseRows(table, {
       name: parseName,
       kind: requireCell(parseKind),
-      lat: allowEmptyCell((text) => parseCoordinate(text, 'lat')),
-      lon: allowEmptyCell((text) => parseCoordinate(text, 'lon')),
+      lat: allowEmptyCell(createCoordinateParser('lat', table.headers.lat)),
+      lon: allowEmptyCell(createCoordinateParser('lon', table.headers.lon)),
     });
     assertNoDuplicates(
       groupRows(rows, ({ name }) => name.toLowerCase()),

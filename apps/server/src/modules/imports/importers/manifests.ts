@@ -4,7 +4,7 @@ import { formatTimestamp, getProjectDate } from '@field-reporting/domain/time';
 import { createManifest, listManifests, updateManifest } from '../../admin/manifests';
 import { findDateOrder, parseDate } from '../cells/dates';
 import { allowEmptyCell, parseName, requireCell } from '../cells/text';
-import { convertToTimestamp, parseLocalTime } from '../cells/times';
+import { assertLocalTimeHeaders, convertToTimestamp, parseLocalTime } from '../cells/times';
 import type { Column } from '../files/columns';
 import { fillDown, parseRows } from '../files/table';
 import { mapCollectingIssues, parseAtPosition } from '../import-error';
@@ -48,6 +48,7 @@ export const manifestsImporter: Importer<keyof typeof COLUMNS, ManifestInput> = 
   async planImport(database, table, { project, locale, options }) {
     const { timezone } = project;
     const headers = { ...table.headers, personIds: table.headers.people };
+    assertLocalTimeHeaders([headers.departAt, headers.returnAt], timezone);
     const directory = await loadPeopleDirectory(database, project);
     const dateOrder = options.dateOrder ?? findDateOrder(table, ['date', 'departAt', 'returnDate', 'returnAt']);
 
