@@ -1,0 +1,46 @@
+import { test } from 'vitest';
+import { expect, getButton, openConsole, openDialog, submitDialog } from './support/browser';
+import { createSite } from './support/server';
+
+async function openImportDialog(section) {
+  const { admin, projectPath } = await createSite();
+  return openDialog(await openConsole(`${projectPath}/${section}`, admin), 'Import');
+}
+
+function chooseFile(dialog, content) {
+  return dialog
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'table.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+test('previews weather in the units that the admin chooses', async () => {
+  const dialog = await openImportDialog('weather');
+  await chooseFile(dialog, 'datetime,windspeed\n2027-02-15,10');
+
+  await dialog.getByLabel('UK (mph, °C)').click();
+
+  await expect(dialog.getByRole('cell', { name: '16.09' })).toBeVisible();
+});
+
+test('imports a file that is corrected after an error', async () => {
+  const dialog = await openImportDialog('locations');
+  await chooseFile(dialog, 'Name,Type\nT2,windmill');
+  await expect(dialog.getByRole('row', { name: /2 Type “windmill”/ })).toBeVisible();
+
+  await chooseFile(dialog, 'Name,Type\nT2,turbine');
+  await submitDialog(dialog, 'Import 1 record');
+
+  await expect(dialog.page().getByRole('cell', { name: 'T2', exact: true })).toBeVisible();
+});
+
+test('accepts the template that it downloads', async () => {
+  const dialog = await openImportDialog('activities');
+  const [download] = await Promise.all([
+    dialog.page().waitForEvent('download'),
+    getButton(dialog, 'Download template').click(),
+  ]);
+
+  await dialog.locator('input[type=file]').setInputFiles(await download.path());
+
+  await expect(getButton(dialog, 'Import 1 record')).toBeVisible();
+});
