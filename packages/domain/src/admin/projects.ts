@@ -9,7 +9,7 @@ const DegreesSchema = v.number(createAdminMessage('coordinate'));
 const LatitudeInputSchema = v.pipe(DegreesSchema, LatitudeSchema);
 const LongitudeInputSchema = v.pipe(DegreesSchema, LongitudeSchema);
 
-// Intl also accepts offsets and abbreviations, such as +01:00 and BST, which PostgreSQL reads differently.
+// Intl also accepts offsets and abbreviations, which miss clock changes (+01:00) or mislead (BST is Dhaka).
 const TimezoneSchema = v.pipe(
   v.string(createAdminMessage('timezone')),
   v.regex(/^(UTC|\w+\/[\w/+-]+)$/, createAdminMessage('timezone')),

@@ -1,24 +1,25 @@
 import type { CopyRequest, DateRange } from '@field-reporting/domain/admin/records';
 import { type ManifestInput, moveVoyage } from '@field-reporting/domain/admin/schedule';
 import type { Manifest } from '@field-reporting/domain/plans';
-import { sql } from 'kysely';
+import { addDays, buildTimestamp } from '@field-reporting/domain/time';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import { NOT_FOUND } from '../../http/errors';
 import { buildFormerIds } from './former-ids';
+import { getProjectTimezone } from './projects';
 import { filterActiveMembers, requireMembers, requireRows } from './references';
 import type { ProjectWrite } from './transactions';
 
 /** Lists the voyages that are under way on any day of `range`. */
-export function listManifests(database: Database, projectId: string, range: DateRange): Promise<Manifest[]> {
+export async function listManifests(database: Database, projectId: string, range: DateRange): Promise<Manifest[]> {
+  const timezone = await getProjectTimezone(database, projectId);
   return database
     .selectFrom('manifests')
-    .innerJoin('projects', 'projects.id', 'manifests.projectId')
-    .select(['manifests.id', 'projectId', 'vesselName', 'departAt', 'returnAt', 'personIds'])
+    .select(['id', 'projectId', 'vesselName', 'departAt', 'returnAt', 'personIds'])
     .where('projectId', '=', projectId)
     .where('isArchived', '=', false)
-    .where(sql`(return_at at time zone timezone)::date`, '>=', range.from)
-    .where(sql`(depart_at at time zone timezone)::date`, '<=', range.to)
+    .where('returnAt', '>=', buildTimestamp(range.from, '00:00', timezone))
+    .where('departAt', '<', buildTimestamp(addDays(range.to, 1), '00:00', timezone))
     .orderBy('departAt')
     .orderBy('vesselName')
     .execute();
@@ -55,17 +56,17 @@ export async function updateManifest(write: ProjectWrite, manifestId: string, in
 export async function copyManifests(write: ProjectWrite, { ids, date }: CopyRequest): Promise<string[]> {
   const manifests = await write.transaction
     .selectFrom('manifests')
-    .innerJoin('projects', 'projects.id', 'manifests.projectId')
-    .select(['manifests.id', 'vesselName', 'departAt', 'returnAt', 'personIds', 'timezone'])
+    .select(['id', 'vesselName', 'departAt', 'returnAt', 'personIds'])
     .where('projectId', '=', write.projectId)
-    .where('manifests.id', 'in', ids)
+    .where('id', 'in', ids)
     .execute();
   requireRows(manifests, ids, NOT_FOUND);
 
+  const timezone = await getProjectTimezone(write.transaction, write.projectId);
   const copyIds: string[] = [];
   for (const manifest of manifests) {
     const personIds = await filterActiveMembers(write, manifest.personIds);
-    const voyage = moveVoyage(manifest, date, manifest.timezone);
+    const voyage = moveVoyage(manifest, date, timezone);
     copyIds.push(await createManifest(write, { vesselName: manifest.vesselName, personIds, ...voyage }));
   }
   return copyIds;

@@ -1,4 +1,5 @@
 import type { AdminProject, ProjectInput, RecordCounts } from '@field-reporting/domain/admin/projects';
+import { getProjectDate } from '@field-reporting/domain/time';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
@@ -20,10 +21,6 @@ const MEMBER_COUNT = sql<number>`(
   select count(*) from project_memberships join users on users.id = user_id
   where project_id = projects.id and project_memberships.is_active and users.is_active)`;
 
-const FORECAST_DAY_COUNT = sql<number>`(
-  select count(*) from weather_records
-  where project_id = projects.id and date >= (now() at time zone projects.timezone)::date)`;
-
 export function listProjects(database: Database, orgId: string): Promise<AdminProject[]> {
   return database.selectFrom('projects').select(PROJECT_COLUMNS).where('orgId', '=', orgId).execute();
 }
@@ -38,11 +35,22 @@ export function requireProject(database: Database, orgId: string, projectId: str
     .executeTakeFirstOrThrow(() => new ApiError(NOT_FOUND, `Project ${projectId} is not in organisation ${orgId}`));
 }
 
+/** For use with luxon, not in SQL: PostgreSQL may lack older names that browsers offer, such as Asia/Calcutta. */
+export async function getProjectTimezone(database: Database, projectId: string): Promise<string> {
+  const { timezone } = await database
+    .selectFrom('projects')
+    .select('timezone')
+    .where('id', '=', projectId)
+    .executeTakeFirstOrThrow();
+  return timezone;
+}
+
 function countUnarchivedRows(table: string): RawBuilder<number> {
   return sql`(select count(*) from ${sql.table(table)} where project_id = projects.id and not is_archived)`;
 }
 
-export function countRecords(database: Database, projectId: string): Promise<RecordCounts> {
+export async function countRecords(database: Database, projectId: string): Promise<RecordCounts> {
+  const today = getProjectDate(new Date().toISOString(), await getProjectTimezone(database, projectId));
   return database
     .selectFrom('projects')
     .select([
@@ -52,7 +60,9 @@ export function countRecords(database: Database, projectId: string): Promise<Rec
       countUnarchivedRows('inspections').as('inspections'),
       countUnarchivedRows('manifests').as('manifests'),
       countUnarchivedRows('planned_activities').as('activities'),
-      FORECAST_DAY_COUNT.as('weather'),
+      sql<number>`(select count(*) from weather_records where project_id = projects.id and date >= ${today})`.as(
+        'weather',
+      ),
     ])
     .where('id', '=', projectId)
     .executeTakeFirstOrThrow();
