@@ -7,6 +7,16 @@ body {
   border-color: var(--app-input-border);
 }
 
+.input-edge:focus-visible {
+  outline: 2px solid var(--input-bd, var(--mantine-primary-color-filled));
+}
+
+/* Keeps a focused control clear of the sticky bars at the bottom of a table or a dialog. */
+html,
+.mantine-Modal-content {
+  scroll-padding-bottom: 6rem;
+}
+
 .mantine-Pagination-control[data-active] {
   color: var(--mantine-primary-color-contrast);
 }

@@ -1,8 +1,8 @@
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from './dialog';
+import { Dialog, DialogFooter } from './dialog';
 import { ErrorAlert } from './error-alert';
 import { showSuccess } from './notify';
 
@@ -38,8 +38,8 @@ export function ConfirmDialog({
   });
   return (
     <Dialog title={title} onClose={onClose}>
-      <Stack pb="md">
-        <Text size="sm">{message}</Text>
+      <Text size="sm">{message}</Text>
+      <DialogFooter>
         <ErrorAlert error={mutation.error} />
         <Group justify="flex-end" gap="xs">
           <Button variant="default" data-autofocus onClick={onClose}>
@@ -49,7 +49,7 @@ export function ConfirmDialog({
             {confirmLabel}
           </Button>
         </Group>
-      </Stack>
+      </DialogFooter>
     </Dialog>
   );
 }

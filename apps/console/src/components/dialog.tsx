@@ -1,6 +1,7 @@
-import { Group, Modal, type ModalProps } from '@mantine/core';
+import { Group, Modal, type ModalProps, Stack } from '@mantine/core';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import classes from './dialog.module.css';
 
 interface DialogProps {
   title: string;
@@ -37,4 +38,9 @@ export function Dialog({ title, size = 500, onClose, children }: DialogProps): R
       </Modal.Content>
     </Modal.Root>
   );
+}
+
+/** Keeps a long dialog's buttons in view while its content scrolls. */
+export function DialogFooter({ children }: { children: ReactNode }): ReactNode {
+  return <Stack className={classes.footer}>{children}</Stack>;
 }

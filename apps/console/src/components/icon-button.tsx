@@ -17,7 +17,8 @@ export function IconButton({ icon: Icon, label, subject, disabled, onClick }: Ic
       <ActionIcon
         variant="subtle"
         color="gray"
-        c="dimmed"
+        c={disabled ? undefined : 'dimmed'}
+        bg={disabled ? 'none' : undefined}
         size={32}
         aria-label={`${label}: ${subject}`}
         disabled={disabled}

@@ -1,4 +1,4 @@
-import { Box, Group, Stack, Text, Title } from '@mantine/core';
+import { Group, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,17 +15,17 @@ export function Page({ title, description, actions, children }: PageProps): Reac
   useDocumentTitle(`${title} · ${t('navigation.productName')}`);
   return (
     <Stack gap="lg" maw={1200} mx="auto">
-      <Group justify="space-between" align="flex-start">
-        <Box flex="1 1 18rem">
+      <div>
+        <Group justify="space-between">
           <Title>{title}</Title>
-          {description && (
-            <Text c="dimmed" size="sm" mt={4}>
-              {description}
-            </Text>
-          )}
-        </Box>
-        <Group gap="xs">{actions}</Group>
-      </Group>
+          <Group gap="xs">{actions}</Group>
+        </Group>
+        {description && (
+          <Text c="dimmed" size="sm" mt={6}>
+            {description}
+          </Text>
+        )}
+      </div>
       {children}
     </Stack>
   );

@@ -4,13 +4,13 @@
 }
 
 .list {
-  max-height: 13.5rem;
+  max-height: 14.25rem;
   overflow-y: auto;
 }
 
 .options {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(9rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(var(--label-width) + 2.5rem, 17rem, 100%), 1fr));
   gap: var(--mantine-spacing-xs);
   overflow-wrap: anywhere;
 }

@@ -41,6 +41,7 @@ export function CheckboxPicker({
     name,
     options: matches.filter((option) => option.group === name),
   }));
+  const longestLabelLength = Math.max(0, ...options.map((option) => option.label.length));
 
   return (
     <Fieldset variant="unstyled" legend={label} classNames={{ legend: classes.legend }}>
@@ -58,7 +59,7 @@ export function CheckboxPicker({
           <SearchInput size="xs" value={search} onChange={setSearch} />
         </Group>
         <Divider />
-        <Stack className={classes.list} gap="md" p="sm">
+        <Stack className={classes.list} style={{ '--label-width': `${longestLabelLength}ch` }} gap="md" p="sm">
           {groups.map((group) => (
             <Stack key={group.name ?? ''} gap="xs">
               {group.name && (

@@ -3,7 +3,7 @@ import { useWindowEvent } from '@mantine/hooks';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../dialog';
+import { Dialog, DialogFooter } from '../dialog';
 import { ErrorAlert } from '../error-alert';
 import { showSuccess } from '../notify';
 import { type SubmitOptions, useSubmit } from './use-submit';
@@ -54,7 +54,7 @@ export function FormDialog<Body>({
     <Dialog title={title} size={isWide ? 720 : undefined} onClose={requestClose}>
       <form noValidate onSubmit={handleSubmit}>
         <Stack>{children}</Stack>
-        <Stack pos="sticky" bottom={0} mt="xs" py="md" bg="var(--mantine-color-body)" style={{ zIndex: 2 }}>
+        <DialogFooter>
           <ErrorAlert error={error} />
           {isAskingToDiscard ? (
             <Group key="discard" justify="flex-end" gap="xs">
@@ -78,7 +78,7 @@ export function FormDialog<Body>({
               </Button>
             </Group>
           )}
-        </Stack>
+        </DialogFooter>
       </form>
     </Dialog>
   );

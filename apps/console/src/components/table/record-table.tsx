@@ -1,3 +1,4 @@
+import { MAX_BATCH_SIZE } from '@field-reporting/domain/admin/records';
 import { Checkbox, Group, Paper, Table, Text, VisuallyHidden } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +50,8 @@ export function RecordTable<Row extends { id: string }>({
     : rows;
   const page = Math.min(requestedPage, Math.ceil(matches.length / PAGE_ROW_COUNT));
   const pageRows = matches.slice((page - 1) * PAGE_ROW_COUNT, page * PAGE_ROW_COUNT);
-  const selectedRows = matches.filter((row) => selectedIds.includes(row.id));
+  const selectedIdSet = new Set(selectedIds);
+  const selectedRows = matches.filter((row) => selectedIdSet.has(row.id));
 
   if (rows.length === 0 && !filters) return <Paper>{empty}</Paper>;
   return (
@@ -126,7 +128,11 @@ export function RecordTable<Row extends { id: string }>({
           <Text size="sm" fw={600} mr="auto" role="status">
             {t('common.selectedCount', { selected: selectedRows.length, total: matches.length })}
           </Text>
-          {selection.renderActions(selectedRows)}
+          {selectedRows.length > MAX_BATCH_SIZE ? (
+            <Text size="sm">{t('common.selectionTooLarge', { limit: MAX_BATCH_SIZE })}</Text>
+          ) : (
+            selection.renderActions(selectedRows)
+          )}
         </Group>
       )}
     </Paper>

@@ -17,7 +17,7 @@ export function SignInPage(): ReactNode {
       <Stack w={{ sm: '46%' }} maw={{ sm: 760 }} justify="space-between" bg="var(--app-navy)" c="dark.0">
         <Stack p={{ base: 'md', sm: 48 }} gap={40}>
           <Brand />
-          <Text visibleFrom="sm" fz={30} fw={600} lh={1.25} maw={460}>
+          <Text visibleFrom="sm" fz={30} fw={600} lh={1.25} maw={500}>
             {t('signIn.tagline')}
           </Text>
         </Stack>
