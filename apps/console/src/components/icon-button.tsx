@@ -17,7 +17,8 @@ export function IconButton({ icon: Icon, label, subject, disabled, onClick }: Ic
       <ActionIcon
         variant="subtle"
         color="gray"
-        c={disabled ? undefined : 'dimmed'}
+        c="dimmed"
+        opacity={disabled ? 0.3 : 1}
         bg={disabled ? 'none' : undefined}
         size={32}
         aria-label={`${label}: ${subject}`}

@@ -10,7 +10,6 @@
 
 .options {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(var(--label-width) + 2.5rem, 17rem, 100%), 1fr));
   gap: var(--mantine-spacing-xs);
   overflow-wrap: anywhere;
 }

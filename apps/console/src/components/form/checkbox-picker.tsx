@@ -23,6 +23,12 @@ export interface CheckboxPickerProps {
   onChange: (ids: string[]) => void;
 }
 
+/** Fits as many columns as the longest label allows: many for turbines, few for people. */
+function buildGridColumns(options: PickerOption[]): string {
+  const labelLength = Math.max(...options.map((option) => option.label.length));
+  return `repeat(auto-fill, minmax(min(${labelLength}ch + 2.75rem, 12rem), 1fr))`;
+}
+
 /** Chooses many of a long list. "Select all" applies to the options that match the search. */
 export function CheckboxPicker({
   label,
@@ -41,7 +47,6 @@ export function CheckboxPicker({
     name,
     options: matches.filter((option) => option.group === name),
   }));
-  const longestLabelLength = Math.max(0, ...options.map((option) => option.label.length));
 
   return (
     <Fieldset variant="unstyled" legend={label} classNames={{ legend: classes.legend }}>
@@ -59,7 +64,7 @@ export function CheckboxPicker({
           <SearchInput size="xs" value={search} onChange={setSearch} />
         </Group>
         <Divider />
-        <Stack className={classes.list} style={{ '--label-width': `${longestLabelLength}ch` }} gap="md" p="sm">
+        <Stack className={classes.list} gap="md" p="sm">
           {groups.map((group) => (
             <Stack key={group.name ?? ''} gap="xs">
               {group.name && (
@@ -69,7 +74,7 @@ export function CheckboxPicker({
                   {...getCheckboxProps(group.options, value, onChange)}
                 />
               )}
-              <div className={classes.options}>
+              <div className={classes.options} style={{ gridTemplateColumns: buildGridColumns(group.options) }}>
                 {group.options.map((option) => (
                   <Checkbox key={option.id} label={option.label} {...getCheckboxProps([option], value, onChange)} />
                 ))}

@@ -17,7 +17,7 @@ function ProjectDetails(): ReactNode {
   const details = [
     [
       t('projects.position'),
-      `${formatNumber(project.siteLat, locale, 4)}°, ${formatNumber(project.siteLon, locale, 4)}°`,
+      `${formatNumber(project.siteLat, locale, 4)}° · ${formatNumber(project.siteLon, locale, 4)}°`,
     ],
     [t('projects.timezone'), project.timezone],
     [t('projects.emergencyContact'), project.emergencyContactName || t('projects.notSet')],
