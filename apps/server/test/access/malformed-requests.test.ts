@@ -58,11 +58,15 @@ function generateMalformedParts({ body, query = {} }) {
   return [...queries, ...bodies];
 }
 
-test('no body or query causes a server error on any route', { timeout: 300_000 }, async () => {
-  for (const { route, allowedCallers, buildRequest } of ACCESS_TABLE) {
+const sampleFixture = await createFixture();
+
+for (const { route, allowedCallers, buildRequest } of ACCESS_TABLE) {
+  const { body, query } = await buildRequest(sampleFixture, sampleFixture.technician);
+  if (!body && !query) continue;
+
+  test(`no body or query causes a server error on ${route}`, async () => {
     const fixture = await createFixture();
     const caller = fixture.callers[allowedCallers[0] ?? 'anonymous'];
-    if (generateMalformedParts(await buildRequest(fixture, caller)).length === 0) continue;
 
     const property = fc.asyncProperty(fc.gen(), async (generate) => {
       const request = await buildRequest(fixture, caller);
@@ -70,8 +74,8 @@ test('no body or query causes a server error on any route', { timeout: 300_000 }
 
       const response = await callRoute(fixture, caller, route, { ...request, ...malformedPart });
 
-      expect(response.statusCode, route).toBeLessThan(500);
+      expect(response.statusCode).toBeLessThan(500);
     });
     await fc.assert(property, PROPERTY_OPTIONS);
-  }
-});
+  });
+}

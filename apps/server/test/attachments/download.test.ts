@@ -52,6 +52,13 @@ test.each([
   expect((await downloadAttachment(author, attachment, '?size=thumbnail')).statusCode).toBe(404);
 });
 
+test('has no thumbnail for an image over the pixel limit', async () => {
+  const image = sharp({ create: { width: 8001, height: 8000, channels: 3, background: 'white' } });
+  const { author, attachment } = await submitEventWithFile(await image.jpeg({ optimiseCoding: false }).toBuffer());
+
+  expect((await downloadAttachment(author, attachment, '?size=thumbnail')).json().error.message).toContain('64000000');
+});
+
 test("does not serve a file through another project's path", async () => {
   const { author, attachment } = await submitEventWithFile();
   const outsider = await createMember(await createProject({ orgId: author.orgId }), 'qhsse');

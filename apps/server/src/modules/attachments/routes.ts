@@ -21,7 +21,7 @@ import { hasStoredFile, readUploadProgress } from './upload-progress';
 import { findReadableUpload } from './upload-repository';
 import { signUploadUrl, verifyUploadUrl } from './upload-urls';
 
-const ByteCountHeaderSchema = v.optional(v.pipe(v.string(), v.digits(), v.transform(Number)), '0');
+const UploadOffsetSchema = v.optional(v.pipe(v.string(), v.digits(), v.transform(Number)), '0');
 
 export function registerUploadStartRoute(app: App, { database, jwtSecret, mediaDirectory }: Dependencies): void {
   app.post(
@@ -54,17 +54,17 @@ export function registerUploadContentRoute(scope: App, dependencies: Dependencie
         consumes: ['application/octet-stream'],
         params: v.object({ attachmentId: UuidSchema }),
         querystring: v.object({ signature: v.optional(v.string(), '') }),
-        headers: v.looseObject({ 'upload-offset': ByteCountHeaderSchema, 'content-length': ByteCountHeaderSchema }),
+        headers: v.looseObject({ 'upload-offset': UploadOffsetSchema }),
         response: { 200: UploadResultSchema },
       },
     },
     async ({ params, query, headers, raw }) => {
       const upload = await verifyUploadUrl(dependencies, params.attachmentId, query.signature);
-      const { 'upload-offset': offsetBytes, 'content-length': bodyBytes } = headers;
+      const bodyBytes = Number(headers['content-length'] ?? 0);
       if (bodyBytes > upload.sizeBytes) {
         throw new ApiError(ATTACHMENT_TOO_LARGE, `Content-Length ${bodyBytes} exceeds sizeBytes ${upload.sizeBytes}`);
       }
-      await receiveUpload(dependencies, upload, offsetBytes, raw);
+      await receiveUpload(dependencies, upload, headers['upload-offset'], raw);
       return { key: upload.key, sha256: upload.sha256 };
     },
   );
