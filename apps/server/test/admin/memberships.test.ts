@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { sendRequest } from '../support/accounts';
 import { createSite, putAccount, sendProjectRequest } from '../support/admin';
-import { syncList } from '../support/sync-lists';
+import { readPage, syncList } from '../support/sync-lists';
 import { database } from '../support/test-server';
 
 const patchMembers = (admin, userIds, role) => sendProjectRequest(admin, 'PATCH', '/members', { userIds, role });
@@ -32,7 +32,7 @@ test('a changed role makes the phone sync from the start', async () => {
 
   await patchMembers(admin, [technician.id], 'supervisor');
 
-  expect((await syncList(technician, 'inspections', { since: firstSync.cursor })).requiresFullSync).toBe(true);
+  expect((await readPage(technician, 'inspections', { since: firstSync.cursor })).requiresFullSync).toBe(true);
 });
 
 test('a removed member loses the project', async () => {

@@ -1,5 +1,6 @@
 import { createMember, createProject, createSignedInUser, sendRequest } from './accounts';
 import { buildReport, putReport } from './reports';
+import { syncList } from './sync-lists';
 
 /** A day that every first sync includes. */
 export const PLAN_DATE = '2099-03-27';
@@ -38,8 +39,8 @@ export async function planChecklist(admin, plan) {
 export async function createSiteWithInspection() {
   const site = await createSite();
   await planChecklist(site.admin, { assigneeIds: [site.technician.id] });
-  const firstPage = await syncList(site.technician, 'inspections');
-  return { ...site, firstPage, inspection: firstPage.items[0] };
+  const firstSync = await syncList(site.technician, 'inspections');
+  return { ...site, firstSync, inspection: firstSync.items[0] };
 }
 
 export function completeInspection(member, inspection) {
