@@ -22,7 +22,7 @@ createRoot(rootElement).render(
       <MantineProvider theme={theme} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">
         <QueryClientProvider client={queryClient}>
           <RouterProvider router={router} />
-          <Notifications position="top-center" containerWidth={380} zIndex={getDefaultZIndex('modal') - 1} />
+          <Notifications position="bottom-center" containerWidth={380} zIndex={getDefaultZIndex('modal') - 1} />
         </QueryClientProvider>
       </MantineProvider>
     </I18nextProvider>
