@@ -1,3 +1,4 @@
+import { UNFINISHED_ACTION_STATUSES } from '@field-reporting/domain/follow-up/action';
 import { OPEN_STATUSES } from '@field-reporting/domain/reports/open-statuses';
 import type { Database } from './user-database';
 
@@ -24,6 +25,11 @@ export async function deleteOldSyncedRows(transaction: Database, fromDate: strin
   await transaction.deleteFrom('manifests').where('returnAt', '<', fromDate).execute();
   await transaction.deleteFrom('eventSummaries').where('occurredAt', '<', fromDate).execute();
   await transaction.deleteFrom('inspections').where('date', '<', fromDate).where('state', '<>', 'open').execute();
+  await transaction
+    .deleteFrom('actions')
+    .where('dueDate', '<', fromDate)
+    .where('status', 'not in', UNFINISHED_ACTION_STATUSES)
+    .execute();
   await transaction
     .deleteFrom('reports')
     .where('date', '<', fromDate)

@@ -109,7 +109,7 @@ describe('a changed role', () => {
 
   test('keeps old rows until the last page of the full sync', async () => {
     const { project, phone } = await demoteReaderOfEvent();
-    const firstLocationPage = /\/locations$/;
+    const firstLocationPage = /\/locations(?!.*since=)/;
     phone.injectFault(firstLocationPage, dropRequest);
 
     await phone.runSync();

@@ -26,7 +26,7 @@ function closeConnectionAfter(sentBytes) {
       agent: false,
     });
     request.write(body.slice(0, sentBytes), () => request.socket.end());
-    await once(request, 'close');
+    await Promise.allSettled([once(request, 'response')]);
     return dropRequest();
   };
 }

@@ -1,11 +1,13 @@
+import { randomBytes } from 'node:crypto';
 import { SYNC_LIST_NAMES } from '@field-reporting/domain/sync';
 import { describe, expect, test } from 'vitest';
 import { insertLocation } from '../../../server/dev/factories/accounts';
+import { insertInspection } from '../../../server/dev/factories/plans';
 import { setArchived } from '../../../server/src/modules/admin/archive-records';
 import { editProject } from '../../../server/src/modules/admin/transactions';
 import { findSyncedAt, saveCurrentProjectId } from '../../src/database/projects';
 import { serverDatabase } from '../support/server';
-import { createCrew } from './support/crew';
+import { createCrew, getPastDate } from './support/crew';
 import { MINUTE_MS } from './support/headless-phone';
 import { dropRequest, PROJECT_LIST, respondWithError, stallRequest, SYNC_PAGE } from './support/network-faults';
 import { launchSignedInPhone, setUpMember } from './support/phones';
@@ -110,6 +112,26 @@ describe('pages', () => {
     const [, droppedRequest, nextRequest] = phone.listRequests(LOCATION_PAGE);
     expect(nextRequest.line).toBe(droppedRequest.line);
     expect(await phone.listSyncedItems('locations', project)).toHaveLength(1001);
+  });
+
+  test('an item too large for one page arrives in fragments', async () => {
+    const { project, user, phone } = await setUpMember();
+    const pointLabels = Array.from({ length: 500 }, () => randomBytes(140).toString('base64'));
+    const { id: projectId, locationId } = project;
+    await insertInspection(serverDatabase, {
+      projectId,
+      locationId,
+      title: 'Tower',
+      date: getPastDate(0),
+      assigneeIds: [user.id],
+      pointLabels,
+    });
+
+    await phone.runSync();
+
+    const [{ points }] = await phone.listSyncedItems('inspections', project);
+    expect(points.map(({ label }) => label)).toEqual(pointLabels);
+    expect(phone.listRequests(/\/inspections/).length).toBeGreaterThan(2);
   });
 
   test('no change is skipped, whichever write fails', async () => {

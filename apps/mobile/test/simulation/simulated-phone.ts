@@ -1,5 +1,5 @@
-import { NetworkError } from '../../src/api/errors';
 import { DiskFullError } from '../../dev/fake-device';
+import { NetworkError } from '../../src/api/errors';
 import { ReportLockedError } from '../../src/services/reports/drafts';
 import { HeadlessPhone } from '../services/support/headless-phone';
 

@@ -64,9 +64,10 @@ async function syncPage(
 ): Promise<boolean> {
   const saved = await findCursor(database, key);
   const isFullSync = saved?.isFullSync ?? true;
+  const sinceParameter = saved ? `&since=${encodeURIComponent(saved.cursor)}` : '';
   const page: SyncPage = await api.requestJson({
     method: 'GET',
-    path: `/projects/${key.projectId}/${key.listName}${saved ? `?since=${encodeURIComponent(saved.cursor)}` : ''}`,
+    path: `/projects/${key.projectId}/${key.listName}?acceptsFragments=true${sinceParameter}`,
     responseSchema: createSyncPageSchema(key.listName),
     signal,
   });
