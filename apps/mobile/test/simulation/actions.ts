@@ -63,6 +63,12 @@ function listFailedReports(world, phone) {
   return world.listReports(phone, 'submitted').filter((report) => phone.readDelivery(report)?.state === 'failed');
 }
 
+async function editFailedReport(phone, report, changes) {
+  if (!(await phone.performAction((session) => returnToDraft(session, report.id)))) return;
+  report.state = 'draft';
+  await editAndSubmit(phone, report, changes);
+}
+
 /** What users do. To add an action, give its `weight`, an arbitrary for each of its `parameters`, and `run`. */
 export const ACTIONS = {
   submitNewReport: {
@@ -94,15 +100,17 @@ export const ACTIONS = {
   // Leaves under Failed a report that the server has, which single faults seldom add up to.
   submitWithoutResponses: {
     weight: 2,
-    parameters: { typeIndex: index, isSerious: fc.boolean() },
+    parameters: { typeIndex: index, isSerious: fc.boolean(), editsAfterwards: fc.boolean(), photoCount },
     async run(world, phone, parameters) {
+      const report = startReport(world, phone, parameters);
       phone.injectFault(SESSION_REQUEST, dropResponse);
-      await editAndSubmit(phone, startReport(world, phone, parameters), { photoCount: 0 });
+      await editAndSubmit(phone, report, { photoCount: 0 });
       await phone.performAction(() => phone.waitUntilIdle());
       for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
         await phone.performAction(() => phone.advanceTime(30 * MINUTE_MS));
       }
       phone.clearFaults();
+      if (parameters.editsAfterwards && report.state === 'submitted') await editFailedReport(phone, report, parameters);
     },
   },
   retryAll: {
@@ -114,13 +122,11 @@ export const ACTIONS = {
     },
   },
   editAfterFailure: {
-    weight: 6,
+    weight: 3,
     parameters: { index, photoCount, removesPhoto: fc.boolean() },
     async run(world, phone, { index, ...changes }) {
       const report = pickItem(listFailedReports(world, phone), index);
-      if (!report || !(await phone.performAction((session) => returnToDraft(session, report.id)))) return;
-      report.state = 'draft';
-      await editAndSubmit(phone, report, changes);
+      if (report) await editFailedReport(phone, report, changes);
     },
   },
   deleteReport: {

@@ -36,7 +36,9 @@ async function runWorker(takeSeed, recordOutcome) {
   const exit = once(worker, 'exit');
   for (let seed = takeSeed(); seed !== undefined; seed = takeSeed()) {
     worker.send(seed);
-    const crash = exit.then(([exitCode]) => [{ violation: `Seed ${seed} ended its worker with exitCode ${exitCode}` }]);
+    const crash = exit.then(([exitCode]) => [
+      { violation: `The worker exited with code ${exitCode} during seed ${seed}` },
+    ]);
     const [outcome] = await Promise.race([once(worker, 'message'), crash]);
     recordOutcome(outcome);
   }

@@ -14,8 +14,6 @@ import { FAULTS } from './faults';
 import { PHONE_COUNT, World } from './world';
 
 const MAX_STEP_COUNT = 30;
-/** Includes the time spent shrinking. */
-const RUN_TIME_LIMIT_MS = 60_000;
 
 /** Generates `{ name, parameters }` for one of `definitions`. */
 function createChoiceArbitrary(definitions) {
@@ -90,8 +88,11 @@ async function runSteps(server, steps) {
   }
 }
 
-/** Runs the one sequence that `seed` generates, and returns its counts. A violation is shrunk and then thrown. */
-export async function simulateRun(server, seed) {
+/**
+ * Runs the one sequence that `seed` generates, and returns its counts. A violation is shrunk for the rest of
+ * `timeLimitMs`, and then thrown.
+ */
+export async function simulateRun(server, seed, timeLimitMs) {
   let counts;
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 1, maxLength: MAX_STEP_COUNT, size: 'max' }),
@@ -103,13 +104,13 @@ export async function simulateRun(server, seed) {
     seed,
     numRuns: 1,
     unbiased: true,
-    interruptAfterTimeLimit: RUN_TIME_LIMIT_MS,
+    interruptAfterTimeLimit: timeLimitMs,
   });
   if (!result.failed) return counts;
 
   const outcome = result.counterexample
     ? `violates the guarantee with these steps:\n${result.counterexample[0].map(formatStep).join('\n')}`
-    : `did not end within ${RUN_TIME_LIMIT_MS} ms.`;
+    : `did not end within ${timeLimitMs} ms.`;
   throw new Error(`Seed ${seed} ${outcome}\nRepeat it with: npm run simulate -- --seed ${seed} --runs 1`, {
     cause: result.errorInstance,
   });
