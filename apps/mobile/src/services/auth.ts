@@ -2,7 +2,7 @@ import { CodeResponseSchema, TokensResponseSchema } from '@field-reporting/domai
 import * as v from 'valibot';
 import { isRequestFailure } from '../api/errors';
 import { createTokenStore } from '../api/token-store';
-import { type DeviceDatabase, findSignedInUser, recordSignIn, recordSignOut } from '../database/device-database';
+import { findSignedInUser, recordSignIn, recordSignOut } from '../database/device-database';
 import { listUnsentItems } from '../database/queue-items';
 import type { DeviceContext } from './device-context';
 import { createObservable, type Observable } from './observable';
