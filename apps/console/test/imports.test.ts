@@ -17,7 +17,7 @@ test('previews weather in the units that the admin chooses', async () => {
   const dialog = await openImportDialog('weather');
   await chooseFile(dialog, 'datetime,windspeed\n2027-02-15,10');
 
-  await dialog.getByLabel('UK (mph, °C)').click();
+  await dialog.getByLabel('UK (mph, °C, m)').click();
 
   await expect(dialog.getByRole('cell', { name: '16.09' })).toBeVisible();
 });

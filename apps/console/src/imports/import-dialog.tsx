@@ -3,7 +3,7 @@ import { IconDownload } from '@tabler/icons-react';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../components/dialog';
+import { Dialog, DialogFooter } from '../components/dialog';
 import { ErrorAlert } from '../components/error-alert';
 import { showSuccess } from '../components/notify';
 import { FilePicker } from './file-picker';
@@ -82,7 +82,7 @@ export function ImportDialog({ onClose, ...target }: ImportTarget & { onClose: (
         {preview && issues.length === 0 && <PreviewTable preview={preview} />}
       </Stack>
 
-      <Stack pos="sticky" bottom={0} mt="xs" py="md" bg="var(--mantine-color-body)" style={{ zIndex: 2 }}>
+      <DialogFooter>
         <ErrorAlert error={applyMutation.error ?? previewMutation.error} />
         <Group justify="flex-end" gap="xs">
           <Button variant="default" onClick={onClose}>
@@ -95,7 +95,7 @@ export function ImportDialog({ onClose, ...target }: ImportTarget & { onClose: (
             </Button>
           )}
         </Group>
-      </Stack>
+      </DialogFooter>
     </Dialog>
   );
 }
