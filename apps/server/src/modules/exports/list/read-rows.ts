@@ -1,0 +1,38 @@
+import type { Locale } from '@field-reporting/domain/locale';
+import type { ReportFilter } from '@field-reporting/domain/reports/report-filter';
+import { getProjectDate } from '@field-reporting/domain/time';
+import type { Database } from '../../../database/database';
+import type { Member } from '../../auth/caller';
+import { buildCommonCells, buildContentCells, type CellContext, listPointCells } from './cells';
+import { type CellValue, type Column, hasRowPerPoint } from './columns';
+import { type ExportedReport, readReportBatches } from './read-reports';
+import { createWallClockFormatter } from './wall-clock';
+
+export interface ListRequest {
+  member: Member;
+  filter: ReportFilter;
+  locale: Locale;
+}
+
+/** Yields the list in batches of rows. A row has a value for each of `columns`. */
+export async function* readRowBatches(
+  database: Database,
+  { member, filter, locale }: ListRequest,
+  columns: Column[],
+): AsyncGenerator<CellValue[][]> {
+  const context: CellContext = {
+    locale,
+    today: getProjectDate(new Date().toISOString(), member.timezone),
+    formatWallClock: createWallClockFormatter(member.timezone),
+  };
+
+  function buildRows(report: ExportedReport): CellValue[][] {
+    const commonCells = buildCommonCells(report, context);
+    const contentRows = hasRowPerPoint(filter.type)
+      ? listPointCells(report, context)
+      : [buildContentCells(report, context)];
+    return contentRows.map((contentCells) => columns.map(({ key }) => contentCells[key] ?? commonCells[key]));
+  }
+
+  for await (const reports of readReportBatches(database, member, filter)) yield reports.flatMap(buildRows);
+}

@@ -1,0 +1,39 @@
+// Run by `runRenderer`. Reads an `XlsxInput` as JSON, and writes the workbook.
+import { json } from 'node:stream/consumers';
+import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import type { CellValue, ColumnKind } from '../list/columns';
+
+export interface XlsxInput {
+  sheetName: string;
+  columns: { header: string; kind: ColumnKind }[];
+  rows: CellValue[][];
+}
+
+const WIDTH_BY_KIND: Record<ColumnKind, number> = { text: 18, longText: 50, number: 13, date: 12, timestamp: 17 };
+const HEADER_STYLE = {
+  fontWeight: 'bold',
+  backgroundColor: '#DDEBFC',
+  wrap: true,
+  alignVertical: 'top',
+  height: 32,
+} as const;
+
+/** A string becomes a text cell, which is never a formula. Excel has no time zones, and shows a date's UTC fields. */
+function buildCell(value: CellValue, kind: ColumnKind): Cell {
+  if (value === null || value === undefined || value === '') return null;
+  if (kind === 'date') return { value: new Date(value), format: 'yyyy-mm-dd' };
+  if (kind === 'timestamp') return { value: new Date(`${value}Z`), format: 'yyyy-mm-dd hh:mm' };
+  return value;
+}
+
+const { sheetName, columns, rows } = (await json(process.stdin)) as XlsxInput;
+const headerCells = columns.map(({ header }) => ({ value: header, ...HEADER_STYLE }));
+const rowCells = rows.map((values) => columns.map(({ kind }, index) => buildCell(values[index], kind)));
+const workbook = writeXlsxFile([headerCells, ...rowCells], {
+  sheet: sheetName,
+  columns: columns.map(({ kind }) => ({ width: WIDTH_BY_KIND[kind] })),
+  stickyRowsCount: 1,
+  stickyColumnsCount: 1,
+  autoFilter: true,
+});
+process.stdout.write(await workbook.toBuffer());
