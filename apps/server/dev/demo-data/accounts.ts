@@ -8,6 +8,9 @@ import type { DemoSite } from './sites';
 
 const ORG_ID = createDemoId('organisation');
 
+export const ADVISER = { id: createDemoId('qhsse'), displayName: 'Demo QHSSE adviser' };
+export const ACTION_OWNER = { id: createDemoId('crew', 2), displayName: 'Demo technician 2' };
+
 /** People without an e-mail, who fill teams and manifests. */
 const CREW = [2, 3, 4].map((number) => ({
   id: createDemoId('crew', number),
@@ -18,7 +21,7 @@ const CREW = [2, 3, 4].map((number) => ({
 const ACCOUNTS = ROLES.map((role) => ({
   id: createDemoId(role),
   email: `${role}@example.com`,
-  displayName: role === 'qhsse' ? 'Demo QHSSE adviser' : `Demo ${role}`,
+  displayName: role === 'qhsse' ? ADVISER.displayName : `Demo ${role}`,
   role,
 }));
 

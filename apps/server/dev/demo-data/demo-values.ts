@@ -14,3 +14,8 @@ export function pickForDate<Item>(items: readonly Item[], date: string, offset =
   if (item === undefined) throw new Error(`items has no entry for date ${date}`);
   return item;
 }
+
+/** Returns a number from 0 up to 1 that looks random, and is the same for the same parts. */
+export function hashToFraction(...parts: string[]): number {
+  return createHash('sha256').update(parts.join('/')).digest().readUInt32BE() / 2 ** 32;
+}

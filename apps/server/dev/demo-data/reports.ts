@@ -36,7 +36,7 @@ export interface DemoDay {
 }
 
 /** Returns `time` on the day, or the present if that time is still to come. */
-function getPastTimestamp({ project, date }: DemoDay, time: string): string {
+export function getPastTimestamp({ project, date }: DemoDay, time: string): string {
   const plannedMs = Date.parse(buildTimestamp(date, time, project.site.project.timezone));
   return new Date(Math.min(plannedMs, Date.now())).toISOString();
 }

@@ -1,6 +1,8 @@
 import { addDays, getProjectDate } from '@field-reporting/domain/time';
 import type { Dependencies } from '../../src/modules/dependencies';
 import { type DemoProject, loadDemoProject, seedAccounts } from './accounts';
+import { seedFollowUp } from './follow-up';
+import { seedHistory } from './history';
 import { seedChecklists, seedPlans } from './plans';
 import { type DemoDay, seedDailyReport, seedEvent, seedInspectionWithNcr, seedWorkLog } from './reports';
 import { OFFSHORE_SITE, ONSHORE_SITE } from './sites';
@@ -14,6 +16,10 @@ async function seedProject(dependencies: Dependencies, project: DemoProject): Pr
   await seedChecklists(dependencies.database, project);
   for (const dayOffset of [-1, 0, 1, 2]) await seedPlans(dependencies.database, project, getDay(dayOffset).date);
 
+  if (project.site === OFFSHORE_SITE) {
+    await seedHistory(dependencies.database, project, today);
+    await seedFollowUp(getDay(-4));
+  }
   for (const day of [-3, -2, -1, 0].map(getDay)) {
     await seedEvent(day);
     const workLogId = await seedWorkLog(day);

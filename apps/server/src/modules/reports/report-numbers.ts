@@ -1,4 +1,4 @@
-import type { ReportType } from '@field-reporting/domain/reports/report-content';
+import { REPORT_TYPES, type ReportType } from '@field-reporting/domain/reports/report-content';
 import { sql } from 'kysely';
 import { NEXT_CHANGE_SEQUENCE } from '../../database/change-sequence';
 import type { Database } from '../../database/database';
@@ -11,14 +11,15 @@ const PREFIX_BY_TYPE: Record<ReportType, string> = {
   work_log: 'LOG',
 };
 
-function formatReportNumber(prefix: string, count: number | undefined): string {
-  return `${prefix}-${String(count).padStart(4, '0')}`;
+export function formatReportNumber(type: ReportType, count: number | undefined): string {
+  return `${PREFIX_BY_TYPE[type]}-${String(count).padStart(4, '0')}`;
 }
 
 /** Reads a report number as people type it: `ncr 7` gives `NCR-0007`. Returns null for any other text. */
 export function parseReportNumber(text: string): string | null {
-  const [, prefix = '', digits] = /^([A-Z]+)[ -]*0*([1-9]\d*)$/.exec(text.toUpperCase()) ?? [];
-  return Object.values(PREFIX_BY_TYPE).includes(prefix) ? formatReportNumber(prefix, Number(digits)) : null;
+  const [, prefix, digits] = /^([A-Z]+)[ -]*0*([1-9]\d*)$/.exec(text.toUpperCase()) ?? [];
+  const type = REPORT_TYPES.find((candidate) => PREFIX_BY_TYPE[candidate] === prefix);
+  return type ? formatReportNumber(type, Number(digits)) : null;
 }
 
 /** Whether `word` is a report number's prefix, its digits, or both. */
@@ -45,5 +46,5 @@ export async function issueReportNumber(
     .where('projectId', '=', projectId)
     .returning(['reportCounts', 'changeSequence'])
     .executeTakeFirstOrThrow();
-  return { reportNumber: formatReportNumber(PREFIX_BY_TYPE[type], reportCounts[type]), changeSequence };
+  return { reportNumber: formatReportNumber(type, reportCounts[type]), changeSequence };
 }

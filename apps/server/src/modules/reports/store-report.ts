@@ -3,9 +3,9 @@ import { getStatusAfterRevision } from '@field-reporting/domain/follow-up/status
 import { getInitialStatus } from '@field-reporting/domain/reports/report';
 import { buildSearchText } from '@field-reporting/domain/reports/search-text';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
-import { sql } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import { advanceChangeSequence } from '../../database/change-sequence';
-import type { Database } from '../../database/database';
+import type { Database, Tables } from '../../database/database';
 import type { Member } from '../auth/caller';
 import { advanceDependentRows } from './advance-dependent-rows';
 import { inheritFollowUp, withdrawPredecessor } from './replace-report';
@@ -16,8 +16,21 @@ import type { ValidReport } from './validate-submission';
 
 export type CompleteReport = ValidReport & { attachments: Attachment[] };
 
-function listReaderIds(author: Member, { type, content }: ValidReport): string[] {
+export function listReaderIds(author: Member, { type, content }: ValidReport): string[] {
   return type === 'work_log' ? [author.userId, ...content.memberIds] : [author.userId];
+}
+
+export function buildRevisionRow(report: CompleteReport): Insertable<Tables['reportRevisions']> {
+  return {
+    reportId: report.id,
+    revision: report.revision,
+    submittedAt: report.submittedAt,
+    content: JSON.stringify(report.content),
+    labels: JSON.stringify(report.labels),
+    attachments: JSON.stringify(report.attachments),
+    // The number is not issued yet and the author's name can change, so a search looks both up.
+    searchText: buildSearchText({ ...report, reportNumber: null, authorName: '' }),
+  };
 }
 
 /** Writes the bulk of a report, which needs no lock on the project's counter. Returns `receivedAt`. */
@@ -25,16 +38,7 @@ async function insertRevision(transaction: Database, author: Member, report: Com
   await insertTypedRows(transaction, author, report.id, report);
   const { receivedAt } = await transaction
     .insertInto('reportRevisions')
-    .values({
-      reportId: report.id,
-      revision: report.revision,
-      submittedAt: report.submittedAt,
-      content: JSON.stringify(report.content),
-      labels: JSON.stringify(report.labels),
-      attachments: JSON.stringify(report.attachments),
-      // The number is not issued yet and the author's name can change, so a search looks both up.
-      searchText: buildSearchText({ ...report, reportNumber: null, authorName: '' }),
-    })
+    .values(buildRevisionRow(report))
     .returning('receivedAt')
     .executeTakeFirstOrThrow();
   return receivedAt;
