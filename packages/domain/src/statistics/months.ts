@@ -17,6 +17,10 @@ export function getMonthOfDate(date: string): string {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
+export function getYearOfMonth(month: string): string {
+  return month.slice(0, 'YYYY'.length);
+}
+
 export function addMonths(month: string, monthCount: number): string {
   return parseMonth(month).plus({ months: monthCount }).toFormat('yyyy-MM');
 }

@@ -2,7 +2,7 @@ import { INJURY_CLASSES } from '../follow-up/injuries';
 import type { Locale } from '../locale';
 import { EVENT_TYPES } from '../reports/qhsse-event';
 import { STATISTICS_LABELS } from './labels';
-import { type Period, type TotalName, WARNING_NAMES } from './statistics';
+import { type MonthFigures, type TotalName, WARNING_NAMES } from './statistics';
 
 interface FigureRow {
   label: string;
@@ -25,8 +25,8 @@ export function formatTotal(total: number, locale: Locale): string {
 }
 
 /** Returns every figure in the reader's words, with one value for each of `columns`. */
-export function describeFigures(columns: Pick<Period, 'totals' | 'rates'>[], locale: Locale): FigureGroup[] {
-  const { heading, total } = STATISTICS_LABELS[locale];
+export function describeFigures(columns: Omit<MonthFigures, 'month'>[], locale: Locale): FigureGroup[] {
+  const { heading, total, rollingYear } = STATISTICS_LABELS[locale];
   const describeTotals = (names: readonly TotalName[]): FigureRow[] =>
     names.map((name) => ({
       label: total[name],
@@ -35,6 +35,14 @@ export function describeFigures(columns: Pick<Period, 'totals' | 'rates'>[], loc
   const rateRows = [
     { label: 'TRIR', values: columns.map(({ rates }) => formatRate(rates.trir, locale)) },
     { label: 'LTIF', values: columns.map(({ rates }) => formatRate(rates.ltif, locale)) },
+    {
+      label: `TRIR · ${rollingYear}`,
+      values: columns.map(({ rollingRates }) => formatRate(rollingRates.trir, locale)),
+    },
+    {
+      label: `LTIF · ${rollingYear}`,
+      values: columns.map(({ rollingRates }) => formatRate(rollingRates.ltif, locale)),
+    },
   ];
   return [
     { heading: heading.rates, rows: [...describeTotals(['hoursWorked']), ...rateRows] },

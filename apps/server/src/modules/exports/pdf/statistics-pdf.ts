@@ -1,7 +1,7 @@
 import type { Locale } from '@field-reporting/domain/locale';
 import { describeBreakdowns } from '@field-reporting/domain/statistics/charts';
 import { STATISTICS_LABELS } from '@field-reporting/domain/statistics/labels';
-import { formatMonth, formatShortMonth } from '@field-reporting/domain/statistics/months';
+import { formatMonth, formatShortMonth, getYearOfMonth } from '@field-reporting/domain/statistics/months';
 import {
   BACKLOG_NAMES,
   type MonthFigures,
@@ -84,7 +84,7 @@ function buildChartPage(months: MonthFigures[], locale: Locale): Content {
 
 function buildTablePage(months: MonthFigures[], locale: Locale): Content {
   const monthCells = months.map(({ month }) => ({
-    text: `${formatShortMonth(month, locale)}\n${month.slice(0, 4)}`,
+    text: `${formatShortMonth(month, locale)}\n${getYearOfMonth(month)}`,
     bold: true,
   }));
   const figureRows = describeFigures(months, locale).flatMap(({ heading, rows }): TableCell[][] => [

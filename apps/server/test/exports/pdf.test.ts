@@ -1,0 +1,110 @@
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { getExport, SPECIAL_TEXTS } from '../support/exports';
+import { applyChange, buildEntry, putEntry, voidReport } from '../support/follow-up';
+import {
+  buildDailyReport,
+  buildEvent,
+  buildInspectionReport,
+  createInspection,
+  createReport,
+  createStaffedProject,
+} from '../support/reports';
+import { dependencies } from '../support/test-server';
+import { uploadAttachment } from '../support/uploads';
+
+/** Reads the PDF with Poppler, and returns its text on one line. */
+function extractText({ rawPayload }) {
+  return execFileSync('pdftotext', ['-layout', '-', '-'], { input: rawPayload, encoding: 'utf8' }).replace(/\s+/g, ' ');
+}
+
+function getReportPdf(member, report, language) {
+  return getExport(member, `reports/${report.id}/pdf`, language);
+}
+
+describe('a report', () => {
+  test('keeps special text', async () => {
+    const { project, qhsse } = await createStaffedProject();
+    const event = await createReport(qhsse, buildEvent(project, { description: SPECIAL_TEXTS.join('\n') }));
+
+    expect(extractText(await getReportPdf(qhsse, event))).toContain(SPECIAL_TEXTS.join(' '));
+  });
+
+  test("gives a time in the project's zone, in the reader's language", async () => {
+    const { project, qhsse } = await createStaffedProject({ timezone: 'Europe/Madrid' });
+    const event = await createReport(qhsse, buildEvent(project, { occurredAt: '2025-08-01T22:30:00Z' }));
+
+    expect(extractText(await getReportPdf(qhsse, event, 'es'))).toContain('Fecha y hora 2 ago 2025, 00:30');
+  });
+
+  test("gives an injury's class without the person's name", async () => {
+    const { project, qhsse } = await createStaffedProject();
+    const event = await createReport(qhsse, buildEvent(project, { injury: true }));
+    const injuries = [{ personName: 'Test casualty', injuryClass: 'lost_work_day' }];
+    await applyChange(qhsse, event, { type: 'classify_injuries', injuries });
+
+    const text = extractText(await getReportPdf(qhsse, event));
+
+    expect(text).toContain('Injured persons Lost work day');
+    expect(text).not.toContain('casualty');
+  });
+
+  test('says above its content that it was voided', async () => {
+    const { project, qhsse } = await createStaffedProject();
+    const event = await createReport(qhsse, buildEvent(project));
+    await voidReport(qhsse, event);
+
+    expect(extractText(await getReportPdf(qhsse, event))).toContain('Voided Duplicate QHSSE event');
+  });
+
+  test('shows a photo of its history', async () => {
+    const { project, qhsse } = await createStaffedProject();
+    const event = await createReport(qhsse, buildEvent(project));
+    const entry = buildEntry(event, { type: 'comment', text: 'See the photo' });
+    await putEntry(qhsse, { ...entry, attachments: [await uploadAttachment(qhsse, entry.id)] });
+
+    expect((await getReportPdf(qhsse, event)).body).toContain('/Subtype /Image');
+  });
+
+  test('names a photo that cannot be decoded', async () => {
+    const { project, qhsse } = await createStaffedProject();
+    const event = buildEvent(project);
+    const photo = await uploadAttachment(qhsse, event.id);
+    await createReport(qhsse, { ...event, attachments: [photo] });
+    writeFileSync(path.join(dependencies.mediaDirectory, photo.key), 'damaged');
+
+    expect(extractText(await getReportPdf(qhsse, event))).toContain('Attachments photo.jpg');
+  });
+
+  test("lists an inspection's points", async () => {
+    const { project, qhsse } = await createStaffedProject();
+    const answers = [{ result: 'not_ok', comment: 'Loose' }];
+    const report = await createReport(qhsse, buildInspectionReport(await createInspection(project), answers));
+
+    expect(extractText(await getReportPdf(qhsse, report))).toContain('1 Flange Not OK Loose 2 Ladder OK');
+  });
+});
+
+describe("a month's statistics", () => {
+  test('give the rates beside what could make them wrong', async () => {
+    const { project, qhsse } = await createStaffedProject();
+    await createReport(qhsse, buildDailyReport(project, { hoursWorked: 80_000 }));
+    const event = await createReport(qhsse, buildEvent(project, { injury: true }));
+    await applyChange(qhsse, event, { type: 'classify_injuries', injuries: [{ injuryClass: 'medical_treatment' }] });
+    await createReport(qhsse, buildEvent(project, { injury: true }));
+
+    const text = extractText(await getExport(qhsse, 'exports/statistics.pdf'));
+
+    expect(text).toMatch(/12\.50 0\.00 80,000 .* Events with an unclassified injury: 1\./);
+  });
+
+  test('give "n/a" for a month without hours', async () => {
+    const { qhsse } = await createStaffedProject();
+
+    const text = extractText(await getExport(qhsse, 'exports/statistics.pdf?month=2025-02'));
+
+    expect(text).toMatch(/February 2025 .* TRIR LTIF .* n\/a n\/a 0 /);
+  });
+});
