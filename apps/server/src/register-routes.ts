@@ -10,11 +10,14 @@ import { addAdminGuard, addMembershipGuard, addSignInGuard } from './modules/aut
 import { registerAuthRoutes } from './modules/auth/routes';
 import { registerConsoleRoutes } from './modules/console/routes';
 import type { Dependencies } from './modules/dependencies';
+import { registerExportRoutes } from './modules/exports/routes';
 import { registerFollowUpRoutes } from './modules/follow-up/routes';
 import { registerHealthRoute } from './modules/health/routes';
 import { registerImportRoutes } from './modules/imports/routes';
 import { registerMeRoutes } from './modules/me/routes';
 import { registerReportRoutes } from './modules/reports/routes';
+import { registerSearchRoutes } from './modules/search/routes';
+import { registerStatisticsRoutes } from './modules/statistics/routes';
 import { registerSyncRoutes } from './modules/sync/routes';
 import { registerWeatherRoutes } from './modules/weather/routes';
 
@@ -47,6 +50,9 @@ export function registerRoutes(app: App, dependencies: Dependencies): void {
     registerDownloadRoute(memberScope, dependencies);
     registerFollowUpRoutes(memberScope, dependencies);
     registerAlertRoutes(memberScope, dependencies);
+    registerSearchRoutes(memberScope, dependencies);
+    registerStatisticsRoutes(memberScope, dependencies);
+    registerExportRoutes(memberScope, dependencies);
     registerWeatherRoutes(memberScope, dependencies);
     done();
   });

@@ -122,6 +122,17 @@ export const ACCESS_TABLE = [
   ['GET /projects/:projectId/alerts', SUPERVISORS],
   ['GET /projects/:projectId/alerts/:reportId', SUPERVISORS, buildAccidentParams],
 
+  [
+    'GET /projects/:projectId/report-search',
+    MEMBERS,
+    () => ({ query: { text: 'spanner', fromDate: '2025-01-01', cursor: '2999-01-01_1' } }),
+  ],
+  ['GET /projects/:projectId/statistics', ['qhsse'], () => ({ query: { month: '2025-01' } })],
+  ['GET /projects/:projectId/exports/reports.csv', ['qhsse'], () => ({ query: { text: 'spanner' } })],
+  ['GET /projects/:projectId/exports/reports.xlsx', ['qhsse']],
+  ['GET /projects/:projectId/exports/statistics.pdf', ['qhsse']],
+  ['GET /projects/:projectId/reports/:reportId/pdf', ['qhsse'], buildAccidentParams],
+
   ...ANY_ADMIN_ROUTES.map(([route, buildRequest]) => [route, ['admin', 'otherOrganisationAdmin'], buildRequest]),
   ...OWN_ADMIN_ROUTES.map(([route, buildRequest]) => [route, ['admin'], buildRequest]),
 ].map(([route, allowedCallers, buildRequest = () => ({})]) => ({ route, allowedCallers, buildRequest }));

@@ -7,11 +7,11 @@ const THUMBNAIL_EDGE_PX = 400;
 const MAX_INPUT_PIXELS = 64_000_000;
 
 /** Returns a JPEG without the original's metadata. */
-export async function renderThumbnail(file: string, mime: string): Promise<Buffer> {
+export async function renderThumbnail(file: string, mime: string, edgePx = THUMBNAIL_EDGE_PX): Promise<Buffer> {
   if (!mime.startsWith('image/')) throw new ApiError(NOT_FOUND, `An attachment with mime ${mime} has no thumbnail`);
   try {
     return await sharp(file, { limitInputPixels: MAX_INPUT_PIXELS, failOn: 'error', autoOrient: true })
-      .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+      .resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 70 })
       .toBuffer();

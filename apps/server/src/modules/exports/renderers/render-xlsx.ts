@@ -34,6 +34,6 @@ const workbook = writeXlsxFile([headerCells, ...rowCells], {
   columns: columns.map(({ kind }) => ({ width: WIDTH_BY_KIND[kind] })),
   stickyRowsCount: 1,
   stickyColumnsCount: 1,
-  autoFilter: true,
+  autoFilter: { from: { row: 1, column: 1 }, to: { row: rows.length + 1, column: columns.length } },
 });
 process.stdout.write(await workbook.toBuffer());
