@@ -1,5 +1,5 @@
 import { createBrowserRouter, type RouteObject } from 'react-router';
-import { AdminGuard, ProjectGuard, SessionGuard } from './layout/guards';
+import { AdminGuard, MemberGuard, ProjectGuard, SessionGuard } from './layout/guards';
 import { AccessLogPage } from './pages/access-log/access-log-page';
 import { ActivitiesPage } from './pages/activities/activities-page';
 import { ChecklistsPage } from './pages/checklists/checklists-page';
@@ -12,9 +12,18 @@ import { PeoplePage } from './pages/people/people-page';
 import { OverviewPage } from './pages/projects/overview-page';
 import { ProjectListPage } from './pages/projects/project-list-page';
 import { WeatherPage } from './pages/weather/weather-page';
+import { ReportPage } from './reports/detail/report-page';
+import { ReportListPage } from './reports/list/report-list-page';
 
 const PROJECT_ROUTES: RouteObject[] = [
   { index: true, Component: OverviewPage },
+  {
+    Component: MemberGuard,
+    children: [
+      { path: 'reports', Component: ReportListPage },
+      { path: 'reports/:reportId', Component: ReportPage },
+    ],
+  },
   {
     Component: AdminGuard,
     children: [

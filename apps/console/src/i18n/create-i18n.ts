@@ -1,7 +1,11 @@
+import { FOLLOW_UP_LABELS } from '@field-reporting/domain/follow-up/labels';
 import { LABELS } from '@field-reporting/domain/labels';
 import { type Locale, resolveLocale } from '@field-reporting/domain/locale';
 import { createInstance, type i18n as I18n, type ResourceLanguage } from 'i18next';
 import { imports } from '../imports/translations';
+import { report } from '../reports/detail/translations';
+import { change } from '../reports/follow-up/translations';
+import { reportList } from '../reports/list/translations';
 import { common } from './translations/common';
 import { checklists, inspections } from './translations/inspections';
 import { accessLog, members, people } from './translations/people';
@@ -13,8 +17,10 @@ const LOCALE_STORAGE_KEY = 'locale';
 
 const TRANSLATIONS = {
   labels: LABELS,
+  followUp: FOLLOW_UP_LABELS,
   accessLog,
   activities,
+  change,
   checklists,
   common,
   imports,
@@ -25,6 +31,8 @@ const TRANSLATIONS = {
   navigation,
   people,
   projects,
+  report,
+  reportList,
   signIn,
   weather,
 };

@@ -1,5 +1,6 @@
 import type { ImportKind, ImportOptions, ImportPreview, ImportResult } from '@field-reporting/domain/imports';
-import { fetchBlob, sendRequest } from '../api/client';
+import { sendRequest } from '../api/client';
+import { downloadFile } from '../api/download';
 
 export interface ImportTarget {
   kind: ImportKind;
@@ -27,10 +28,6 @@ export function applyImport(target: ImportTarget, input: ImportInput): Promise<I
   return sendRequest('POST', `${buildPath(target)}?${buildQuery(input)}`, input.file);
 }
 
-export async function downloadTemplate(target: ImportTarget, fileName: string): Promise<void> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(await fetchBlob(`${buildPath(target)}/template`));
-  link.download = fileName;
-  link.click();
-  URL.revokeObjectURL(link.href);
+export function downloadTemplate(target: ImportTarget, fileName: string): Promise<void> {
+  return downloadFile(`${buildPath(target)}/template`, fileName);
 }

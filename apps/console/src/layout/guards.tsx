@@ -1,10 +1,11 @@
 import type { User } from '@field-reporting/domain/auth';
+import { hasPermission, type Permission } from '@field-reporting/domain/permissions';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Outlet, useOutletContext, useParams } from 'react-router';
 import { fetchProjects } from '../api/projects';
 import { sessionQuery } from '../api/session';
-import { useViewer, ViewerContext } from '../api/viewer';
+import { useProject, useViewer, ViewerContext } from '../api/viewer';
 import { QueryContent } from '../components/query-content';
 import { NotFoundPage } from '../pages/error-pages';
 import { SignInPage } from '../pages/sign-in/sign-in-page';
@@ -43,4 +44,11 @@ export function ProjectGuard(): ReactNode {
   const { projectId } = useParams();
   const project = useViewer().projects.find(({ id }) => id === projectId);
   return project ? <Outlet key={project.id} context={project} /> : <NotFoundPage />;
+}
+
+/** Admits the project's members or, with `permission`, those whose role has it. Being an admin is not enough. */
+export function MemberGuard({ permission }: { permission?: Permission }): ReactNode {
+  const project = useProject();
+  const isAdmitted = project.role !== null && (!permission || hasPermission(project.role, permission));
+  return isAdmitted ? <Outlet context={project} /> : <NotFoundPage />;
 }

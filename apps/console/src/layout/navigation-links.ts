@@ -1,6 +1,7 @@
 import type { User } from '@field-reporting/domain/auth';
 import {
   IconAddressBook,
+  IconFileDescription,
   IconHistory,
   IconLayoutDashboard,
   IconBuildingWindTurbine,
@@ -23,6 +24,9 @@ export function listProjectLinks(user: User, project: ConsoleProject): Navigatio
   const links: NavigationLink[] = [
     { path: projectPath, labelKey: 'navigation.overview', icon: IconLayoutDashboard, isExact: true },
   ];
+  if (project.role) {
+    links.push({ path: `${projectPath}/reports`, labelKey: 'reportList.title', icon: IconFileDescription });
+  }
   if (user.isAdmin) {
     for (const section of [...SETUP_SECTIONS, ...DAILY_SECTIONS]) {
       links.push({ path: `${projectPath}/${section}`, labelKey: `${section}.title`, icon: SECTION_ICONS[section] });

@@ -1,0 +1,74 @@
+import { isActionOverdue } from '@field-reporting/domain/follow-up/action';
+import type { Report, ReportStatus } from '@field-reporting/domain/reports/report';
+import {
+  IconAlertOctagon,
+  IconArrowBackUp,
+  IconBan,
+  IconBandage,
+  IconBolt,
+  IconCircleCheck,
+  IconCircleDot,
+  IconClockExclamation,
+  IconEyeCheck,
+  IconInbox,
+  IconProgress,
+  IconReplace,
+} from '@tabler/icons-react';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBadge } from '../components/status-badge';
+import { useToday } from '../components/use-today';
+import { hasUnclassifiedInjury, isSerious, isWithdrawn } from './report-facts';
+import { useActor } from './use-actor';
+
+export type BadgeStyle = Omit<ComponentProps<typeof StatusBadge>, 'label'>;
+
+const STYLE_BY_STATUS: Record<ReportStatus, BadgeStyle> = {
+  received: { icon: IconInbox, color: 'gray' },
+  open: { icon: IconCircleDot, color: 'blue' },
+  in_progress: { icon: IconProgress, color: 'blue' },
+  closed: { icon: IconCircleCheck, color: 'green' },
+  approved: { icon: IconCircleCheck, color: 'green' },
+  returned: { icon: IconArrowBackUp, color: 'yellow' },
+  replaced: { icon: IconReplace, color: 'gray' },
+  voided: { icon: IconBan, color: 'gray' },
+};
+
+export function ReportStatusBadge({ status }: { status: ReportStatus }): ReactNode {
+  const { t } = useTranslation();
+  return <StatusBadge {...STYLE_BY_STATUS[status]} label={t(`labels.reportStatus.${status}`)} />;
+}
+
+/** One badge for each reason that the report needs attention. */
+export function AttentionBadges({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useActor();
+  const today = useToday();
+  if (isWithdrawn(report)) return null;
+
+  const { isHighPotential, actions } = report.followUp;
+  const failedPoints =
+    report.type === 'inspection' ? report.content.points.filter((point) => point.result === 'not_ok') : [];
+  return (
+    <>
+      {isSerious(report) && <StatusBadge icon={IconAlertOctagon} color="red" label={t('reportList.serious')} />}
+      {isHighPotential && <StatusBadge icon={IconBolt} color="red" label={t('followUp.field.highPotential')} />}
+      {hasUnclassifiedInjury(report, role) && (
+        <StatusBadge icon={IconBandage} color="yellow" label={t('reportList.flags.hasUnclassifiedInjury')} />
+      )}
+      {actions.some((action) => isActionOverdue(action, today)) && (
+        <StatusBadge icon={IconClockExclamation} color="yellow" label={t('reportList.flags.hasOverdueAction')} />
+      )}
+      {actions.some((action) => action.status === 'completed') && (
+        <StatusBadge icon={IconEyeCheck} color="yellow" label={t('reportList.actionToVerify')} />
+      )}
+      {failedPoints.length > 0 && (
+        <StatusBadge
+          icon={IconAlertOctagon}
+          color="yellow"
+          label={t('reportList.failedPoints', { count: failedPoints.length })}
+        />
+      )}
+    </>
+  );
+}
