@@ -31,7 +31,7 @@ export function InspectionChecklist({ editor, checklist }: Props): ReactElement 
   const insets = useSafeAreaInsets();
   const { role } = useProject();
   const { createUuid } = useAdapters();
-  const { listRef, scrollToIndex, handleScrollFailure } = useIndexScroller<ChecklistPoint>();
+  const { listRef, listProps, scrollToIndex, revealIndex } = useIndexScroller<ChecklistPoint>();
   const [wasBlocked, setWasBlocked] = useState(false);
   const [isAddingOwnResults, setIsAddingOwnResults] = useState(false);
   const [actionBarHeight, setActionBarHeight] = useState(0);
@@ -68,6 +68,7 @@ export function InspectionChecklist({ editor, checklist }: Props): ReactElement 
       <InspectionProgress editor={editor} points={points} onShowPending={showFirstPendingPoint} />
       <FlatList
         ref={listRef}
+        {...listProps}
         testID="point-list"
         data={points}
         renderItem={({ item, index }) => (
@@ -79,7 +80,7 @@ export function InspectionChecklist({ editor, checklist }: Props): ReactElement 
             shouldHighlightPending={wasBlocked}
             ncrDraftId={ncrDraftIdByPoint[item.id]}
             onRaiseNcr={hasPermission(role, 'submitNcrs') ? openNcrForm : null}
-            onExpand={scrollToIndex}
+            onExpand={revealIndex}
           />
         )}
         ItemSeparatorComponent={CardSeparator}
@@ -95,7 +96,6 @@ export function InspectionChecklist({ editor, checklist }: Props): ReactElement 
         renderScrollComponent={(scrollViewProps) => (
           <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={actionBarHeight + TOUCH_SIZE} />
         )}
-        onScrollToIndexFailed={handleScrollFailure}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // Android takes the focus from a text input whose card is clipped.
