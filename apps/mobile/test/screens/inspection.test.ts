@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listUnsyncedInspectionReports } from '../../src/database/local-inspection-work';
+import { saveDraft } from '../../src/services/reports/drafts';
 import { pressButton, pressDialogButton } from '../page-objects/controls';
 import {
   findPoint,
@@ -9,6 +10,7 @@ import {
   setResult,
   typeComment,
 } from '../page-objects/inspections';
+import { buildInspectionReport } from '../services/support/report-inputs';
 
 const NCR_PROMPT = /Raise an NCR so that it gets corrected/;
 
@@ -118,6 +120,20 @@ test('is read-only once queued', async () => {
 });
 
 describe('with 300 points', () => {
+  test('a blocked Complete shows a distant pending point', async () => {
+    const { phone, project, inspection } = await launchPhoneOnInspection('technician', 300);
+    const draft = buildInspectionReport(project, inspection);
+    draft.content.points[279].result = 'pending';
+    await saveDraft(phone.getSession(), draft, project.timezone);
+    await phone.restartApp();
+    await openInspection();
+
+    await pressButton('Complete');
+
+    expect((await findPoint(280)).getByText('This point has no result yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Show 279 earlier points' })).toBeOnTheScreen();
+  });
+
   test('a result tap renders only its point and the progress bar', async () => {
     const context = await launchPhoneOnInspection('supervisor', 300);
 

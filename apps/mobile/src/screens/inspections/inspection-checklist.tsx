@@ -1,12 +1,14 @@
 import { hasPermission } from '@field-reporting/domain/permissions';
-import { type ChecklistPoint, hasInput, isPointPending } from '@field-reporting/domain/reports/checklist';
+import { hasInput, isPointPending } from '@field-reporting/domain/reports/checklist';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { EditorChecklist, InspectionEditor } from '../../services/inspections/inspection-editor';
 import { useAdapters, useProject } from '../../state/contexts';
+import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { SPACING, TOUCH_SIZE } from '../../ui/theme';
 import { CompleteBar } from './complete-bar';
@@ -14,7 +16,7 @@ import { InspectionHeading } from './inspection-heading';
 import { InspectionProgress } from './inspection-progress';
 import { PointCard } from './point-card';
 import { useAnswers } from './use-answers';
-import { useIndexScroller } from './use-index-scroller';
+import { usePointScroller } from './use-point-scroller';
 
 interface Props {
   editor: InspectionEditor;
@@ -27,11 +29,12 @@ function CardSeparator(): ReactElement {
 
 /** Each card follows its own answer, so an answer does not render this component or its list. */
 export function InspectionChecklist({ editor, checklist }: Props): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { role } = useProject();
   const { createUuid } = useAdapters();
-  const { listRef, listProps, scrollToIndex, revealIndex } = useIndexScroller<ChecklistPoint>();
+  const { listRef, listProps, startIndex, showAllPoints, jumpToPoint, revealPoint } = usePointScroller();
   const [wasBlocked, setWasBlocked] = useState(false);
   const [isAddingOwnResults, setIsAddingOwnResults] = useState(false);
   const [actionBarHeight, setActionBarHeight] = useState(0);
@@ -55,7 +58,8 @@ export function InspectionChecklist({ editor, checklist }: Props): ReactElement 
   );
 
   function showFirstPendingPoint(): void {
-    scrollToIndex(points.findIndex((point) => isPointPending(point, editor.answers.getValue())));
+    const pointIndex = points.findIndex((point) => isPointPending(point, editor.answers.getValue()));
+    if (pointIndex >= 0) jumpToPoint(pointIndex);
   }
 
   function handleBlocked(): void {
@@ -67,29 +71,38 @@ export function InspectionChecklist({ editor, checklist }: Props): ReactElement 
     <>
       <InspectionProgress editor={editor} points={points} onShowPending={showFirstPendingPoint} />
       <FlatList
+        key={startIndex}
         ref={listRef}
         {...listProps}
         testID="point-list"
-        data={points}
+        data={points.slice(startIndex)}
         renderItem={({ item, index }) => (
           <PointCard
             editor={editor}
             point={item}
-            index={index}
+            index={startIndex + index}
             isReadOnly={isReadOnly}
             shouldHighlightPending={wasBlocked}
             ncrDraftId={ncrDraftIdByPoint[item.id]}
             onRaiseNcr={hasPermission(role, 'submitNcrs') ? openNcrForm : null}
-            onExpand={revealIndex}
+            onExpand={revealPoint}
           />
         )}
         ItemSeparatorComponent={CardSeparator}
         ListHeaderComponent={
-          <InspectionHeading
-            checklist={checklist}
-            isReadOnly={isReadOnly}
-            onAddOwnResults={() => setIsAddingOwnResults(true)}
-          />
+          startIndex > 0 ? (
+            <Button
+              icon="chevron-double-up"
+              label={t('inspections.showEarlier', { count: startIndex })}
+              onPress={showAllPoints}
+            />
+          ) : (
+            <InspectionHeading
+              checklist={checklist}
+              isReadOnly={isReadOnly}
+              onAddOwnResults={() => setIsAddingOwnResults(true)}
+            />
+          )
         }
         ListHeaderComponentStyle={styles.heading}
         contentContainerStyle={[styles.content, isReadOnly && { paddingBottom: insets.bottom + SPACING.lg }]}

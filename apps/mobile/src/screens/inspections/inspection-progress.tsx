@@ -44,7 +44,7 @@ export function InspectionProgress({ editor, points, onShowPending }: Props): Re
         />
       </Column>
       {!isDone && (
-        <IconButton label={t('inspections.nextPending')} icon="chevron-double-down" onPress={onShowPending} />
+        <IconButton label={t('inspections.firstPending')} icon="chevron-double-down" onPress={onShowPending} />
       )}
     </Row>
   );
