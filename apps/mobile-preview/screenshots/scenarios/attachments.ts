@@ -44,8 +44,6 @@ async function captureAttachments(preview: PreviewPage): Promise<void> {
   await preview.pressButton(t('attachments.open', { name: t('attachments.photoName', { number: 2 }) }));
   await preview.pressButton(t('attachments.viewer.next'));
   await preview.saveScreenshot('photo-viewer');
-  await page.getByTestId('photo-viewer').dblclick({ delay: 40 });
-  await preview.saveScreenshot('photo-viewer-zoomed');
 }
 
 async function captureDeniedCamera(preview: PreviewPage): Promise<void> {

@@ -78,6 +78,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
               data={photos}
               initialIndex={initialIndex}
               windowSize={3}
+              maxScale={4}
               keyExtractor={(photo) => photo.id}
               onIndexChange={setIndex}
               renderItem={(photo) => (

@@ -44,7 +44,7 @@ export const attachments = defineTranslations({
       unsupported_type: '{{fileName}} is not a PDF, DOCX, XLSX or image.',
       unreadable: '{{fileName}} is empty or could not be read.',
       not_stored: '{{fileName}} could not be stored. Free some space and try again.',
-      not_picked: 'The phone could not fetch the files. Files kept in the cloud need coverage and free space.',
+      not_picked: 'Check that the phone has free space and try again. Files kept in the cloud need coverage.',
     },
   },
   es: {
@@ -90,7 +90,7 @@ export const attachments = defineTranslations({
       unsupported_type: '{{fileName}} no es un PDF, DOCX, XLSX ni una imagen.',
       unreadable: '{{fileName}} está vacío o no se ha podido leer.',
       not_stored: 'No se ha podido guardar {{fileName}}. Libera espacio e inténtalo de nuevo.',
-      not_picked: 'El móvil no ha podido obtener los archivos. Los que están en la nube necesitan cobertura y espacio.',
+      not_picked: 'Comprueba que el móvil tiene espacio y repítelo. Los archivos de la nube necesitan cobertura.',
     },
   },
 });

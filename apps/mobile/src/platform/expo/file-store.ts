@@ -13,7 +13,7 @@ function prepareDestination(path: string): File {
 }
 
 /** Turns the exception of a synchronous native call into a rejection. */
-function runAsync<Result>(runCall: () => Result): Promise<Result> {
+export function runAsync<Result>(runCall: () => Result): Promise<Result> {
   return Promise.resolve().then(runCall);
 }
 

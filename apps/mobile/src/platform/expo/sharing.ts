@@ -4,12 +4,22 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { Sharing } from '../adapters';
+import { runAsync } from './file-store';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
+const COPY_DIRECTORY_NAME = 'shared';
+
+/** Call this at launch. A copy cannot be deleted when it is shared, since the other app may read it later. */
+export function deleteSharedCopies(): Promise<void> {
+  return runAsync(() => {
+    const directory = new Directory(Paths.cache, COPY_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
+  });
+}
 
 /** Other apps get a copy in the cache, so they show the user's name for the file and cannot change the original. */
 async function createNamedCopy(uri: string, fileName = Paths.basename(uri)): Promise<File> {
-  const directory = new Directory(Paths.cache, 'shared', randomUUID());
+  const directory = new Directory(Paths.cache, COPY_DIRECTORY_NAME, randomUUID());
   directory.create({ intermediates: true });
   // The name can come from another user, and becomes part of a URI.
   const copy = new File(directory, fileName.replace(/[^\p{L}\p{N} ()._-]|^\./gu, '_'));
