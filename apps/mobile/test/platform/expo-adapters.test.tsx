@@ -12,7 +12,12 @@ import { fileStore } from '../../src/platform/expo/file-store';
 import { fileTransfer } from '../../src/platform/expo/file-transfer';
 import { networkMonitor } from '../../src/platform/expo/network-monitor';
 
-// These tests run the libraries' JavaScript on Expo's mocks of the native modules.
+// These tests cover the adapters' own logic, and no native code. expo-file-system brings its own in-memory mock.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => globalThis.crypto.randomUUID() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 
@@ -106,15 +111,13 @@ test("a dialog that Android's back button dismisses counts as cancelled", async 
 describe('DateTimePicker', () => {
   /** Renders the picker, and confirms the instant that the native picker was given. */
   async function confirmShownValue(props) {
-    const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-    jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
     render(
       <I18nextProvider i18n={await createI18n('en')}>
         <DateTimePicker label="When" locale="en" onClose={() => {}} {...props} />
       </I18nextProvider>,
     );
     if (Platform.OS === 'android') {
-      const [{ value, onValueChange }] = openDialog.mock.lastCall;
+      const [{ value, onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
       onValueChange({}, value);
     } else {
       const picker = screen.UNSAFE_getByType(NativePicker);
