@@ -1,4 +1,5 @@
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '@field-reporting/domain/attachments';
+import { formatFileSize } from '@field-reporting/domain/format-file-size';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -11,7 +12,6 @@ import { Card, Column, Divider, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { CORNER_RADIUS, SPACING, useTheme } from '../../ui/theme';
-import { formatFileSize } from './format-file-size';
 
 interface SourceListProps {
   onTakePhoto: () => void;

@@ -1,4 +1,5 @@
 import { type Attachment, EXTENSION_BY_MIME } from '@field-reporting/domain/attachments';
+import { formatFileSize } from '@field-reporting/domain/format-file-size';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -11,7 +12,6 @@ import { Card, Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { formatFileSize } from './format-file-size';
 import { useFileAction } from './use-file-action';
 
 const ICON_BY_EXTENSION: Partial<Record<string, IconName>> = {

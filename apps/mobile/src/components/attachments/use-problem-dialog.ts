@@ -1,9 +1,9 @@
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT } from '@field-reporting/domain/attachments';
+import { formatFileSize } from '@field-reporting/domain/format-file-size';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 import type { FileRejectedError } from '../../services/attachments/attach-file';
 import { useAdapters } from '../../state/contexts';
-import { formatFileSize } from './format-file-size';
 
 export interface FileProblem {
   code: FileRejectedError['code'] | 'too_many' | 'not_stored';
