@@ -15,7 +15,7 @@ export function SearchInput({ label, ...inputProps }: Omit<TextInputProps, 'styl
         autoCorrect={false}
         clearButtonMode="while-editing"
         maxLength={200}
-        style={styles.input}
+        style={{ paddingLeft: TOUCH_SIZE }}
         {...inputProps}
       />
       <View style={styles.icon}>
@@ -27,6 +27,5 @@ export function SearchInput({ label, ...inputProps }: Omit<TextInputProps, 'styl
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  input: { paddingLeft: TOUCH_SIZE },
   icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
 });

@@ -43,12 +43,16 @@ export function calculateWorkedMinutes(shift: Shift & { breakMinutes: number }, 
   return (endMs - startMs) / 60_000 - shift.breakMinutes;
 }
 
+export function crossesMidnight({ startTime, endTime }: Pick<Shift, 'startTime' | 'endTime'>): boolean {
+  return endTime <= startTime;
+}
+
 function isEndAfterStart(shift: Omit<Shift, 'date'>): boolean {
-  return shift.endsNextDay || shift.endTime > shift.startTime;
+  return shift.endsNextDay || !crossesMidnight(shift);
 }
 
 function isWithinOneDay(shift: Omit<Shift, 'date'>): boolean {
-  return !shift.endsNextDay || shift.endTime <= shift.startTime;
+  return !shift.endsNextDay || crossesMidnight(shift);
 }
 
 const WorkedTimeSchema = v.pick(WorkLogSchema, ['date', 'startTime', 'endTime', 'endsNextDay', 'breakMinutes']);

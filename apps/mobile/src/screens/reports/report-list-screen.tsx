@@ -2,7 +2,7 @@ import { PROJECT_WIDE_REPORT_TYPES } from '@field-reporting/domain/permissions';
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { UnfinishedForms } from '../../components/unfinished-forms';
 import { useDayFormatter } from '../../components/use-day-formatter';
 import type { ReportFilter, StoredReport } from '../../database/stored-reports';
@@ -39,9 +39,8 @@ export function ReportListScreen(): ReactElement {
   const { role, isMember } = useProject();
   const formatDay = useDayFormatter();
   const refreshControl = useRefreshControl(session.sendAndSync);
-  const { height } = useWindowDimensions();
   const listRef = useRef<FlatList<StoredReport>>(null);
-  const [searchOffset, setSearchOffset] = useState(0);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [scope, setScope] = useState<'mine' | 'project'>('mine');
   const [filter, setFilter] = useState<ReportFilter>({});
   useScrollToTop(listRef);
@@ -50,6 +49,8 @@ export function ReportListScreen(): ReactElement {
   const hasProjectList = PROJECT_WIDE_REPORT_TYPES[role].length > 0;
   const authorId = hasProjectList && scope === 'mine' ? session.user.id : undefined;
   const { reports, loadNextPage } = useReportPages({ ...filter, authorId });
+  // The tiles give way to a search, so that its results fit above the keyboard.
+  const isSearching = isSearchFocused || Boolean(filter.searchText);
 
   function changeFilter(changes: ReportFilter): void {
     setFilter({ ...filter, ...changes });
@@ -60,9 +61,9 @@ export function ReportListScreen(): ReactElement {
       <Text role="heading" variant="screen">
         {t('common.tabs.Report')}
       </Text>
-      <UnfinishedForms />
-      {isMember && <ReportTiles />}
-      <Column gap="sm" style={styles.controls} onLayout={(event) => setSearchOffset(event.nativeEvent.layout.y)}>
+      {!isSearching && <UnfinishedForms />}
+      {!isSearching && isMember && <ReportTiles />}
+      <Column gap="sm" style={styles.controls}>
         {hasProjectList ? (
           <SegmentedControl
             label={t('reports.scope')}
@@ -82,8 +83,8 @@ export function ReportListScreen(): ReactElement {
           label={t('reports.search')}
           value={filter.searchText ?? ''}
           onChangeText={(searchText) => changeFilter({ searchText })}
-          // The tiles scroll away, so that the results fit above the keyboard.
-          onFocus={() => listRef.current?.scrollToOffset({ offset: searchOffset })}
+          onFocus={() => setIsSearchFocused(true)}
+          onBlur={() => setIsSearchFocused(false)}
         />
         <ReportFilters filter={filter} onChange={changeFilter} />
       </Column>
@@ -114,8 +115,7 @@ export function ReportListScreen(): ReactElement {
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // Few results must not shorten the list, which would push the search field back under the keyboard.
-      contentContainerStyle={[styles.content, filter.searchText ? { minHeight: searchOffset + height } : null]}
+      contentContainerStyle={styles.content}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { Draft } from '@field-reporting/domain/reports/draft-content';
-import type { WorkLog } from '@field-reporting/domain/reports/work-log';
+import { crossesMidnight, type WorkLog } from '@field-reporting/domain/reports/work-log';
 import { findActivity, findPreviousWorkLog } from '../../database/form-suggestions';
 import { listMembers } from '../../database/reference-data';
 import type { ReportStore } from '../../database/stored-reports';
@@ -33,7 +33,7 @@ export async function createWorkLogDraft(
     locationId: activity.locationId,
     startTime: activity.startTime,
     endTime: activity.endTime,
-    endsNextDay: activity.endTime <= activity.startTime,
+    endsNextDay: crossesMidnight(activity),
     notes: activity.title,
   };
 }
