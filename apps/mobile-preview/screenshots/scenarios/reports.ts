@@ -85,6 +85,7 @@ async function captureProjectReports(preview: PreviewPage): Promise<void> {
       .getByRole('dialog')
       .getByLabel(t(`labels.reportType.${type}`))
       .click();
+    await preview.page.getByRole('heading', { name: t('labels.field.type') }).waitFor({ state: 'detached' });
     await preview.pressButton(/[A-Z]+-\d{4}/);
     await preview.saveScreenshot(`report-detail-${type.replace('_', '-')}`);
     await preview.pressButton(t('common.done'));

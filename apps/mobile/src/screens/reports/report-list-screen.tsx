@@ -56,6 +56,11 @@ export function ReportListScreen(): ReactElement {
     setFilter({ ...filter, ...changes });
   }
 
+  function startSearch(): void {
+    setIsSearchFocused(true);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   const header = (
     <Column gap="lg" style={styles.header}>
       <Text role="heading" variant="screen">
@@ -83,7 +88,7 @@ export function ReportListScreen(): ReactElement {
           label={t('reports.search')}
           value={filter.searchText ?? ''}
           onChangeText={(searchText) => changeFilter({ searchText })}
-          onFocus={() => setIsSearchFocused(true)}
+          onFocus={startSearch}
           onBlur={() => setIsSearchFocused(false)}
         />
         <ReportFilters filter={filter} onChange={changeFilter} />
