@@ -1,10 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
-// Tests of the services alone. Those that mount the app run on Jest: see jest.config.js.
+// Tests that do not mount the app. Those that do run on Jest: see jest.config.js.
 export default defineConfig({
   test: {
     name: 'mobile-services',
-    include: ['test/{services,simulation}/**/*.test.ts'],
+    include: ['test/{resources,services,simulation}/**/*.test.ts'],
     globalSetup: 'test/services/support/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
