@@ -1,0 +1,72 @@
+import { type Breakdown, describeBreakdowns } from '@field-reporting/domain/statistics/charts';
+import type { Period } from '@field-reporting/domain/statistics/statistics';
+import { formatTotal } from '@field-reporting/domain/statistics/tables';
+import { Anchor, Box, Group, SimpleGrid, Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { useProject } from '../../api/viewer';
+import { useLocale } from '../../i18n/use-locale';
+import { ChartCard } from './chart-card';
+import { buildReportListPath, COUNTED_STATUSES } from './report-list-path';
+import classes from './statistics.module.css';
+
+function BreakdownCard({ breakdown, period }: { breakdown: Breakdown; period: Period }): ReactNode {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const project = useProject();
+  const { heading, rows, remainder } = breakdown;
+  const periodFilter = { fromDate: period.fromDate, toDate: period.toDate, status: COUNTED_STATUSES };
+  const maxCount = Math.max(1, ...rows.map(({ count }) => count));
+  return (
+    <ChartCard title={heading}>
+      {rows.map(({ label, count, filter }) => (
+        <Box key={label}>
+          <Group justify="space-between" wrap="nowrap" mb={4}>
+            {filter && count > 0 ? (
+              <Anchor
+                component={Link}
+                to={buildReportListPath(project.id, { ...filter, ...periodFilter })}
+                size="sm"
+                truncate
+              >
+                {label}
+              </Anchor>
+            ) : (
+              <Text size="sm" truncate>
+                {label}
+              </Text>
+            )}
+            <Text size="sm" fw={600}>
+              {formatTotal(count, locale)}
+            </Text>
+          </Group>
+          <Box className={classes.track}>
+            <Box className={classes.bar} w={`${(count / maxCount) * 100}%`} />
+          </Box>
+        </Box>
+      ))}
+      {rows.length === 0 && (
+        <Text c="dimmed" size="sm">
+          {t('statistics.noEvents')}
+        </Text>
+      )}
+      {remainder && (
+        <Text c="dimmed" size="sm">
+          {remainder.label}: {formatTotal(remainder.count, locale)}
+        </Text>
+      )}
+    </ChartCard>
+  );
+}
+
+export function Breakdowns({ period }: { period: Period }): ReactNode {
+  const locale = useLocale();
+  return (
+    <SimpleGrid cols={{ base: 1, md: 3 }}>
+      {describeBreakdowns(period, locale).map((breakdown) => (
+        <BreakdownCard key={breakdown.heading} breakdown={breakdown} period={period} />
+      ))}
+    </SimpleGrid>
+  );
+}
