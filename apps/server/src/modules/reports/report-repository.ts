@@ -12,7 +12,7 @@ import { REPORT_NOT_FOUND } from './errors';
 /** A row of `reports` with its current revision. It is not filtered for any reader. */
 export type StoredReport = Selectable<Tables['reports']> & TypedContent & Pick<Report, 'receivedAt' | 'attachments'>;
 
-export const DAILY_REPORT_IDS = sql<string[]>`case when reports.type = 'work_log' then array(
+const DAILY_REPORT_IDS = sql<string[]>`case when reports.type = 'work_log' then array(
   select daily.id from daily_hse_reports join reports as daily on daily.id = daily_hse_reports.report_id
   where work_log_ids && (reports.predecessor_ids || reports.id) and daily.project_id = reports.project_id
     and daily.status <> all(${WITHDRAWN_STATUSES}) order by daily.id

@@ -1,5 +1,4 @@
 import { canReadInjuries } from '@field-reporting/domain/follow-up/rules';
-import { WITHDRAWN_STATUSES } from '@field-reporting/domain/reports/report';
 import type { ReportFilter } from '@field-reporting/domain/reports/report-filter';
 import { getProjectDate } from '@field-reporting/domain/time';
 import { type RawBuilder, sql } from 'kysely';
@@ -8,18 +7,14 @@ import { ApiError } from '../../http/api-error';
 import { FORBIDDEN } from '../../http/errors';
 import type { Member } from '../auth/caller';
 import { EVENT_TYPE } from '../follow-up/follow-up-columns';
-import { DAILY_REPORT_IDS } from '../reports/report-repository';
+import { IS_NOT_WITHDRAWN, isInDateRange } from '../reports/counted-reports';
 import { buildTextConditions } from './text-condition';
-
-export const IS_NOT_WITHDRAWN = sql<boolean>`reports.status <> all(${WITHDRAWN_STATUSES})`;
+import { selectWorkLogCoverage } from './work-log-coverage';
 
 /** For a query that joins `reports` and `qhsse_events`. */
 export const HAS_UNCLASSIFIED_INJURY = sql<boolean>`(qhsse_events.injury and reports.injuries is null)`;
 
-const CONDITION_BY_COVERAGE = {
-  none: sql`cardinality(${DAILY_REPORT_IDS}) = 0`,
-  multiple: sql`cardinality(${DAILY_REPORT_IDS}) > 1`,
-};
+const CONDITION_BY_COVERAGE = { none: sql`daily_report_count = 0`, multiple: sql`daily_report_count > 1` };
 
 /** The domain's `isActionOverdue`, for a row of `corrective_actions`. */
 export function isOverdueOn(today: string): RawBuilder<boolean> {
@@ -58,7 +53,10 @@ export async function buildFilterCondition(
   if (filter.hasUnclassifiedInjury) conditions.push(IS_NOT_WITHDRAWN, isEventWhere(HAS_UNCLASSIFIED_INJURY));
   if (filter.hasOverdueAction) conditions.push(hasOverdueAction(getProjectDate(new Date().toISOString(), timezone)));
   if (filter.coverage) {
-    conditions.push(IS_NOT_WITHDRAWN, sql`reports.type = 'work_log'`, CONDITION_BY_COVERAGE[filter.coverage]);
+    const coverage = selectWorkLogCoverage(projectId, isInDateRange(filter));
+    conditions.push(
+      sql`reports.id in (select id from ${coverage} as coverage where ${CONDITION_BY_COVERAGE[filter.coverage]})`,
+    );
   }
   return sql`(${sql.join(conditions, sql` and `)})`;
 }

@@ -7,7 +7,9 @@ import type { Totals } from '@field-reporting/domain/statistics/statistics';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { EVENT_TYPE } from '../follow-up/follow-up-columns';
-import { HAS_UNCLASSIFIED_INJURY, hasOverdueAction, IS_NOT_WITHDRAWN, isOverdueOn } from '../search/filter-condition';
+import { IS_NOT_WITHDRAWN, isCounted, isInDateRange } from '../reports/counted-reports';
+import { HAS_UNCLASSIFIED_INJURY, hasOverdueAction, isOverdueOn } from '../search/filter-condition';
+import { selectWorkLogCoverage } from '../search/work-log-coverage';
 
 /** What one query contributes to one month. */
 export type MonthlyRow = Partial<Totals> & { month: string };
@@ -21,12 +23,8 @@ export interface ProjectRange {
 /** `reports.date` is already in the project's time zone. */
 const REPORT_MONTH = sql`to_char(reports.date, 'YYYY-MM') as month`;
 
-function isCounted(type: ReportType, projectId: string): RawBuilder<boolean> {
-  return sql`reports.project_id = ${projectId} and reports.type = ${type} and ${IS_NOT_WITHDRAWN}`;
-}
-
-export function isCountedInRange(type: ReportType, { projectId, fromDate, toDate }: ProjectRange): RawBuilder<boolean> {
-  return sql`${isCounted(type, projectId)} and reports.date between ${fromDate} and ${toDate}`;
+export function isCountedInRange(type: ReportType, range: ProjectRange): RawBuilder<boolean> {
+  return sql`${isCounted(type, range.projectId)} and ${isInDateRange(range)}`;
 }
 
 /** Selects a column for each of `values`, which counts the rows where `expression` has that value. */
@@ -57,23 +55,13 @@ function selectInjuries(range: ProjectRange): RawBuilder<MonthlyRow> {
     where ${isCountedInRange('qhsse_event', range)} and injuries is not null group by month`;
 }
 
-/** Applies the rule of `DAILY_REPORT_IDS` to all work logs in one join, instead of one lookup for each. */
 function selectCoverage(range: ProjectRange): RawBuilder<MonthlyRow> {
   return sql`
-    with versions as (
-      select id, date, unnest(predecessor_ids || id) as version_id
-      from reports where ${isCountedInRange('work_log', range)}
-    ), covered_versions as (
-      select reports.id as daily_report_id, unnest(work_log_ids) as version_id
-      from reports join daily_hse_reports on report_id = reports.id where ${isCounted('daily_hse', range.projectId)}
-    ), coverage as (
-      select date, count(distinct daily_report_id) as daily_report_count
-      from versions left join covered_versions using (version_id) group by id, date
-    )
     select to_char(date, 'YYYY-MM') as month,
       count(*) filter (where daily_report_count = 0) as "uncoveredWorkLogCount",
       count(*) filter (where daily_report_count > 1) as "doubleCoveredWorkLogCount"
-    from coverage where daily_report_count <> 1 group by month`;
+    from ${selectWorkLogCoverage(range.projectId, isInDateRange(range))} as coverage
+    where daily_report_count <> 1 group by month`;
 }
 
 /** Applies the rule of `IS_INSPECTION_OPEN` to all inspections in one join, instead of one lookup for each point. */

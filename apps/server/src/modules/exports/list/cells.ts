@@ -17,7 +17,7 @@ const MAX_CELL_LENGTH = 32_000;
 export interface CellContext {
   locale: Locale;
   today: string;
-  formatWallClock: (timestamp: string) => string;
+  formatWallClock: (instantMs: number) => string;
 }
 
 function formatBoolean(value: boolean, locale: Locale): string {
@@ -54,7 +54,7 @@ function buildEventCells(event: QhsseEvent, report: ExportedReport, context: Cel
   return {
     eventType: eventType[getEventType({ content: event, followUp: report })],
     reportedEventType: eventType[event.type],
-    occurredAt: formatWallClock(event.occurredAt),
+    occurredAt: formatWallClock(Date.parse(event.occurredAt)),
     eventSeverity: event.severity,
     severity: eventSeverity[event.severity],
     description: event.description,
@@ -165,7 +165,7 @@ export function buildCommonCells(report: ExportedReport, { locale, formatWallClo
     attachments: report.attachmentCount,
     replaces: report.replacedReportNumber,
     revision: report.revision,
-    submittedAt: formatWallClock(report.submittedAt),
-    receivedAt: formatWallClock(report.receivedAt),
+    submittedAt: formatWallClock(report.submittedAtMs),
+    receivedAt: formatWallClock(report.receivedAtMs),
   };
 }

@@ -9,16 +9,20 @@ import type { Member } from '../../auth/caller';
 import { isReadableBy, joinCurrentRevisions } from '../../reports/report-repository';
 import { buildFilterCondition } from '../../search/filter-condition';
 import { followsPosition, type ListPosition, NEWEST_FIRST } from '../../search/list-position';
+import { hasRowPerPoint } from './columns';
 
 /** Small enough that formatting a batch delays other requests by only a few milliseconds. */
 export const EXPORT_BATCH_SIZE = 500;
+/** One inspection can have 500 points, and so give as many rows. */
+const POINT_LIST_BATCH_SIZE = 20;
 
 /** What a spreadsheet shows of a report. The history, which is most of the cost of a `Report`, is left out. */
 export type ExportedReport = TypedContent &
   ListPosition &
-  Pick<Report, 'reportNumber' | 'revision' | 'status' | 'authorName' | 'submittedAt' | 'receivedAt'> &
-  Pick<Report, 'locationId' | 'labels'> &
+  Pick<Report, 'reportNumber' | 'revision' | 'status' | 'authorName' | 'locationId' | 'labels'> &
   Omit<FollowUp, 'actions' | 'history'> & {
+    submittedAtMs: number;
+    receivedAtMs: number;
     attachmentCount: number;
     replacedReportNumber: string | null;
     actions: Pick<CorrectiveAction, 'status' | 'dueDate'>[] | null;
@@ -51,12 +55,15 @@ export async function* readReportBatches(
   member: Member,
   filter: ReportFilter,
 ): AsyncGenerator<ExportedReport[]> {
+  const batchSize = hasRowPerPoint(filter.type) ? POINT_LIST_BATCH_SIZE : EXPORT_BATCH_SIZE;
   const query = joinCurrentRevisions(database)
     .innerJoin('users', 'users.id', 'reports.authorId')
     .select(['type', 'reportNumber', 'reports.revision', 'status', 'date', 'arrivalSequence', 'locationId'])
-    .select(['users.displayName as authorName', 'submittedAt', 'receivedAt', 'content', 'labels'])
+    .select(['users.displayName as authorName', 'content', 'labels'])
     .select(['rootCause', 'correctedEventType', 'isHighPotential', 'injuries'])
     .select([
+      sql`date_part('epoch', submitted_at) * 1000`.as('submittedAtMs'),
+      sql`date_part('epoch', received_at) * 1000`.as('receivedAtMs'),
       sql`jsonb_array_length(attachments)`.as('attachmentCount'),
       REPLACED_REPORT_NUMBER.as('replacedReportNumber'),
       ACTIONS.as('actions'),
@@ -66,14 +73,14 @@ export async function* readReportBatches(
     .where(isReadableBy(member))
     .where(await buildFilterCondition(database, member, filter))
     .orderBy(NEWEST_FIRST)
-    .limit(EXPORT_BATCH_SIZE)
+    .limit(batchSize)
     .$castTo<ExportedReport>();
 
   let batch: ExportedReport[] = [];
   do {
     batch = await query.where(followsPosition(batch.at(-1))).execute();
-    yield batch;
-  } while (batch.length === EXPORT_BATCH_SIZE);
+    if (batch.length > 0) yield batch;
+  } while (batch.length === batchSize);
 }
 
 export async function hasMoreReportsThan(

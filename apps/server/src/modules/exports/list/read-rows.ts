@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import type { Locale } from '@field-reporting/domain/locale';
 import type { ReportFilter } from '@field-reporting/domain/reports/report-filter';
 import { getProjectDate } from '@field-reporting/domain/time';
@@ -34,5 +36,11 @@ export async function* readRowBatches(
     return contentRows.map((contentCells) => columns.map(({ key }) => contentCells[key] ?? commonCells[key]));
   }
 
-  for await (const reports of readReportBatches(database, member, filter)) yield reports.flatMap(buildRows);
+  // The stream reads one batch ahead, so the database works while the previous batch is formatted.
+  const batches: AsyncIterable<ExportedReport[]> = Readable.from(readReportBatches(database, member, filter));
+  for await (const reports of batches) {
+    // Lets that query leave, and other requests take their turn.
+    await setImmediate();
+    yield reports.flatMap(buildRows);
+  }
 }

@@ -2,45 +2,39 @@ import type { Database } from '../../../database/database';
 import { ApiError } from '../../../http/api-error';
 import { EXPORT_TOO_LARGE, MAX_XLSX_ROW_COUNT } from '../errors';
 import { EXPORT_LABELS } from '../labels';
-import type { XlsxInput } from '../renderers/render-xlsx';
+import type { XlsxLayout } from '../renderers/render-xlsx';
 import { runRenderer } from '../renderers/run-renderer';
-import { type CellValue, type Column, listColumns } from './columns';
+import { listColumns } from './columns';
 import { hasMoreReportsThan } from './read-reports';
 import { type ListRequest, readRowBatches } from './read-rows';
 
-const MAX_XLSX_CHARACTER_COUNT = 30_000_000;
+const MAX_XLSX_INPUT_BYTES = 50_000_000;
 
-function countCharacters(rows: CellValue[][]): number {
-  return rows.reduce((sum, row) => sum + row.join('').length, 0);
-}
-
-async function readRowsWithinLimits(
-  database: Database,
-  request: ListRequest,
-  columns: Column[],
-): Promise<CellValue[][]> {
-  const rows: CellValue[][] = [];
-  let characterCount = 0;
-  for await (const batch of readRowBatches(database, request, columns)) {
-    const rowCount = rows.length + batch.length;
-    characterCount += countCharacters(batch);
-    if (rowCount > MAX_XLSX_ROW_COUNT || characterCount > MAX_XLSX_CHARACTER_COUNT) {
+/** Returns the parts of an `XlsxInput`'s JSON. Serializing every row in one call would stall other requests. */
+async function serializeInput(database: Database, request: ListRequest, layout: XlsxLayout): Promise<Buffer[]> {
+  const chunks = [Buffer.from(`[${JSON.stringify(layout)}`)];
+  let rowCount = 0;
+  let byteCount = 0;
+  for await (const rows of readRowBatches(database, request, layout.columns)) {
+    const chunk = Buffer.from(`,${JSON.stringify(rows)}`);
+    rowCount += rows.length;
+    byteCount += chunk.length;
+    if (rowCount > MAX_XLSX_ROW_COUNT || byteCount > MAX_XLSX_INPUT_BYTES) {
       throw new ApiError(
         EXPORT_TOO_LARGE,
-        `${rowCount} rows of ${characterCount} characters exceed the limit of ${MAX_XLSX_ROW_COUNT} rows or ${MAX_XLSX_CHARACTER_COUNT} characters`,
+        `${rowCount} rows of ${byteCount} bytes exceed the limit of ${MAX_XLSX_ROW_COUNT} rows or ${MAX_XLSX_INPUT_BYTES} bytes`,
       );
     }
-    rows.push(...batch);
+    chunks.push(chunk);
   }
-  return rows;
+  return [...chunks, Buffer.from(']')];
 }
 
 /** Unlike a CSV file, a workbook is built whole in memory, which is why it has limits. */
 export async function buildXlsx(database: Database, request: ListRequest): Promise<Buffer> {
-  const columns = listColumns(request.filter.type, request.locale);
-  const rows = await readRowsWithinLimits(database, request, columns);
-  const input: XlsxInput = { sheetName: EXPORT_LABELS[request.locale].reports, columns, rows };
-  return runRenderer('render-xlsx.ts', input);
+  const { filter, locale } = request;
+  const layout = { sheetName: EXPORT_LABELS[locale].reports, columns: listColumns(filter.type, locale) };
+  return runRenderer('render-xlsx.ts', await serializeInput(database, request, layout));
 }
 
 /** Refuses a list with too many reports without reading them. */

@@ -45,6 +45,11 @@ function sumSegments({ segments }: Pick<Bar, 'segments'>): number {
   return segments.reduce((sum, { value }) => sum + value, 0);
 }
 
+/** Fits above a bar in both languages. */
+function abbreviateTotal(total: number): string {
+  return total < 10_000 ? total.toFixed(0) : `${(total / 1000).toFixed(0)}k`;
+}
+
 function drawBar(bar: Bar, pointsPerUnit: number, locale: Locale): Content[] {
   const heightPt = sumSegments(bar) * pointsPerUnit;
   const canvas: CanvasElement[] = [
@@ -88,7 +93,7 @@ export function buildMonthlyChart(name: MonthlyChartName, months: MonthFigures[]
   const series = describeMonthlyCharts(locale)[name];
   const bars = months.map(({ month, totals }) => {
     const segments = series.map(({ fill, getValue }) => ({ fill, value: getValue(totals) }));
-    return { month, segments, valueText: sumSegments({ segments }).toLocaleString(locale, { notation: 'compact' }) };
+    return { month, segments, valueText: abbreviateTotal(sumSegments({ segments })) };
   });
   return [...buildBarChart(heading[name], caption[name], bars, locale), series.length > 1 ? buildLegend(series) : []];
 }

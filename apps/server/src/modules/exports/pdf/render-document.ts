@@ -27,5 +27,5 @@ export async function renderDocument(
     headerText: `${organisationName} · ${projectName}`,
     footerText: `${labels.exportedAt}: ${exportTime} · ${labels.timezone}: ${timezone}`,
   };
-  return runRenderer('render-pdf.ts', input);
+  return runRenderer('render-pdf.ts', [Buffer.from(JSON.stringify(input))]);
 }

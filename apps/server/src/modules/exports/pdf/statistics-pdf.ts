@@ -95,7 +95,7 @@ function buildTablePage(months: MonthFigures[], locale: Locale): Content {
     { text: STATISTICS_LABELS[locale].heading.months, style: 'heading', pageBreak: 'before' },
     {
       layout: 'figures',
-      fontSize: 7.5,
+      fontSize: 7,
       alignment: 'right',
       table: {
         widths: ['*', ...months.map(() => MONTH_COLUMN_WIDTH_PT)],

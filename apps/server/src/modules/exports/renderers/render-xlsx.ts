@@ -3,11 +3,12 @@ import { json } from 'node:stream/consumers';
 import writeXlsxFile, { type Cell } from 'write-excel-file/node';
 import type { CellValue, ColumnKind } from '../list/columns';
 
-export interface XlsxInput {
+export interface XlsxLayout {
   sheetName: string;
   columns: { header: string; kind: ColumnKind }[];
-  rows: CellValue[][];
 }
+
+type XlsxInput = [layout: XlsxLayout, ...rowBatches: CellValue[][][]];
 
 const WIDTH_BY_KIND: Record<ColumnKind, number> = { text: 18, longText: 50, number: 13, date: 12, timestamp: 17 };
 const HEADER_STYLE = {
@@ -26,7 +27,8 @@ function buildCell(value: CellValue, kind: ColumnKind): Cell {
   return value;
 }
 
-const { sheetName, columns, rows } = (await json(process.stdin)) as XlsxInput;
+const [{ sheetName, columns }, ...rowBatches] = (await json(process.stdin)) as XlsxInput;
+const rows = rowBatches.flat();
 const headerCells = columns.map(({ header }) => ({ value: header, ...HEADER_STYLE }));
 const rowCells = rows.map((values) => columns.map(({ kind }, index) => buildCell(values[index], kind)));
 const workbook = writeXlsxFile([headerCells, ...rowCells], {

@@ -20,11 +20,11 @@ export function createRenderQueue(): RenderQueue {
 }
 
 /**
- * Runs a script of this directory in a child process, with `input` as JSON on its standard input, and
+ * Runs a script of this directory in a child process, with `inputChunks` as its standard input, and
  * returns its standard output. The PDF and XLSX libraries work synchronously and in memory, so in the
  * server's own process they would stall every other request.
  */
-export async function runRenderer(script: 'render-pdf.ts' | 'render-xlsx.ts', input: object): Promise<Buffer> {
+export async function runRenderer(script: 'render-pdf.ts' | 'render-xlsx.ts', inputChunks: Buffer[]): Promise<Buffer> {
   const nodeArguments = ['--import', 'tsx', path.join(import.meta.dirname, script)];
   const execution = promisify(execFile)(process.execPath, nodeArguments, {
     cwd: import.meta.dirname,
@@ -33,6 +33,6 @@ export async function runRenderer(script: 'render-pdf.ts' | 'render-xlsx.ts', in
     maxBuffer: MAX_OUTPUT_BYTES,
   });
   const { stdin } = execution.child;
-  const [{ stdout }] = await Promise.all([execution, stdin && pipeline(Readable.from(JSON.stringify(input)), stdin)]);
+  const [{ stdout }] = await Promise.all([execution, stdin && pipeline(Readable.from(inputChunks), stdin)]);
   return stdout;
 }
