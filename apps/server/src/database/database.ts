@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, type DatabaseConnection, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { AccessLogTables } from './tables/access-log';
@@ -42,6 +42,11 @@ function ignoreConnectionError(): void {
   // The pool discards a lost connection, and its query rejects. An `error` event without a listener would end the process.
 }
 
+/** PostgreSQL takes several times longer to compile a search or statistics query than to run it. */
+async function disableJit(connection: DatabaseConnection): Promise<void> {
+  await connection.executeQuery(CompiledQuery.raw('set jit = off'));
+}
+
 export function connectDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -52,7 +57,7 @@ export function connectDatabase(databaseUrl: string): Database {
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    dialect: new PostgresDialect({ pool, cursor: Cursor, onCreateConnection: disableJit }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -10,7 +10,6 @@ import {
 } from '@field-reporting/domain/statistics/statistics';
 import { compareNames } from '@field-reporting/domain/text';
 import { getProjectDate } from '@field-reporting/domain/time';
-import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Member } from '../auth/caller';
 import { isCountedInRange, loadMonthlyRows, type MonthlyRow, type ProjectRange } from './monthly-totals';
@@ -90,9 +89,5 @@ export function loadStatistics(database: Database, member: Member, month: string
   return database
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute(async (transaction) => {
-      // Compiling these queries would take longer than running them.
-      await sql`set local jit = off`.execute(transaction);
-      return readStatistics(transaction, member.projectId, month ?? getMonthOfDate(today), today);
-    });
+    .execute((transaction) => readStatistics(transaction, member.projectId, month ?? getMonthOfDate(today), today));
 }
