@@ -13,6 +13,7 @@ export default defineConfig({
           groups: [
             { name: 'react', test: /node_modules.(react|react-dom|react-router)[\\/]/ },
             { name: 'mantine', test: /node_modules.@mantine.core/ },
+            { name: 'recharts', test: /node_modules.recharts/ },
           ],
         },
       },

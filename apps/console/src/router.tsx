@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { createBrowserRouter, type RouteObject } from 'react-router';
 import { AdminGuard, MemberGuard, ProjectGuard, SessionGuard } from './layout/guards';
 import { AccessLogPage } from './pages/access-log/access-log-page';
@@ -15,6 +16,11 @@ import { WeatherPage } from './pages/weather/weather-page';
 import { ReportPage } from './reports/detail/report-page';
 import { ReportListPage } from './reports/list/report-list-page';
 
+async function loadStatisticsPage(): Promise<ComponentType> {
+  const { StatisticsPage } = await import('./pages/statistics/statistics-page');
+  return StatisticsPage;
+}
+
 const PROJECT_ROUTES: RouteObject[] = [
   { index: true, Component: OverviewPage },
   {
@@ -23,6 +29,11 @@ const PROJECT_ROUTES: RouteObject[] = [
       { path: 'reports', Component: ReportListPage },
       { path: 'reports/:reportId', Component: ReportPage },
     ],
+  },
+  {
+    element: <MemberGuard permission="readStatistics" />,
+    // The chart library is large, so it loads with its page.
+    children: [{ path: 'statistics', lazy: { Component: loadStatisticsPage }, hydrateFallbackElement: <></> }],
   },
   {
     Component: AdminGuard,

@@ -12,6 +12,7 @@ import { accessLog, members, people } from './translations/people';
 import { locations, projects } from './translations/projects';
 import { activities, manifests, weather } from './translations/schedule';
 import { navigation, signIn } from './translations/shell';
+import { statistics } from './translations/statistics';
 
 const LOCALE_STORAGE_KEY = 'locale';
 
@@ -34,6 +35,7 @@ const TRANSLATIONS = {
   report,
   reportList,
   signIn,
+  statistics,
   weather,
 };
 

@@ -1,6 +1,8 @@
 import type { User } from '@field-reporting/domain/auth';
+import { hasPermission } from '@field-reporting/domain/permissions';
 import {
   IconAddressBook,
+  IconChartBar,
   IconFileDescription,
   IconHistory,
   IconLayoutDashboard,
@@ -26,6 +28,9 @@ export function listProjectLinks(user: User, project: ConsoleProject): Navigatio
   ];
   if (project.role) {
     links.push({ path: `${projectPath}/reports`, labelKey: 'reportList.title', icon: IconFileDescription });
+  }
+  if (project.role && hasPermission(project.role, 'readStatistics')) {
+    links.push({ path: `${projectPath}/statistics`, labelKey: 'statistics.title', icon: IconChartBar });
   }
   if (user.isAdmin) {
     for (const section of [...SETUP_SECTIONS, ...DAILY_SECTIONS]) {

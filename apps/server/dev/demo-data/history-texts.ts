@@ -59,6 +59,12 @@ export const ACCIDENT_BY_MONTH_DAY: Record<string, EventStory> = {
   },
   '10-06': { type: 'accident', severity: 2, injuryClass: 'first_aid', description: 'A heat gun burned a wrist.' },
   '11-19': { type: 'accident', severity: 3, description: 'A back was strained while lifting a bolt tensioner.' },
+  '12-09': {
+    type: 'accident',
+    severity: 3,
+    injuryClass: 'medical_treatment',
+    description: 'A cut from a cable tray needed stitches.',
+  },
 };
 
 export const CRANE_INSPECTION = {

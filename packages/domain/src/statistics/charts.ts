@@ -5,8 +5,6 @@ import type { ReportFilter } from '../reports/report-filter';
 import { STATISTICS_LABELS } from './labels';
 import type { Period, Totals } from './statistics';
 
-const MAX_LOCATION_ROW_COUNT = 5;
-
 export type MonthlyChartName = 'hours' | 'events' | 'inspections' | 'ncrs' | 'actions';
 
 /** The fills differ in pattern as well as in colour. */
@@ -22,8 +20,6 @@ export interface Breakdown {
   heading: string;
   /** `filter` lists the reports behind a row, where a filter can. */
   rows: { label: string; count: number; filter?: ReportFilter }[];
-  /** The rows that did not fit, added up. */
-  remainder?: { label: string; count: number };
 }
 
 /** Returns the series of each stacked bar chart, from the bottom up. */
@@ -61,18 +57,13 @@ export function describeMonthlyCharts(locale: Locale): Record<MonthlyChartName, 
 }
 
 function describeLocations({ eventsByLocation }: Period, locale: Locale): Breakdown {
-  const { heading, gpsOnly, otherLocations } = STATISTICS_LABELS[locale];
+  const { heading, gpsOnly } = STATISTICS_LABELS[locale];
   const rows: Breakdown['rows'] = eventsByLocation.map(({ locationId, locationName, eventCount }) => ({
     label: locationName ?? gpsOnly,
     count: eventCount,
     filter: locationId ? { type: 'qhsse_event', locationId } : undefined,
   }));
-  const remainingCount = rows.slice(MAX_LOCATION_ROW_COUNT).reduce((sum, { count }) => sum + count, 0);
-  return {
-    heading: heading.eventsByLocation,
-    rows: rows.slice(0, MAX_LOCATION_ROW_COUNT),
-    remainder: remainingCount > 0 ? { label: otherLocations, count: remainingCount } : undefined,
-  };
+  return { heading: heading.eventsByLocation, rows };
 }
 
 /** Returns a period's events by type and by location, and its injured persons by class. */

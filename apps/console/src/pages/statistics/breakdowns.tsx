@@ -2,6 +2,7 @@ import { type Breakdown, describeBreakdowns } from '@field-reporting/domain/stat
 import type { Period } from '@field-reporting/domain/statistics/statistics';
 import { formatTotal } from '@field-reporting/domain/statistics/tables';
 import { Anchor, Box, Group, SimpleGrid, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -11,16 +12,20 @@ import { ChartCard } from './chart-card';
 import { buildReportListPath, COUNTED_STATUSES } from './report-list-path';
 import classes from './statistics.module.css';
 
+const COLLAPSED_ROW_COUNT = 5;
+
 function BreakdownCard({ breakdown, period }: { breakdown: Breakdown; period: Period }): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const project = useProject();
-  const { heading, rows, remainder } = breakdown;
+  const [isExpanded, { toggle }] = useDisclosure();
+  const { heading, rows } = breakdown;
+  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
   const periodFilter = { fromDate: period.fromDate, toDate: period.toDate, status: COUNTED_STATUSES };
   const maxCount = Math.max(1, ...rows.map(({ count }) => count));
   return (
     <ChartCard title={heading}>
-      {rows.map(({ label, count, filter }) => (
+      {visibleRows.map(({ label, count, filter }) => (
         <Box key={label}>
           <Group justify="space-between" wrap="nowrap" mb={4}>
             {filter && count > 0 ? (
@@ -51,10 +56,10 @@ function BreakdownCard({ breakdown, period }: { breakdown: Breakdown; period: Pe
           {t('statistics.noEvents')}
         </Text>
       )}
-      {remainder && (
-        <Text c="dimmed" size="sm">
-          {remainder.label}: {formatTotal(remainder.count, locale)}
-        </Text>
+      {rows.length > COLLAPSED_ROW_COUNT && (
+        <Anchor component="button" size="sm" fw={600} mr="auto" aria-expanded={isExpanded} onClick={toggle}>
+          {isExpanded ? t('statistics.showFewer') : t('statistics.showAll', { rowCount: rows.length })}
+        </Anchor>
       )}
     </ChartCard>
   );

@@ -10,7 +10,7 @@ interface ChartCardProps {
 export function ChartCard({ title, caption, children }: ChartCardProps): ReactNode {
   return (
     <Paper component="section" aria-label={title} px="lg" py="md" miw={0}>
-      <Stack gap="sm">
+      <Stack gap="sm" h="100%">
         <Box>
           <Title order={2}>{title}</Title>
           {caption && (

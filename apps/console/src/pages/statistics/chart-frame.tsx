@@ -1,8 +1,7 @@
-import { Box, Group, Text } from '@mantine/core';
+import { Box, Center, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** What every chart over months shares. Keyboard and screen reader users get the table instead of the chart's own focus handling. */
 export const MONTH_CHART_PROPS = {
   h: 200,
   dataKey: 'monthName',
@@ -10,20 +9,34 @@ export const MONTH_CHART_PROPS = {
   strokeDasharray: 0,
   gridColor: 'var(--app-divider)',
   textColor: 'var(--mantine-color-dimmed)',
+  xAxisProps: { interval: 'equidistantPreserveEnd', minTickGap: 2, padding: { left: 6, right: 10 } },
+  yAxisProps: { allowDecimals: false, niceTicks: 'snap125', width: 'auto' },
+  // Keyboard and screen reader users get the table of figures instead.
   accessibilityLayer: false,
 } as const;
 
+/** Leaves room for the top and left axis labels. */
+export const CHART_MARGIN = { top: 10, left: 10 };
+
 interface ChartFrameProps {
   title: string;
+  isEmpty: boolean;
   /** A `symbol` is drawn in an SVG of 20 × 14. */
   legend: { label: string; symbol: ReactNode }[];
   children: ReactNode;
 }
 
-export function ChartFrame({ title, legend, children }: ChartFrameProps): ReactNode {
+export function ChartFrame({ title, isEmpty, legend, children }: ChartFrameProps): ReactNode {
   const { t } = useTranslation();
+  if (isEmpty) {
+    return (
+      <Center flex={1} mih={120} c="dimmed" fz="sm">
+        {t('statistics.noFigures')}
+      </Center>
+    );
+  }
   return (
-    <Box role="img" aria-label={t('statistics.chartDescription', { title })} mt="xs">
+    <Box role="img" aria-label={t('statistics.chartDescription', { title })} mt="auto">
       {children}
       <Group gap="md" mt="xs" justify="center">
         {legend.map(({ label, symbol }) => (

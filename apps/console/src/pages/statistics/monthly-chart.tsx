@@ -11,7 +11,7 @@ import { type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 import { ChartCard } from './chart-card';
-import { ChartFrame, MONTH_CHART_PROPS } from './chart-frame';
+import { CHART_MARGIN, ChartFrame, MONTH_CHART_PROPS } from './chart-frame';
 
 interface MonthlyChartProps {
   name: MonthlyChartName;
@@ -36,6 +36,7 @@ export function MonthlyChart({ name, months, children }: MonthlyChartProps): Rea
     label,
     symbol: <rect x={1} y={1} width={18} height={12} rx={2} {...paintByFill[fill]} />,
   }));
+  const isEmpty = months.every(({ totals }) => series.every(({ getValue }) => getValue(totals) === 0));
   const data = months.map(({ month, totals }) => ({
     monthName: formatShortMonth(month, locale),
     ...Object.fromEntries(series.map(({ fill, getValue }) => [fill, getValue(totals)])),
@@ -44,7 +45,7 @@ export function MonthlyChart({ name, months, children }: MonthlyChartProps): Rea
   return (
     <ChartCard title={title} caption={t(`statistics.caption.${name}`)}>
       {children}
-      <ChartFrame title={title} legend={legend}>
+      <ChartFrame title={title} isEmpty={isEmpty} legend={legend}>
         <BarChart
           {...MONTH_CHART_PROPS}
           type="stacked"
@@ -53,7 +54,7 @@ export function MonthlyChart({ name, months, children }: MonthlyChartProps): Rea
           barProps={(bar) => ({ ...paintByFill[bar.name as SeriesFill], strokeOpacity: 1 })}
           maxBarWidth={24}
           valueFormatter={(value) => formatTotal(value, locale)}
-          yAxisProps={{ allowDecimals: false, width: 'auto' }}
+          barChartProps={{ margin: CHART_MARGIN }}
         >
           <defs>
             <pattern id={patternId} width={5} height={5} patternUnits="userSpaceOnUse" patternTransform="rotate(45)">

@@ -78,7 +78,7 @@ export function PeriodSummary({ period }: { period: Period }): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const { totals, rates } = period;
-  const describeCount = (label: string, count: number): string => `${label}: ${formatTotal(count, locale)}`;
+  const describeCount = (label: string, count: number): string => `${label}:\u00a0${formatTotal(count, locale)}`;
   return (
     <Paper className={classes.clipped}>
       <SimpleGrid cols={{ base: 2, md: 4 }} spacing={1} className={classes.tiles}>

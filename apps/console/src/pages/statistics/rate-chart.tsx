@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 import { ChartCard } from './chart-card';
-import { ChartFrame, MONTH_CHART_PROPS } from './chart-frame';
+import { CHART_MARGIN, ChartFrame, MONTH_CHART_PROPS } from './chart-frame';
 
 const RATE_SERIES = [
   { name: 'trir', label: 'TRIR', color: 'var(--series-main)' },
@@ -24,7 +24,11 @@ export function RateChart({ months }: { months: MonthFigures[] }): ReactNode {
   const title = t('statistics.heading.rollingRates');
   return (
     <ChartCard title={title} caption={t('statistics.rateBasis')}>
-      <ChartFrame title={title} legend={LEGEND}>
+      <ChartFrame
+        title={title}
+        isEmpty={months.every(({ rollingRates }) => rollingRates.trir === null)}
+        legend={LEGEND}
+      >
         <LineChart
           {...MONTH_CHART_PROPS}
           data={months.map(({ month, rollingRates }) => ({
@@ -36,8 +40,7 @@ export function RateChart({ months }: { months: MonthFigures[] }): ReactNode {
           connectNulls={false}
           dotProps={{ strokeDasharray: 0 }}
           valueFormatter={(value) => formatRate(value, locale)}
-          xAxisProps={{ padding: { left: 16, right: 16 } }}
-          yAxisProps={{ width: 'auto' }}
+          lineChartProps={{ margin: CHART_MARGIN }}
         />
       </ChartFrame>
     </ChartCard>

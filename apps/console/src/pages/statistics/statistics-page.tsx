@@ -4,17 +4,16 @@ import type { Statistics } from '@field-reporting/domain/statistics/statistics';
 import { formatDate } from '@field-reporting/domain/time';
 import { Button, Divider, Group, SegmentedControl, SimpleGrid, Stack, Text } from '@mantine/core';
 import { IconDownload } from '@tabler/icons-react';
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
 import * as v from 'valibot';
-import { downloadFile, sendRequest } from '../../api/client';
+import { sendRequest } from '../../api/client';
 import { useProject } from '../../api/viewer';
-import { describeError } from '../../components/error-alert';
-import { showFailure } from '../../components/notify';
 import { Page } from '../../components/page';
 import { QueryContent } from '../../components/query-content';
+import { useDownload } from '../../components/use-download';
 import { useToday } from '../../components/use-today';
 import { useLocale } from '../../i18n/use-locale';
 import { ActionBacklog, NcrBacklog } from './backlog-links';
@@ -29,16 +28,15 @@ import classes from './statistics.module.css';
 function PdfButton({ month }: { month: string }): ReactNode {
   const { t } = useTranslation();
   const project = useProject();
-  const download = useMutation({
-    mutationFn: () =>
-      downloadFile(
-        `/projects/${project.id}/exports/statistics.pdf?month=${month}`,
-        `${project.name} ${t('statistics.title')} ${month}.pdf`,
-      ),
-    onError: (error) => showFailure(describeError(error, t)),
-  });
+  const download = useDownload();
+  const path = `/projects/${project.id}/exports/statistics.pdf?month=${month}`;
+  const fileName = `${project.name} ${t('statistics.title')} ${month}.pdf`;
   return (
-    <Button leftSection={<IconDownload size={18} />} loading={download.isPending} onClick={() => download.mutate()}>
+    <Button
+      leftSection={<IconDownload size={18} />}
+      loading={download.isPending}
+      onClick={() => download.mutate({ path, fileName })}
+    >
       {t('statistics.downloadPdf')}
     </Button>
   );

@@ -1,6 +1,6 @@
 .page {
   --series-main: var(--mantine-color-blue-filled);
-  --series-light: light-dark(var(--mantine-color-blue-1), var(--mantine-color-blue-9));
+  --series-light: var(--mantine-color-blue-light);
   --series-alert: var(--mantine-color-red-filled);
   font-variant-numeric: tabular-nums;
 }
@@ -31,7 +31,7 @@
 .track {
   height: 8px;
   border-radius: 4px;
-  background: light-dark(var(--mantine-color-gray-1), var(--mantine-color-dark-5));
+  background: var(--app-background);
 }
 
 .bar {

@@ -18,6 +18,8 @@ import { COLORS, CONTENT_WIDTH_PT } from './theme';
 export const CHART_GAP_PT = 20;
 const BREAKDOWN_WIDTH_PT = (CONTENT_WIDTH_PT - 2 * CHART_GAP_PT) / 3;
 const MONTH_WIDTH_PT = (CONTENT_WIDTH_PT - CHART_GAP_PT) / 2 / 12;
+/** Only locations can be more. */
+const MAX_BREAKDOWN_ROW_COUNT = 7;
 const BAR_INSET_PT = 3;
 const PLOT_HEIGHT_PT = 120;
 const STRIPE_SPACING_PT = 2.5;
@@ -108,13 +110,10 @@ export function buildRollingTrirChart(months: MonthFigures[], locale: Locale): C
   return buildBarChart(`TRIR · ${rollingYear}`, rate.trir, bars, locale);
 }
 
-export function buildBreakdown(
-  { heading, rows, remainder }: Breakdown,
-  locale: Locale,
-): { width: number; stack: Content[] } {
+export function buildBreakdown({ heading, rows }: Breakdown, locale: Locale): { width: number; stack: Content[] } {
   const pointsPerUnit = BREAKDOWN_WIDTH_PT / Math.max(1, ...rows.map(({ count }) => count));
   const stack: Content[] = [{ text: heading, bold: true }];
-  for (const { label, count } of rows) {
+  for (const { label, count } of rows.slice(0, MAX_BREAKDOWN_ROW_COUNT)) {
     const bar = { type: 'rect', x: 0, y: 0, h: 4 } as const;
     stack.push(
       {
@@ -135,7 +134,10 @@ export function buildBreakdown(
     );
   }
   if (rows.length === 0) stack.push({ text: EXPORT_LABELS[locale].none, style: 'caption', marginTop: 6 });
-  if (remainder)
-    stack.push({ text: `${remainder.label}: ${formatTotal(remainder.count, locale)}`, style: 'caption', marginTop: 6 });
+  const remainingCount = rows.slice(MAX_BREAKDOWN_ROW_COUNT).reduce((sum, { count }) => sum + count, 0);
+  if (remainingCount > 0) {
+    const text = `${STATISTICS_LABELS[locale].otherLocations}: ${formatTotal(remainingCount, locale)}`;
+    stack.push({ text, style: 'caption', marginTop: 6 });
+  }
   return { width: BREAKDOWN_WIDTH_PT, stack };
 }
