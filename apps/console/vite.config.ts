@@ -11,7 +11,7 @@ export default defineConfig({
       output: {
         codeSplitting: {
           groups: [
-            { name: 'react', test: /node_modules.(react|react-dom|react-router)[\\/]/ },
+            { name: 'react', test: /node_modules.(react|react-dom|react-router|use-sync-external-store)[\\/]/ },
             { name: 'mantine', test: /node_modules.@mantine.core/ },
             { name: 'recharts', test: /node_modules.recharts/ },
           ],

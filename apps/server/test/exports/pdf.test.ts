@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { extractText } from 'unpdf';
 import { describe, expect, test } from 'vitest';
 import { getExport, SPECIAL_TEXTS } from '../support/exports';
 import { applyChange, buildEntry, putEntry, voidReport } from '../support/follow-up';
@@ -15,9 +15,10 @@ import {
 import { dependencies } from '../support/test-server';
 import { uploadAttachment } from '../support/uploads';
 
-/** Reads the PDF with Poppler, and returns its text on one line. */
-function extractText({ rawPayload }) {
-  return execFileSync('pdftotext', ['-layout', '-', '-'], { input: rawPayload, encoding: 'utf8' }).replace(/\s+/g, ' ');
+/** Returns the text of every page on one line. */
+async function readPdfText({ rawPayload }) {
+  const { text } = await extractText(new Uint8Array(rawPayload), { mergePages: true });
+  return text.replace(/\s+/g, ' ');
 }
 
 function getReportPdf(member, report, language) {
@@ -29,14 +30,14 @@ describe('a report', () => {
     const { project, qhsse } = await createStaffedProject();
     const event = await createReport(qhsse, buildEvent(project, { description: SPECIAL_TEXTS.join('\n') }));
 
-    expect(extractText(await getReportPdf(qhsse, event))).toContain(SPECIAL_TEXTS.join(' '));
+    expect(await readPdfText(await getReportPdf(qhsse, event))).toContain(SPECIAL_TEXTS.join(' '));
   });
 
   test("gives a time in the project's zone, in the reader's language", async () => {
     const { project, qhsse } = await createStaffedProject({ timezone: 'Europe/Madrid' });
     const event = await createReport(qhsse, buildEvent(project, { occurredAt: '2025-08-01T22:30:00Z' }));
 
-    expect(extractText(await getReportPdf(qhsse, event, 'es'))).toContain('Fecha y hora 2 ago 2025, 00:30');
+    expect(await readPdfText(await getReportPdf(qhsse, event, 'es'))).toContain('Fecha y hora 2 ago 2025, 00:30');
   });
 
   test("gives an injury's class without the person's name", async () => {
@@ -45,7 +46,7 @@ describe('a report', () => {
     const injuries = [{ personName: 'Test casualty', injuryClass: 'lost_work_day' }];
     await applyChange(qhsse, event, { type: 'classify_injuries', injuries });
 
-    const text = extractText(await getReportPdf(qhsse, event));
+    const text = await readPdfText(await getReportPdf(qhsse, event));
 
     expect(text).toContain('Injured persons Lost work day');
     expect(text).not.toContain('casualty');
@@ -56,7 +57,7 @@ describe('a report', () => {
     const event = await createReport(qhsse, buildEvent(project));
     await voidReport(qhsse, event);
 
-    expect(extractText(await getReportPdf(qhsse, event))).toContain('Voided Duplicate QHSSE event');
+    expect(await readPdfText(await getReportPdf(qhsse, event))).toContain('Voided Duplicate QHSSE event');
   });
 
   test('shows a photo of its history', async () => {
@@ -75,7 +76,7 @@ describe('a report', () => {
     await createReport(qhsse, { ...event, attachments: [photo] });
     writeFileSync(path.join(dependencies.mediaDirectory, photo.key), 'damaged');
 
-    expect(extractText(await getReportPdf(qhsse, event))).toContain('Attachments photo.jpg');
+    expect(await readPdfText(await getReportPdf(qhsse, event))).toContain('Attachments photo.jpg');
   });
 
   test("lists an inspection's points", async () => {
@@ -83,7 +84,7 @@ describe('a report', () => {
     const answers = [{ result: 'not_ok', comment: 'Loose' }];
     const report = await createReport(qhsse, buildInspectionReport(await createInspection(project), answers));
 
-    expect(extractText(await getReportPdf(qhsse, report))).toContain('1 Flange Not OK Loose 2 Ladder OK');
+    expect(await readPdfText(await getReportPdf(qhsse, report))).toContain('1 Flange Loose Not OK 2 Ladder OK');
   });
 });
 
@@ -95,7 +96,7 @@ describe("a month's statistics", () => {
     await applyChange(qhsse, event, { type: 'classify_injuries', injuries: [{ injuryClass: 'medical_treatment' }] });
     await createReport(qhsse, buildEvent(project, { injury: true }));
 
-    const text = extractText(await getExport(qhsse, 'exports/statistics.pdf'));
+    const text = await readPdfText(await getExport(qhsse, 'exports/statistics.pdf'));
 
     expect(text).toMatch(/12\.50 0\.00 80,000 .* Events with an unclassified injury: 1\./);
   });
@@ -103,7 +104,7 @@ describe("a month's statistics", () => {
   test('give "n/a" for a month without hours', async () => {
     const { qhsse } = await createStaffedProject();
 
-    const text = extractText(await getExport(qhsse, 'exports/statistics.pdf?month=2025-02'));
+    const text = await readPdfText(await getExport(qhsse, 'exports/statistics.pdf?month=2025-02'));
 
     expect(text).toMatch(/February 2025 .* TRIR LTIF .* n\/a n\/a 0 /);
   });

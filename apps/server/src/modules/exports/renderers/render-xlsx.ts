@@ -1,11 +1,11 @@
 // Run by `runRenderer`. Reads an `XlsxInput` as JSON, and writes the workbook.
 import { json } from 'node:stream/consumers';
 import writeXlsxFile, { type Cell } from 'write-excel-file/node';
-import type { CellValue, ColumnKind } from '../list/columns';
+import type { CellValue, Column, ColumnKind } from '../list/columns';
 
 export interface XlsxLayout {
   sheetName: string;
-  columns: { header: string; kind: ColumnKind }[];
+  columns: Column[];
 }
 
 type XlsxInput = [layout: XlsxLayout, ...rowBatches: CellValue[][][]];
