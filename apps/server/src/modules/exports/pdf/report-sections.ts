@@ -42,7 +42,10 @@ export function buildContentSection(report: Report, options: SectionOptions): Co
 export function buildPointSection(report: Report, options: SectionOptions): Content {
   const pointRows = describeReport(report, options).flatMap(({ point, ...row }) => (point ? [{ ...row, point }] : []));
   const rows = pointRows.map(({ label, value, point }, index) => {
-    const attachments = report.attachments.filter(({ id }) => point.attachmentIds.includes(id));
+    // The point's number identifies a photo that falls on the next page.
+    const attachments = report.attachments
+      .filter(({ id }) => point.attachmentIds.includes(id))
+      .map((attachment) => ({ ...attachment, fileName: `${index + 1} · ${attachment.fileName}` }));
     const comment = point.comment ? [{ text: point.comment, style: 'label' }] : [];
     return [
       { text: String(index + 1), style: 'label' },
