@@ -39,20 +39,39 @@ export function ReportStatusBadge({ status }: { status: ReportStatus }): ReactNo
   return <StatusBadge {...STYLE_BY_STATUS[status]} label={t(`labels.reportStatus.${status}`)} />;
 }
 
-/** One badge for each reason that the report needs attention. */
-export function AttentionBadges({ report }: { report: Report }): ReactNode {
+/** How serious the report's findings are. */
+export function FindingBadges({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
-  const { role } = useActor();
-  const today = useToday();
   if (isWithdrawn(report)) return null;
 
-  const { isHighPotential, actions } = report.followUp;
+  const { isHighPotential } = report.followUp;
   const failedPoints =
     report.type === 'inspection' ? report.content.points.filter((point) => point.result === 'not_ok') : [];
   return (
     <>
       {isSerious(report) && <StatusBadge icon={IconAlertOctagon} color="red" label={t('reportList.serious')} />}
       {isHighPotential && <StatusBadge icon={IconBolt} color="red" label={t('followUp.field.highPotential')} />}
+      {failedPoints.length > 0 && (
+        <StatusBadge
+          icon={IconAlertOctagon}
+          color="yellow"
+          label={t('reportList.failedPoints', { count: failedPoints.length })}
+        />
+      )}
+    </>
+  );
+}
+
+/** What someone still has to do about the report. */
+export function TaskBadges({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useActor();
+  const today = useToday();
+  if (isWithdrawn(report)) return null;
+
+  const { actions } = report.followUp;
+  return (
+    <>
       {hasUnclassifiedInjury(report, role) && (
         <StatusBadge icon={IconBandage} color="yellow" label={t('reportList.flags.hasUnclassifiedInjury')} />
       )}
@@ -61,13 +80,6 @@ export function AttentionBadges({ report }: { report: Report }): ReactNode {
       )}
       {actions.some((action) => action.status === 'completed') && (
         <StatusBadge icon={IconEyeCheck} color="yellow" label={t('reportList.actionToVerify')} />
-      )}
-      {failedPoints.length > 0 && (
-        <StatusBadge
-          icon={IconAlertOctagon}
-          color="yellow"
-          label={t('reportList.failedPoints', { count: failedPoints.length })}
-        />
       )}
     </>
   );

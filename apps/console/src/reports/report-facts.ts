@@ -7,9 +7,10 @@ import type { TFunction } from 'i18next';
 
 /** An event goes by its corrected type, such as "Near miss". */
 export function getTypeLabel(report: Report, t: TFunction): string {
-  return report.type === 'qhsse_event'
-    ? t(`labels.eventType.${getEventType(report)}`)
-    : t(`labels.reportType.${report.type}`);
+  if (report.type === 'qhsse_event') return t(`labels.eventType.${getEventType(report)}`);
+  // The label precedes the report number, which already starts with "NCR".
+  if (report.type === 'ncr') return t('reportList.ncr');
+  return t(`labels.reportType.${report.type}`);
 }
 
 export function isWithdrawn(report: Report): boolean {

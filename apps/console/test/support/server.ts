@@ -37,10 +37,16 @@ async function postJson(path, body) {
   return response.json();
 }
 
-/** Signs in through the phone's routes, and returns a synced list of the user's only project. */
-export async function fetchPhoneList(email, listName) {
+/** Signs in through the phone's routes. */
+export async function fetchAccessToken(email) {
   const code = await readSignInCode(server.outputFile, email, () => postJson('/auth/codes', { email }));
   const { accessToken } = await postJson('/auth/tokens', { email, code });
+  return accessToken;
+}
+
+/** Returns a synced list of the user's only project. */
+export async function fetchPhoneList(email, listName) {
+  const accessToken = await fetchAccessToken(email);
   async function fetchItems(path) {
     const response = await fetch(server.url + path, { headers: { authorization: `Bearer ${accessToken}` } });
     return (await response.json()).items;

@@ -12,7 +12,9 @@ interface FormDialogProps<Body> extends SubmitOptions<Body> {
   form: SubmitOptions<Body>['form'] & { isDirty: () => boolean };
   title: string;
   isWide?: boolean;
+  isDestructive?: boolean;
   submitLabel?: string;
+  cancelLabel?: string;
   successMessage?: string;
   onClose: () => void;
   children: ReactNode;
@@ -22,7 +24,9 @@ interface FormDialogProps<Body> extends SubmitOptions<Body> {
 export function FormDialog<Body>({
   title,
   isWide,
+  isDestructive,
   submitLabel,
+  cancelLabel,
   successMessage,
   onSubmit,
   onClose,
@@ -71,9 +75,9 @@ export function FormDialog<Body>({
           ) : (
             <Group key="submit" justify="flex-end" gap="xs">
               <Button variant="default" onClick={requestClose}>
-                {t('common.cancel')}
+                {cancelLabel ?? t('common.cancel')}
               </Button>
-              <Button type="submit" loading={isPending}>
+              <Button type="submit" color={isDestructive ? 'red' : 'blue'} loading={isPending}>
                 {submitLabel ?? t('common.save')}
               </Button>
             </Group>

@@ -1,4 +1,4 @@
-import { Alert, Button, DataList, Grid, Paper, Title } from '@mantine/core';
+import { Alert, Button, DataList, Grid, Paper, Stack, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { IconDeviceMobile, IconPencil } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
@@ -7,6 +7,8 @@ import { useProject, useViewer } from '../../api/viewer';
 import { formatNumber } from '../../components/format-number';
 import { Page } from '../../components/page';
 import { useLocale } from '../../i18n/use-locale';
+import { OpenReports } from '../../reports/list/open-reports';
+import { PendingAlerts } from '../../reports/list/pending-alerts';
 import { ProjectDialog } from './project-dialog';
 import { SetupGuide } from './setup-guide';
 
@@ -57,15 +59,19 @@ export function OverviewPage(): ReactNode {
         )
       }
     >
+      {project.role && <PendingAlerts />}
       <Grid>
         <Grid.Col span={{ base: 12, md: 8 }}>
-          {isAdmin ? (
-            <SetupGuide />
-          ) : (
-            <Alert role="note" icon={<IconDeviceMobile />}>
-              {t('projects.memberHint')}
-            </Alert>
-          )}
+          <Stack>
+            {project.role && <OpenReports />}
+            {isAdmin ? (
+              <SetupGuide />
+            ) : (
+              <Alert role="note" icon={<IconDeviceMobile />}>
+                {t('projects.memberHint')}
+              </Alert>
+            )}
+          </Stack>
         </Grid.Col>
         <Grid.Col span={{ base: 12, md: 4 }}>
           <ProjectDetails />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useProject } from '../../api/viewer';
 import { useReportLookup } from '../queries';
+import { buildReportPath } from '../report-paths';
 
 /** A link to a related report, which shows its number and author once they have loaded. */
 export function ReportLink({ reportId }: { reportId: string }): ReactNode {
@@ -13,7 +14,7 @@ export function ReportLink({ reportId }: { reportId: string }): ReactNode {
   return (
     <Anchor
       component={Link}
-      to={`/projects/${project.id}/reports/${reportId}`}
+      to={buildReportPath(project.id, reportId)}
       size="sm"
       fw={600}
       c="inherit"

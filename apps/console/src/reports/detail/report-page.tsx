@@ -1,15 +1,20 @@
+import { hasPermission } from '@field-reporting/domain/permissions';
+import type { Report } from '@field-reporting/domain/reports/report';
 import { UuidSchema } from '@field-reporting/domain/validation/primitives';
-import { Button } from '@mantine/core';
-import { IconArrowLeft } from '@tabler/icons-react';
+import { Button, Group } from '@mantine/core';
+import { IconArrowLeft, IconDownload } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation, useParams } from 'react-router';
 import * as v from 'valibot';
 import { useProject } from '../../api/viewer';
 import { QueryContent } from '../../components/query-content';
+import { useDownload } from '../../components/use-download';
 import { NotFoundPage } from '../../pages/error-pages';
 import { ChangeDialogProvider } from '../follow-up/change-dialog';
 import { useReportLookup } from '../queries';
+import { buildReportListPath } from '../report-paths';
+import { useActor } from '../use-actor';
 import classes from './detail.module.css';
 import { ReportView } from './report-view';
 import { UnreadableReportView } from './unreadable-report-view';
@@ -22,11 +27,11 @@ function BackLink(): ReactNode {
   return (
     <Button
       component={Link}
-      to={{ pathname: `/projects/${project.id}/reports`, search: state?.listSearch }}
+      to={{ pathname: buildReportListPath(project.id), search: state?.listSearch }}
       variant="subtle"
       size="compact-sm"
       ml={-6}
-      mb={6}
+
       leftSection={<IconArrowLeft size={16} />}
     >
       {t('reportList.title')}
@@ -34,10 +39,34 @@ function BackLink(): ReactNode {
   );
 }
 
+function PdfButton({ report: { projectId, id, reportNumber } }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const download = useDownload();
+  return (
+    <Button
+      variant="default"
+      leftSection={<IconDownload size={18} />}
+      aria-label={t('report.download', { fileName: 'PDF' })}
+      loading={download.isPending}
+      onClick={() =>
+        download.mutate({ path: `/projects/${projectId}/reports/${id}/pdf`, fileName: `${reportNumber}.pdf` })
+      }
+    >
+      PDF
+    </Button>
+  );
+}
+
 function ReportLookup({ reportId }: { reportId: string }): ReactNode {
   const query = useReportLookup(reportId);
+  const report = query.data?.report;
+  const canExport = hasPermission(useActor().role, 'exportReports');
   return (
     <ChangeDialogProvider>
+      <Group justify="space-between" mih={36} mb={4}>
+        <BackLink />
+        {report && canExport && <PdfButton report={report} />}
+      </Group>
       <QueryContent query={query}>
         {(lookup) =>
           lookup.report ? (
@@ -56,7 +85,6 @@ export function ReportPage(): ReactNode {
   if (!v.is(UuidSchema, reportId)) return <NotFoundPage />;
   return (
     <div className={classes.page}>
-      <BackLink />
       <ReportLookup key={reportId} reportId={reportId} />
     </div>
   );

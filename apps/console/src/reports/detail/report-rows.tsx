@@ -39,7 +39,7 @@ interface RowListProps {
 function ChangedBadge(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Badge component="span" h={20} ml={6}>
+    <Badge component="span" h={20}>
       {t('report.changed')}
     </Badge>
   );
@@ -51,8 +51,7 @@ export function FieldList({ rows, changedKeys = [] }: RowListProps): ReactNode {
       {rows.map(({ key, label, value }) => (
         <div key={key} data-wide={WIDE_FIELDS.includes(key)}>
           <Text component="dt" size="sm" c="dimmed">
-            {label}
-            {changedKeys.includes(key) && <ChangedBadge />}
+            {label} {changedKeys.includes(key) && <ChangedBadge />}
           </Text>
           <UserText component="dd">{value}</UserText>
         </div>
@@ -74,8 +73,7 @@ export function PointList({
             <li key={key}>
               <Group justify="space-between" align="flex-start" wrap="nowrap">
                 <UserText fw={point.result === 'not_ok' ? 600 : undefined}>
-                  {label}
-                  {changedKeys.includes(key) && <ChangedBadge />}
+                  {label} {changedKeys.includes(key) && <ChangedBadge />}
                 </UserText>
                 <StatusBadge {...STYLE_BY_RESULT[point.result]} label={value} />
               </Group>

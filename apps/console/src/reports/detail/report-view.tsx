@@ -1,12 +1,10 @@
 import { hasPermission } from '@field-reporting/domain/permissions';
 import { getInitialStatus, type Report, type ReportDetail } from '@field-reporting/domain/reports/report';
-import { Button, Group, Stack, Text } from '@mantine/core';
-import { IconDownload } from '@tabler/icons-react';
+import { Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/page';
-import { useDownload } from '../../components/use-download';
-import { AttentionBadges, ReportStatusBadge } from '../badges';
+import { FindingBadges, ReportStatusBadge, TaskBadges } from '../badges';
 import { ActionsSection } from '../follow-up/actions-section';
 import { AssessmentSection } from '../follow-up/assessment-section';
 import { HistorySection } from '../follow-up/history-section';
@@ -20,24 +18,6 @@ import { CoverageSection } from './coverage-section';
 import classes from './detail.module.css';
 import { ReportNotices } from './report-notices';
 
-function PdfButton({ report: { projectId, id, reportNumber } }: { report: Report }): ReactNode {
-  const { t } = useTranslation();
-  const download = useDownload();
-  return (
-    <Button
-      variant="default"
-      leftSection={<IconDownload size={18} />}
-      aria-label={t('report.download', { fileName: 'PDF' })}
-      loading={download.isPending}
-      onClick={() =>
-        download.mutate({ path: `/projects/${projectId}/reports/${id}/pdf`, fileName: `${reportNumber}.pdf` })
-      }
-    >
-      PDF
-    </Button>
-  );
-}
-
 export function ReportView({ report }: { report: ReportDetail }): ReactNode {
   const { t } = useTranslation();
   const { role } = useActor();
@@ -47,14 +27,12 @@ export function ReportView({ report }: { report: ReportDetail }): ReactNode {
   return (
     <Page
       title={`${getTypeLabel(report, t)} ${report.reportNumber}`}
-      actions={hasPermission(role, 'exportReports') && <PdfButton report={report} />}
+      description={t('report.byline', { name: report.authorName, time: formatTimestamp(report.submittedAt) })}
     >
       <Group gap={8} mt={-10}>
         <ReportStatusBadge status={report.status} />
-        <AttentionBadges report={report} />
-        <Text size="sm" c="dimmed">
-          {t('report.byline', { name: report.authorName, time: formatTimestamp(report.submittedAt) })}
-        </Text>
+        <FindingBadges report={report} />
+        <TaskBadges report={report} />
       </Group>
       <ReportNotices report={report} />
       <div className={classes.layout}>

@@ -32,7 +32,12 @@ function ActionButtons({ action }: { action: CorrectiveAction }): ReactNode {
   return (
     <div className={classes.buttons}>
       {isOffered('complete_action') && (
-        <DialogButton {...buttonProps} variant="light" draft={{ type: 'complete_action', actionId, note: '' }} />
+        <DialogButton
+          {...buttonProps}
+          variant="light"
+          subject={description}
+          draft={{ type: 'complete_action', actionId, note: '' }}
+        />
       )}
       {completion && isOffered('verify_action') && (
         <ImmediateButton
@@ -44,6 +49,7 @@ function ActionButtons({ action }: { action: CorrectiveAction }): ReactNode {
       {completion && isOffered('reject_action') && (
         <DialogButton
           {...buttonProps}
+          subject={description}
           draft={{ type: 'reject_action', actionId, completionId: completion.id, reason: '' }}
         />
       )}
@@ -51,7 +57,7 @@ function ActionButtons({ action }: { action: CorrectiveAction }): ReactNode {
         <DialogButton {...buttonProps} draft={{ type: 'edit_action', actionId, description, ownerId, dueDate }} />
       )}
       {isOffered('cancel_action') && (
-        <DialogButton {...buttonProps} draft={{ type: 'cancel_action', actionId, reason: '' }} />
+        <DialogButton {...buttonProps} subject={description} draft={{ type: 'cancel_action', actionId, reason: '' }} />
       )}
     </div>
   );
@@ -64,7 +70,7 @@ function ActionItem({ action }: { action: CorrectiveAction }): ReactNode {
   const formatTimestamp = useTimestampFormatter();
   const { description, ownerName, dueDate, status, completion, rejectionReason } = action;
   return (
-    <Stack component="li" className={classes.action} gap="xs">
+    <Stack component="li" className={classes.dividedItem} gap="xs">
       <Group justify="space-between" align="flex-start" gap="xs">
         <Stack gap={2} flex="1 1 14rem">
           <UserText fw={600} c={status === 'cancelled' ? 'dimmed' : undefined}>

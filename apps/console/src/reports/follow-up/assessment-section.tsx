@@ -3,13 +3,13 @@ import { getEventType } from '@field-reporting/domain/follow-up/follow-up';
 import { canChangeReport, canReadInjuries } from '@field-reporting/domain/follow-up/rules';
 import type { Report } from '@field-reporting/domain/reports/report';
 import { Divider, Group, Stack, Switch, Text } from '@mantine/core';
-import type { ReactNode } from 'react';
+import type { MouseEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 import { Section } from '../section';
 import { useActor } from '../use-actor';
 import { UserText } from '../user-text';
-import { DialogButton } from './change-buttons';
+import { DialogButton, isFirstClick } from './change-buttons';
 import { EMPTY_INJURY } from './change-draft';
 import { useImmediateChange } from './use-record-change';
 
@@ -69,15 +69,16 @@ function HighPotentialRow({ event }: EventProps): ReactNode {
   const { isHighPotential } = event.followUp;
   const label = t('followUp.field.highPotential');
 
-  function toggleFlag(): void {
-    if (!mutation.isPending) mutation.mutate({ type: 'set_high_potential', isHighPotential: !isHighPotential });
+  function toggleFlag(click: MouseEvent): void {
+    if (mutation.isPending || !isFirstClick(click)) return;
+    mutation.mutate({ type: 'set_high_potential', isHighPotential: !isHighPotential });
   }
 
   return (
     <AssessmentRow
       label={label}
       control={
-        canFlag && <Switch size="md" color="red" aria-label={label} checked={isHighPotential} onChange={toggleFlag} />
+        canFlag && <Switch size="md" color="red" aria-label={label} checked={isHighPotential} onClick={toggleFlag} />
       }
     >
       <Text size="sm" fw={600}>

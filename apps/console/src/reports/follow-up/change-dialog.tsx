@@ -6,29 +6,39 @@ import { createContext, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/form/form-dialog';
 import { FilesField } from '../attachments/files-field';
+import { UserText } from '../user-text';
 import type { ChangeDraft, ChangeRequest } from './change-draft';
 import { ChangeFields } from './change-fields';
 import { useRecordChange } from './use-record-change';
 
-/** Their dialogs end with Save. The others repeat the verb that opened them. */
+/** Their dialogs end with Save. The others repeat their title. */
 const EDIT_TYPES: ChangeDraft['type'][] = ['set_root_cause', 'classify_injuries', 'correct_event_type', 'edit_action'];
 
-function ChangeDialog({ reportId, draft, warnings = [], onClose }: ChangeRequest & { onClose: () => void }): ReactNode {
+function ChangeDialog({
+  reportId,
+  draft,
+  subject,
+  warnings = [],
+  onClose,
+}: ChangeRequest & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const recordChange = useRecordChange(reportId);
   const form = useForm<ChangeDraft>({ initialValues: draft });
   const [files, setFiles] = useState<File[]>([]);
-  const title = t(`followUp.button.${draft.type}`);
+  const title = t(`change.titles.${draft.type}`);
   return (
     <FormDialog
       title={title}
       submitLabel={EDIT_TYPES.includes(draft.type) ? t('common.save') : title}
+      cancelLabel={draft.type === 'cancel_action' ? t('change.keepAction') : undefined}
+      isDestructive={draft.type === 'cancel_action' || draft.type === 'void'}
       successMessage={t(`followUp.entry.${draft.type}`)}
       form={form}
       schema={FollowUpChangeSchema}
       onSubmit={(change) => recordChange(change, files)}
       onClose={onClose}
     >
+      {subject && <UserText fw={600}>{subject}</UserText>}
       <Text size="sm" c="dimmed">
         {t(`change.hints.${draft.type}`)}
       </Text>

@@ -27,5 +27,7 @@ export type ChangeForm = UseFormReturnType<ChangeDraft>;
 export interface ChangeRequest {
   reportId: string;
   draft: ChangeDraft;
+  /** The description of the action that the change concerns. */
+  subject?: string;
   warnings?: string[];
 }

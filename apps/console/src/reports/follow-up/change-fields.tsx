@@ -10,6 +10,7 @@ import { IconButton } from '../../components/icon-button';
 import { useToday } from '../../components/use-today';
 import { useMemberOptions } from '../queries';
 import { type ChangeForm, EMPTY_INJURY, type InjuryDraft } from './change-draft';
+import classes from './follow-up.module.css';
 
 const LongTextField = Textarea.withProps({ autosize: true, minRows: 3, maxRows: 12 });
 
@@ -42,40 +43,50 @@ function InjuryFields({ form, injuries }: { form: ChangeForm; injuries: InjuryDr
   ];
   return (
     <>
-      {injuries.map(({ injuryClass }, index) => {
-        const personLabel = t('change.person', { position: index + 1 });
-        return (
-          <Group key={index} role="group" aria-label={personLabel} align="flex-start" gap="xs" wrap="nowrap">
-            <Box flex={1}>
-              <FieldRow hint={injuryClass && t(`change.injuryClassHints.${injuryClass}`)}>
-                <TextInput
-                  data-autofocus
-                  label={t('change.optionalName')}
-                  {...form.getInputProps(`injuries.${index}.personName`)}
+      <div>
+        {injuries.map(({ injuryClass }, index) => {
+          const personLabel = t('change.person', { position: index + 1 });
+          return (
+            <Group
+              key={index}
+              role="group"
+              className={classes.dividedItem}
+              aria-label={personLabel}
+              align="flex-start"
+              gap="xs"
+              wrap="nowrap"
+            >
+              <Box flex={1}>
+                <FieldRow hint={injuryClass && t(`change.injuryClassHints.${injuryClass}`)}>
+                  <TextInput
+                    data-autofocus
+                    label={t('change.optionalName')}
+                    {...form.getInputProps(`injuries.${index}.personName`)}
+                  />
+                  <NativeSelect
+                    label={t('followUp.field.injuryClass')}
+                    data={classOptions}
+                    {...form.getInputProps(`injuries.${index}.injuryClass`)}
+                  />
+                </FieldRow>
+              </Box>
+              <Box mt={27}>
+                <IconButton
+                  icon={IconTrash}
+                  label={t('change.remove')}
+                  subject={personLabel}
+                  onClick={() => form.removeListItem('injuries', index)}
                 />
-                <NativeSelect
-                  label={t('followUp.field.injuryClass')}
-                  data={classOptions}
-                  {...form.getInputProps(`injuries.${index}.injuryClass`)}
-                />
-              </FieldRow>
-            </Box>
-            <Box mt={27}>
-              <IconButton
-                icon={IconTrash}
-                label={t('change.remove')}
-                subject={personLabel}
-                onClick={() => form.removeListItem('injuries', index)}
-              />
-            </Box>
-          </Group>
-        );
-      })}
-      {injuries.length === 0 && (
-        <Text size="sm" fw={600}>
-          {t('change.nobodyInjuredHint')}
-        </Text>
-      )}
+              </Box>
+            </Group>
+          );
+        })}
+        {injuries.length === 0 && (
+          <Text size="sm" fw={600}>
+            {t('change.nobodyInjuredHint')}
+          </Text>
+        )}
+      </div>
       <Button
         variant="default"
         mr="auto"

@@ -16,6 +16,8 @@ export function CommentForm({ reportId }: { reportId: string }): ReactNode {
   const recordChange = useRecordChange(reportId);
   const form = useForm({ initialValues: { type: 'comment', text: '' } });
   const [files, setFiles] = useState<File[]>([]);
+  // As a key, it clears the file field's messages after each comment.
+  const [sentCount, setSentCount] = useState(0);
   const { handleSubmit, isPending, error } = useSubmit({
     form,
     schema: FollowUpChangeSchema,
@@ -24,6 +26,7 @@ export function CommentForm({ reportId }: { reportId: string }): ReactNode {
       await queryClient.invalidateQueries();
       form.reset();
       setFiles([]);
+      setSentCount(sentCount + 1);
     },
   });
   return (
@@ -39,7 +42,7 @@ export function CommentForm({ reportId }: { reportId: string }): ReactNode {
         />
         <ErrorAlert error={error} />
         <Group justify="space-between" align="flex-start" gap="xs">
-          <FilesField files={files} onChange={setFiles} />
+          <FilesField key={sentCount} files={files} onChange={setFiles} />
           <Button type="submit" variant="light" loading={isPending}>
             {t('followUp.button.comment')}
           </Button>

@@ -4,7 +4,7 @@
   list-style: none;
 }
 
-.action + .action {
+.dividedItem + .dividedItem {
   margin-top: var(--mantine-spacing-md);
   padding-top: var(--mantine-spacing-md);
   border-top: 1px solid var(--app-divider);

@@ -2,6 +2,20 @@ import { defineTranslations } from '@field-reporting/domain/locale';
 
 export const change = defineTranslations({
   en: {
+    titles: {
+      close: 'Close report',
+      reopen: 'Reopen report',
+      return: 'Return to author',
+      void: 'Void report',
+      set_root_cause: 'Record root cause',
+      classify_injuries: 'Classify injuries',
+      correct_event_type: 'Correct event type',
+      assign_action: 'Assign action',
+      edit_action: 'Edit action',
+      complete_action: 'Complete action',
+      reject_action: 'Reject completion',
+      cancel_action: 'Cancel action',
+    },
     hints: {
       close: 'The author will see that the report is closed. It can be reopened.',
       reopen: 'The report becomes open again, and can take new corrective actions.',
@@ -17,6 +31,7 @@ export const change = defineTranslations({
       reject_action: 'The action goes back to its owner, who sees your reason.',
       cancel_action: 'The action leaves its owner’s list. This cannot be undone.',
     },
+    keepAction: 'Keep action',
     optionalNote: 'Note (optional)',
     completionNote: 'What was done',
     dueDatePassed: 'This date has passed, so the action will be overdue.',
@@ -45,6 +60,20 @@ export const change = defineTranslations({
     tooManyFiles: '{{name}} was not attached. The limit is {{limit}} files.',
   },
   es: {
+    titles: {
+      close: 'Cerrar informe',
+      reopen: 'Reabrir informe',
+      return: 'Devolver al autor',
+      void: 'Anular informe',
+      set_root_cause: 'Registrar causa raíz',
+      classify_injuries: 'Clasificar lesiones',
+      correct_event_type: 'Corregir tipo de suceso',
+      assign_action: 'Asignar acción',
+      edit_action: 'Editar acción',
+      complete_action: 'Completar acción',
+      reject_action: 'Rechazar lo realizado',
+      cancel_action: 'Cancelar acción',
+    },
     hints: {
       close: 'El autor verá que el informe está cerrado. Se puede reabrir.',
       reopen: 'El informe vuelve a estar abierto y admite nuevas acciones correctivas.',
@@ -60,6 +89,7 @@ export const change = defineTranslations({
       reject_action: 'La acción vuelve a su responsable, que verá el motivo.',
       cancel_action: 'La acción sale de la lista de su responsable. No se puede deshacer.',
     },
+    keepAction: 'Mantenerla',
     optionalNote: 'Nota (opcional)',
     completionNote: 'Qué se ha hecho',
     dueDatePassed: 'Esta fecha ya ha pasado, así que la acción estará vencida.',

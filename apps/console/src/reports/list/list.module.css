@@ -46,7 +46,10 @@
   grid-template: 'checkbox icon main origin status' / auto auto minmax(0, 1fr) 13rem 7.5rem;
   align-items: center;
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
-  border-bottom: 1px solid var(--app-divider);
+}
+
+.row + .row {
+  border-top: 1px solid var(--app-divider);
 }
 
 .row:hover {
@@ -65,7 +68,7 @@
   width: 2rem;
 }
 
-/* Above the row's link, and padded so that a near miss of the checkbox does not open the report. */
+/* Above the row's link, and padded so that a click just beside the checkbox does not open the report. */
 .checkboxTarget {
   position: relative;
   z-index: 1;
@@ -111,7 +114,15 @@
   white-space: nowrap;
 }
 
+.tasks:not(:empty) {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 8px;
+  margin-top: 6px;
+}
+
 .summary {
+  margin-top: 2px;
   overflow-wrap: anywhere;
 }
 

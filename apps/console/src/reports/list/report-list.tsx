@@ -58,6 +58,7 @@ export function ReportList({ reports, isOutdated, footer, onApprove }: ReportLis
           />
         ))}
       </ul>
+      <Divider />
       {footer}
       {selectedReports.length > 0 && (
         <Group className={classes.selectionBar} justify="space-between">

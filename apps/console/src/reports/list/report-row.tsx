@@ -23,8 +23,9 @@ import { useTranslation } from 'react-i18next';
 import { Link, useLocation } from 'react-router';
 import { useProject } from '../../api/viewer';
 import { useLocale } from '../../i18n/use-locale';
-import { AttentionBadges, ReportStatusBadge } from '../badges';
+import { FindingBadges, ReportStatusBadge, TaskBadges } from '../badges';
 import { getTypeLabel, isSerious, isWithdrawn } from '../report-facts';
+import { buildReportPath } from '../report-paths';
 import classes from './list.module.css';
 
 const ICON_BY_TYPE: Record<EventType | Exclude<ReportType, 'qhsse_event'>, TablerIcon> = {
@@ -39,12 +40,12 @@ const ICON_BY_TYPE: Record<EventType | Exclude<ReportType, 'qhsse_event'>, Table
   work_log: IconClockHour4,
 };
 
-/** The author's own words, after the figures that a reviewer checks on a work log or a daily report. */
+/** The author's own words, after the values that a reviewer checks first. */
 export function ReportSummary({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useProject();
 
-  function listFigures({ type, content }: Report): string[] {
+  function listKeyValues({ type, content }: Report): string[] {
     if (type === 'work_log') {
       return [
         `${content.startTime}–${content.endTime}`,
@@ -58,17 +59,17 @@ export function ReportSummary({ report }: { report: Report }): ReactNode {
         t('reportList.hours', { hours: content.hoursWorked }),
       ];
     }
-    return [];
+    return type === 'ncr' ? [t(`labels.ncrSeverity.${content.severity}`)] : [];
   }
 
   return (
     <Text size="sm" lineClamp={2} className={classes.summary}>
-      {[...listFigures(report), getReportTitle(report, report.labels)].filter(Boolean).join(' · ')}
+      {[...listKeyValues(report), getReportTitle(report, report.labels)].filter(Boolean).join(' · ')}
     </Text>
   );
 }
 
-export function ReportRow({ report, checkbox }: { report: Report; checkbox: ReactNode }): ReactNode {
+export function ReportRow({ report, checkbox }: { report: Report; checkbox?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const { search } = useLocation();
@@ -88,12 +89,19 @@ export function ReportRow({ report, checkbox }: { report: Report; checkbox: Reac
       </ThemeIcon>
       <div className={classes.main}>
         <Group gap="4px 8px" mih={24}>
-          <Link to={report.id} state={{ listSearch: search }} className={classes.link}>
+          <Link
+            to={buildReportPath(report.projectId, report.id)}
+            state={{ listSearch: search }}
+            className={classes.link}
+          >
             {getTypeLabel(report, t)} <span className={classes.number}>{report.reportNumber}</span>
           </Link>
-          <AttentionBadges report={report} />
+          <FindingBadges report={report} />
         </Group>
         <ReportSummary report={report} />
+        <div className={classes.tasks}>
+          <TaskBadges report={report} />
+        </div>
       </div>
       <div className={classes.origin}>
         <Text size="sm" truncate>

@@ -13,9 +13,11 @@ interface View {
   permission?: Permission;
 }
 
+export const OPEN_FILTER: ReportFilter = { status: ['open', 'in_progress'] };
+
 const VIEWS: View[] = [
   { labelKey: 'reportList.views.all', filter: {} },
-  { labelKey: 'reportList.views.open', filter: { status: ['open', 'in_progress'] } },
+  { labelKey: 'reportList.views.open', filter: OPEN_FILTER },
   {
     labelKey: 'reportList.views.toApprove',
     filter: { type: 'work_log', status: 'received' },

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { test } from 'vitest';
+import { expectNoViolations } from './support/axe';
+import { getButton, openDialog } from './support/browser';
+import {
+  applyChange,
+  assignAction,
+  createStaffedSite,
+  getSection,
+  openReport,
+  openReportList,
+  submitAlert,
+  submitEvent,
+  submitWorkLog,
+  uploadPhoto,
+} from './support/reports';
+
+test('the report list has no axe violations', async () => {
+  const { technician, qhsse } = await createStaffedSite();
+  await submitAlert(technician);
+  await submitEvent(technician, { type: 'accident', injury: true });
+  const workLog = await submitWorkLog(technician);
+  const page = await openReportList(qhsse, '?fromDate=2025-01-01');
+  await getButton(page, 'Filters').click();
+  await page.getByLabel(`Select ${workLog.reportNumber}`).check();
+  await expectNoViolations(page);
+
+  await (await openDialog(page, 'Approve')).waitFor();
+  await expectNoViolations(page);
+});
+
+test('a report has no axe violations', async () => {
+  const { technician, qhsse } = await createStaffedSite();
+  const id = randomUUID();
+  const event = await submitEvent(
+    technician,
+    { injury: true },
+    { id, attachments: [await uploadPhoto(technician, id)] },
+  );
+  await assignAction(qhsse, event, technician);
+  const actionId = await assignAction(qhsse, event, technician);
+  await applyChange(technician, event, { type: 'complete_action', actionId, note: 'Fitted' });
+  const page = await openReport(qhsse, event);
+  await getSection(page, 'History').waitFor();
+  await expectNoViolations(page);
+
+  for (const buttonName of ['Photo 1 of 1', 'Classify injuries', 'Correct type', 'Assign action', 'Complete action']) {
+    await (await openDialog(page, buttonName)).waitFor();
+    await expectNoViolations(page);
+    await page.keyboard.press('Escape');
+  }
+});
+
+test('an alert has no axe violations', async () => {
+  const { technician, supervisor } = await createStaffedSite();
+  const page = await openReport(supervisor, { id: await submitAlert(technician) });
+  await getSection(page, 'Alert').waitFor();
+
+  await expectNoViolations(page);
+});
