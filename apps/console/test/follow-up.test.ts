@@ -77,7 +77,7 @@ test('a comment with a photo retried after a lost response is recorded once', as
 
   await getButton(page, 'Add comment').click();
 
-  await expect(page.getByLabel('Comment')).toHaveValue('');
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('');
   expect((await readReport(qhsse, event)).followUp.history).toMatchObject([
     { change: { text: 'Seen on site' }, attachments: [{ fileName: 'site.jpg' }] },
   ]);
@@ -112,5 +112,5 @@ test('leaving an unsent comment asks first', async () => {
   await openSection(page, 'Overview');
   await getButton(page, 'Keep editing').click();
 
-  await expect(page.getByLabel('Comment')).toHaveValue('Seen on site');
+  await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('Seen on site');
 });

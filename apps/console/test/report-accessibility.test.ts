@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
 import { expectNoViolations } from './support/axe';
-import { getButton, openDialog } from './support/browser';
+import { getButton, openConsole, openDialog } from './support/browser';
 import {
   applyChange,
   assignAction,
@@ -49,6 +49,15 @@ test('a report has no axe violations', async () => {
     await expectNoViolations(page);
     await page.keyboard.press('Escape');
   }
+});
+
+test("a member's overview has no axe violations", async () => {
+  const { technician, qhsse, projectPath } = await createStaffedSite();
+  const event = await submitEvent(technician);
+  const page = await openConsole(projectPath, qhsse);
+  await page.getByRole('link', { name: event.reportNumber }).waitFor();
+
+  await expectNoViolations(page);
 });
 
 test('an alert has no axe violations', async () => {

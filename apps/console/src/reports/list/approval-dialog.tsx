@@ -52,8 +52,13 @@ export function ApprovalDialog({ workLogs, onClose }: { workLogs: Report[]; onCl
   const hasFailed = approvals.some(({ error }) => error);
   const canSend = approvals.some(({ error }) => !isConflict(error));
 
+  // Closing during the requests would hide which of them failed.
+  function closeWhenIdle(): void {
+    if (!mutation.isPending) onClose();
+  }
+
   return (
-    <Dialog title={t('reportList.approveTitle', { count: workLogs.length })} onClose={onClose}>
+    <Dialog title={t('reportList.approveTitle', { count: workLogs.length })} onClose={closeWhenIdle}>
       <Stack gap="sm">
         {approvals.map(({ workLog, error }) => (
           <div key={workLog.id}>
@@ -76,7 +81,7 @@ export function ApprovalDialog({ workLogs, onClose }: { workLogs: Report[]; onCl
           </Alert>
         )}
         <Group justify="flex-end" gap="xs">
-          <Button variant="default" onClick={onClose}>
+          <Button variant="default" disabled={mutation.isPending} onClick={onClose}>
             {t(hasFailed ? 'reportList.backToList' : 'common.cancel')}
           </Button>
           {canSend && (
