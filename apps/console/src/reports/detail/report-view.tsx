@@ -1,5 +1,5 @@
 import { hasPermission } from '@field-reporting/domain/permissions';
-import { getInitialStatus, type Report, type ReportDetail } from '@field-reporting/domain/reports/report';
+import { getInitialStatus, type ReportDetail } from '@field-reporting/domain/reports/report';
 import { Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
