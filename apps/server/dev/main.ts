@@ -2,17 +2,18 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import cors from '@fastify/cors';
-import { run } from 'graphile-worker';
+import { runMigrations } from 'graphile-worker';
+import pg from 'pg';
 import { buildApp } from '../src/build-app';
 import { connectDatabase } from '../src/database/database';
 import { migrateDatabase } from '../src/database/migrate';
 import { buildLoggerOptions } from '../src/http/logging';
-import { buildRunnerOptions } from '../src/jobs/runner';
+import { buildRunnerOptions, runJobs } from '../src/jobs/runner';
 import type { Dependencies } from '../src/modules/dependencies';
 import { consoleMailer } from './console-mailer';
 import { seedDemoData } from './demo-data/seed-demo-data';
 import { createDevWeatherSource } from './fake-weather-source';
-import { buildDatabaseUrl, createDatabaseIfMissing, PostgresUnreachableError } from './local-postgres';
+import { buildDatabaseUrl, createDatabaseIfMissing, PostgresUnreachableError, runWithLock } from './local-postgres';
 
 const DATA_DIRECTORY = path.resolve(import.meta.dirname, '../../../.data');
 
@@ -32,28 +33,40 @@ const {
   PUBLIC_URL = `http://localhost:${PORT}`,
 } = process.env;
 
+async function startServer(databaseName: string): Promise<void> {
+  await createDatabaseIfMissing(databaseName);
+  mkdirSync(MEDIA_DIRECTORY, { recursive: true });
+  const database = connectDatabase(DATABASE_URL);
+  const dependencies: Dependencies = {
+    database,
+    mailer: consoleMailer,
+    weatherSource: createDevWeatherSource(database),
+    mediaDirectory: MEDIA_DIRECTORY,
+    jwtSecret: loadSigningKey(),
+    publicUrl: PUBLIC_URL,
+  };
+  const app = await buildApp(dependencies, { logger: buildLoggerOptions('warn') });
+  const runnerOptions = buildRunnerOptions(dependencies, DATABASE_URL, app.log);
+  await migrateDatabase(database);
+  await runMigrations(runnerOptions);
+  await seedDemoData(dependencies);
+
+  void runJobs(runnerOptions, app.log, new AbortController().signal);
+  // The preview runs on another port.
+  await app.register(cors, {
+    origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+    methods: '*',
+    exposedHeaders: ['Date'],
+  });
+  console.log(`Server listening at ${await app.listen({ host: HOST, port: Number(PORT) })}`);
+}
+
 try {
-  await createDatabaseIfMissing(new URL(DATABASE_URL).pathname.slice(1));
+  const { database: databaseName = '' } = new pg.Client(DATABASE_URL);
+  // Servers that start together take turns, so that the database and its demo data are created once.
+  await runWithLock(databaseName, () => startServer(databaseName));
 } catch (error) {
   if (!(error instanceof PostgresUnreachableError)) throw error;
   console.error(error.message);
   process.exit(1);
 }
-mkdirSync(MEDIA_DIRECTORY, { recursive: true });
-const database = connectDatabase(DATABASE_URL);
-const dependencies: Dependencies = {
-  database,
-  mailer: consoleMailer,
-  weatherSource: createDevWeatherSource(database),
-  mediaDirectory: MEDIA_DIRECTORY,
-  jwtSecret: loadSigningKey(),
-  publicUrl: PUBLIC_URL,
-};
-await migrateDatabase(database);
-
-const app = await buildApp(dependencies, { logger: buildLoggerOptions('warn') });
-await run(buildRunnerOptions(dependencies, DATABASE_URL, app.log));
-await seedDemoData(dependencies);
-// The preview runs on another port.
-await app.register(cors, { origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, methods: '*', exposedHeaders: ['Date'] });
-console.log(`Server listening at ${await app.listen({ host: HOST, port: Number(PORT) })}`);
