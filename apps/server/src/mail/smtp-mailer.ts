@@ -15,7 +15,7 @@ export function createSmtpMailer({ url, from, requiresTls }: SmtpSettings): Mail
     url,
     requireTLS: requiresTls,
     // A relay on the same host usually offers STARTTLS with a self-signed certificate.
-    ignoreTLS: !requiresTls,
+    tls: { rejectUnauthorized: requiresTls },
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

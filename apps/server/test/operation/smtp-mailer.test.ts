@@ -20,6 +20,21 @@ test('delivers to a local relay that has a self-signed certificate', async () =>
   expect(messages).toMatchObject([{ to: [MAIL.to], raw: expect.stringContaining('From: reports@example.com') }]);
 });
 
+test('signs in to a local relay that accepts a password only after STARTTLS', async () => {
+  const server = await startSmtpServer({
+    ...createCertificate(),
+    disabledCommands: [],
+    authOptional: false,
+    onAuth: ({ username }, _session, callback) => callback(null, { user: username }),
+  });
+  onTestFinished(server.stop);
+  const url = server.url.replace('//', '//user:password@');
+
+  await createSmtpMailer({ url, from: 'reports@example.com', requiresTls: false }).sendMail(MAIL);
+
+  expect(server.messages).toHaveLength(1);
+});
+
 test.each([
   ['offers no TLS', false],
   ['has an untrusted certificate', true],
