@@ -65,6 +65,13 @@ test.each(EXTREME_TIMEZONES)('sends no due mail on the day before in %s', async 
   expect(await deliverDueMails(technician)).toEqual([]);
 });
 
+test('mails the owner in a time zone that PostgreSQL lacks', async () => {
+  const { project, technician, qhsse, event } = await createOpenEvent({ timezone: 'US/Pacific-New' });
+  await assignAction(qhsse, event, technician, { dueDate: getToday(project) });
+
+  expect(await deliverDueMails(technician)).toHaveLength(1);
+});
+
 test('sends no due mail for a completed action', async () => {
   const { project, technician, qhsse, event } = await createOpenEvent();
   const actionId = await assignAction(qhsse, event, technician, { dueDate: getToday(project) });

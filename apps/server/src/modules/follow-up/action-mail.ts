@@ -1,7 +1,7 @@
 import { FOLLOW_UP_LABELS } from '@field-reporting/domain/follow-up/labels';
 import { defineTranslations } from '@field-reporting/domain/locale';
-import { formatDate } from '@field-reporting/domain/time';
-import { sql } from 'kysely';
+import { formatDate, getProjectDate } from '@field-reporting/domain/time';
+import type { Database } from '../../database/database';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { selectRecipients } from '../alerts/recipients';
 import type { Dependencies } from '../dependencies';
@@ -62,26 +62,33 @@ async function sendActionMail(
 
 export const sendActionMailJob: Job<ActionMail> = { name: 'send_action_mail', run: sendActionMail };
 
+async function queueProjectMails(transaction: Database, projectId: string, today: string): Promise<void> {
+  // Skipping locked rows avoids a deadlock with a follow-up entry. The next run picks them up.
+  const dueActionIds = transaction
+    .selectFrom('correctiveActions')
+    .select('id')
+    .where('projectId', '=', projectId)
+    .where('status', '=', 'open')
+    .where('isDueMailQueued', '=', false)
+    .where('dueDate', '<=', today)
+    .forUpdate()
+    .skipLocked();
+  const dueActions = await transaction
+    .updateTable('correctiveActions')
+    .set({ isDueMailQueued: true })
+    .where('id', 'in', dueActionIds)
+    .returning(['id as actionId', 'ownerId'])
+    .execute();
+  for (const action of dueActions) await enqueueJob(transaction, sendActionMailJob, { kind: 'due', ...action });
+}
+
 async function queueDueActionMails({ database }: Dependencies): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    // Skipping locked rows avoids a deadlock with a follow-up entry. The next run picks them up.
-    const dueActionIds = transaction
-      .selectFrom('correctiveActions')
-      .innerJoin('projects', 'projects.id', 'correctiveActions.projectId')
-      .select('correctiveActions.id')
-      .where('status', '=', 'open')
-      .where('isDueMailQueued', '=', false)
-      .where('dueDate', '<=', sql<string>`(now() at time zone projects.timezone)::date`)
-      .forUpdate('correctiveActions')
-      .skipLocked();
-    const dueActions = await transaction
-      .updateTable('correctiveActions')
-      .set({ isDueMailQueued: true })
-      .where('id', 'in', dueActionIds)
-      .returning(['id as actionId', 'ownerId'])
-      .execute();
-    for (const action of dueActions) await enqueueJob(transaction, sendActionMailJob, { kind: 'due', ...action });
-  });
+  const projects = await database.selectFrom('projects').select(['id', 'timezone']).execute();
+  for (const { id, timezone } of projects) {
+    // Not in SQL: PostgreSQL may lack a zone name that browsers offer.
+    const today = getProjectDate(new Date().toISOString(), timezone);
+    await database.transaction().execute((transaction) => queueProjectMails(transaction, id, today));
+  }
 }
 
 /** Mails each owner once, in the first hour of the due date in the project's time zone. */
