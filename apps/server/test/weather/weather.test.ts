@@ -1,6 +1,8 @@
 import { addDays, getProjectDate } from '@field-reporting/domain/time';
 import { afterEach, expect, test } from 'vitest';
 import { fakeWeatherSource } from '../../dev/fake-weather-source';
+import { editProject } from '../../src/modules/admin/transactions';
+import { saveWeatherRecord } from '../../src/modules/admin/weather-records';
 import { createMember, createProject, sendRequest } from '../support/accounts';
 import { database, dependencies } from '../support/test-server';
 
@@ -64,6 +66,21 @@ test('reads the source again after an hour', async () => {
   await insertRecord(technician, { date: today, windSpeedKmh: 5 });
 
   expect((await getWeather(technician)).json().days).toMatchObject([{ windSpeedKmh: 5 }]);
+});
+
+test('does not cache a forecast that was replaced while it was read', async () => {
+  const technician = await createTechnician();
+  dependencies.weatherSource = {
+    async getForecast(site, fromDate) {
+      const forecast = await storedSource.getForecast(site, fromDate);
+      await editProject(database, site.id, (write) => saveWeatherRecord(write, { date: today, windSpeedKmh: 90 }));
+      return forecast;
+    },
+  };
+  await getWeather(technician);
+  dependencies.weatherSource = storedSource;
+
+  expect((await getWeather(technician)).json().days).toMatchObject([{ windSpeedKmh: 90 }]);
 });
 
 test('marks the last cache as stale when the source fails', async () => {
