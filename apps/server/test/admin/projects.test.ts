@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { sendRequest } from '../support/accounts';
 import { createSite, createSiteWithInspection, sendProjectRequest } from '../support/admin';
+import { buildEvent, createReport, readReport } from '../support/reports';
 import { syncList } from '../support/sync-lists';
 
 const PROJECT = {
@@ -29,6 +30,15 @@ describe('a project', () => {
       activities: 0,
       weather: 0,
     });
+  });
+
+  test('moves an event to its date in a corrected time zone', async () => {
+    const { project, admin, technician } = await createSite();
+    const event = await createReport(technician, buildEvent(project, { occurredAt: '2025-01-31T23:30:00Z' }));
+
+    await sendProjectRequest(admin, 'PUT', '', { ...PROJECT, timezone: 'Asia/Taipei' });
+
+    expect((await readReport(technician, event)).date).toBe('2025-02-01');
   });
 
   test('reaches its members after an edit', async () => {

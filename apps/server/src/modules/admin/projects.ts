@@ -4,6 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import { NOT_FOUND } from '../../http/errors';
+import { updateReportDates } from '../reports/update-report-dates';
 import type { OrganisationWrite, ProjectWrite } from './transactions';
 import { clearWeatherCache } from './weather-records';
 
@@ -79,7 +80,10 @@ export async function createProject({ transaction, orgId }: OrganisationWrite, i
 }
 
 export async function updateProject(write: ProjectWrite, input: ProjectInput): Promise<void> {
-  await write.transaction.updateTable('projects').set(input).where('id', '=', write.projectId).execute();
+  const { transaction, projectId } = write;
+  const previousTimezone = await getProjectTimezone(transaction, projectId);
+  await transaction.updateTable('projects').set(input).where('id', '=', projectId).execute();
+  if (input.timezone !== previousTimezone) await updateReportDates(write, input.timezone);
   // The cached forecast depends on the site's position and time zone.
   await clearWeatherCache(write);
 }
