@@ -20,3 +20,8 @@ html,
 .mantine-Pagination-control[data-active] {
   color: var(--mantine-primary-color-contrast);
 }
+
+/* Dialogs render in a portal, outside the element that hides their page. */
+body:has(.signed-in-console[hidden]) .mantine-Modal-root {
+  display: none;
+}

@@ -1,10 +1,23 @@
 import { test } from 'vitest';
-import { expect, fillFields, getButton, openConsole, openSection, signIn } from './support/browser';
+import { expect, fillFields, getButton, openConsole, openDialog, openSection, signIn } from './support/browser';
 import { createAdmin, createSite, database, server } from './support/server';
 
 async function chooseInUserMenu(page, itemText) {
   await getButton(page, /^Test admin/).click();
   await page.getByRole('menu').getByText(itemText).click();
+}
+
+function revokeSessions(user) {
+  return database.updateTable('sessions').set({ revokedAt: new Date() }).where('userId', '=', user.id).execute();
+}
+
+async function saveFormAfterRevocation(admin) {
+  const page = await openConsole('/people', admin);
+  const dialog = await openDialog(page, 'New person');
+  await fillFields(dialog, { Name: 'Typed name' });
+  await revokeSessions(admin);
+  await getButton(dialog, 'Save').click();
+  return page;
 }
 
 test('a link opens its page after sign-in', async () => {
@@ -55,11 +68,31 @@ test('a refused access token is replaced without interrupting the user', async (
 test('a revoked session returns to sign-in', async () => {
   const admin = await createAdmin();
   const page = await openConsole('/', admin);
-  await database.updateTable('sessions').set({ revokedAt: new Date() }).where('userId', '=', admin.id).execute();
+  await revokeSessions(admin);
 
   await openSection(page, 'People');
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sign in');
+});
+
+test('a form whose session ended is saved once its user has signed in again', async () => {
+  const admin = await createAdmin();
+  const page = await saveFormAfterRevocation(admin);
+
+  await signIn(page, admin.email);
+
+  await expect(page.getByRole('table')).toContainText('Typed name');
+});
+
+test('a form whose session ended is discarded when another user signs in', async () => {
+  const page = await saveFormAfterRevocation(await createAdmin());
+  const nextAdmin = await createAdmin();
+
+  await signIn(page, nextAdmin.email);
+
+  await expect(page.getByRole('table')).toContainText(nextAdmin.email);
+  await expect(page.getByRole('table')).not.toContainText('Typed name');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test("the next user of a browser sees nothing of the previous one's", async () => {

@@ -1,18 +1,18 @@
 import { fetchResponse, type HttpMethod, isUnauthenticated } from './http';
-import { getSession, refreshSession } from './session';
+import { getSession, renewSession } from './session';
 
 export { RequestError } from './http';
 
-/** Refreshes an expired access token once. If the session has ended, the console shows its sign-in page. */
+/** Refreshes an expired access token once. If the session has ended, the request waits for its user to sign in again. */
 async function fetchAsUser(method: HttpMethod, path: string, body?: unknown): Promise<Response> {
   const session = getSession();
   try {
     return await fetchResponse(method, path, body, session?.accessToken);
   } catch (error) {
     if (!isUnauthenticated(error)) throw error;
-    const refreshedSession = await refreshSession();
-    if (!refreshedSession || refreshedSession.user.id !== session?.user.id) throw error;
-    return fetchResponse(method, path, body, refreshedSession.accessToken);
+    const renewedSession = await renewSession();
+    if (!renewedSession || renewedSession.user.id !== session?.user.id) throw error;
+    return fetchResponse(method, path, body, renewedSession.accessToken);
   }
 }
 

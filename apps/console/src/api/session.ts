@@ -5,19 +5,25 @@ import { queryClient } from './query-client';
 
 const SESSION_KEY = 'session';
 
+export interface Session extends ConsoleSession {
+  /** The server has refused it. Its pages stay mounted, so that signing in again loses no typed text. */
+  hasEnded?: boolean;
+}
+
 /** Keeps one user's cached data from being shown to the next, who may have signed in from another tab. */
-function removeOtherUsersData(session: ConsoleSession | null): void {
+function removeOtherUsersData(session: Session | null): void {
   if (getSession()?.user.id === session?.user.id) return;
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY });
 }
 
-async function fetchSession(): Promise<ConsoleSession | null> {
+async function fetchSession(): Promise<Session | null> {
   try {
     const response = await fetchResponse('POST', '/auth/console/refresh');
     return (await response.json()) as ConsoleSession;
   } catch (error) {
-    if (isUnauthenticated(error)) return null;
-    throw error;
+    if (!isUnauthenticated(error)) throw error;
+    const previousSession = getSession();
+    return previousSession && { ...previousSession, hasEnded: true };
   }
 }
 
@@ -31,18 +37,30 @@ export const sessionQuery = queryOptions({
   },
 });
 
-export function getSession(): ConsoleSession | null {
-  return queryClient.getQueryData<ConsoleSession | null>([SESSION_KEY]) ?? null;
+export function getSession(): Session | null {
+  return queryClient.getQueryData<Session | null>([SESSION_KEY]) ?? null;
 }
 
-function setSession(session: ConsoleSession | null): void {
+function setSession(session: Session | null): void {
   removeOtherUsersData(session);
   queryClient.setQueryData(sessionQuery.queryKey, session);
 }
 
-/** Concurrent calls share one request. */
-export function refreshSession(): Promise<ConsoleSession | null> {
-  return queryClient.fetchQuery({ ...sessionQuery, staleTime: 0 });
+function waitForSignIn(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = queryClient.getQueryCache().subscribe(() => {
+      if (getSession()?.hasEnded) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** Concurrent calls share one request. If the session has ended, returns the next one, which may be another user's. */
+export async function renewSession(): Promise<Session | null> {
+  const session = await queryClient.fetchQuery({ ...sessionQuery, staleTime: 0 });
+  if (session?.hasEnded) await waitForSignIn();
+  return getSession();
 }
 
 export async function requestSignInCode(email: string): Promise<void> {

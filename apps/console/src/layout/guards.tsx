@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Outlet, useOutletContext, useParams } from 'react-router';
 import { fetchProjects } from '../api/projects';
-import { sessionQuery } from '../api/session';
+import { type Session, sessionQuery } from '../api/session';
 import { useProject, useViewer, ViewerContext } from '../api/viewer';
 import { QueryContent } from '../components/query-content';
 import { NotFoundPage } from '../pages/error-pages';
@@ -24,14 +24,22 @@ function SignedInConsole({ user }: { user: User }): ReactNode {
   );
 }
 
+function SessionContent({ session }: { session: Session | null }): ReactNode {
+  if (!session) return <SignInPage />;
+  return (
+    <>
+      <div className="signed-in-console" hidden={session.hasEnded}>
+        <SignedInConsole key={session.user.id} user={session.user} />
+      </div>
+      {session.hasEnded && <SignInPage hasSessionEnded />}
+    </>
+  );
+}
+
 /** Shows the sign-in page without changing the address, so a link from a mail opens once the user has signed in. */
 export function SessionGuard(): ReactNode {
   const query = useQuery(sessionQuery);
-  return (
-    <QueryContent query={query}>
-      {(session) => (session ? <SignedInConsole key={session.user.id} user={session.user} /> : <SignInPage />)}
-    </QueryContent>
-  );
+  return <QueryContent query={query}>{(session) => <SessionContent session={session} />}</QueryContent>;
 }
 
 export function AdminGuard(): ReactNode {

@@ -4,6 +4,7 @@ export const signIn = defineTranslations({
   en: {
     tagline: 'Plan the work on your wind farm, and follow what your crews report.',
     title: 'Sign in',
+    sessionEnded: 'Your session has ended. Sign in again on this page to keep what you typed.',
     emailHint: 'We will e-mail you a six-digit code.',
     email: 'Organisation e-mail',
     continue: 'Continue',
@@ -17,6 +18,7 @@ export const signIn = defineTranslations({
   es: {
     tagline: 'Planifica el trabajo en tu parque eólico y sigue lo que comunican tus equipos.',
     title: 'Iniciar sesión',
+    sessionEnded: 'Tu sesión ha terminado. Vuelve a iniciarla en esta página para conservar lo que has escrito.',
     emailHint: 'Te enviaremos un código de seis dígitos.',
     email: 'Correo de la organización',
     continue: 'Continuar',

@@ -1,5 +1,4 @@
-import { Box, Flex, SegmentedControl, Stack, Text } from '@mantine/core';
-import { useDocumentTitle } from '@mantine/hooks';
+import { Alert, Box, Flex, SegmentedControl, Stack, Text } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import windFarmUrl from '../../assets/wind-farm.svg';
@@ -8,12 +7,12 @@ import { LOCALE_OPTIONS } from '../../i18n/use-locale';
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
 
-export function SignInPage(): ReactNode {
+export function SignInPage({ hasSessionEnded }: { hasSessionEnded?: boolean }): ReactNode {
   const { t, i18n } = useTranslation();
   const [email, setEmail] = useState<string | null>(null);
-  useDocumentTitle(`${t('signIn.title')} · ${t('navigation.productName')}`);
   return (
     <Flex component="main" mih="100dvh" direction={{ base: 'column', sm: 'row' }}>
+      <title>{`${t('signIn.title')} · ${t('navigation.productName')}`}</title>
       <Stack w={{ sm: '46%' }} maw={{ sm: 760 }} justify="space-between" bg="var(--app-navy)" c="dark.0">
         <Stack p={{ base: 'md', sm: 48 }} gap={40}>
           <Brand />
@@ -32,6 +31,7 @@ export function SignInPage(): ReactNode {
           onChange={(locale) => void i18n.changeLanguage(locale)}
         />
         <Box m="auto" pb={64} w="100%" maw={360}>
+          {hasSessionEnded && <Alert mb="lg">{t('signIn.sessionEnded')}</Alert>}
           {email ? (
             <CodeForm email={email} onChangeEmail={() => setEmail(null)} />
           ) : (
