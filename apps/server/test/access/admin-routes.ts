@@ -82,6 +82,7 @@ export const OWN_ADMIN_ROUTES = [
   ['PUT /admin/accounts/:userId', (fixture) => ({ ...buildUserParams(fixture), body: buildAccount() })],
   ['PUT /admin/accounts/:userId/status', (fixture) => ({ ...buildUserParams(fixture), body: { isActive: false } })],
   ['POST /admin/accounts/:userId/sign-out', buildUserParams],
+  ['POST /admin/accounts/:userId/unlock', buildUserParams],
 
   [`PUT ${PROJECT_PATH}`, buildProjectBody],
   [`GET ${PROJECT_PATH}/counts`],

@@ -1,5 +1,6 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { insertOrganisation, insertUser } from '../../dev/factories/accounts';
+import { createSignedInUser, sendRequest } from '../support/accounts';
 import { app, database, dependencies, sentMails } from '../support/test-server';
 import { advanceClock } from '../support/clock';
 
@@ -128,6 +129,16 @@ describe('an account', () => {
     expect((await requestCode(user.email)).statusCode).toBe(200);
   });
 
+  test('receives a code after five requests during an SMTP outage', async () => {
+    const user = await createUser();
+    const sendMail = vi.spyOn(dependencies.mailer, 'sendMail').mockRejectedValue(new Error('Connection refused'));
+    await Promise.all(Array.from({ length: 5 }, () => requestCode(user.email)));
+
+    sendMail.mockRestore();
+
+    expect((await requestCode(user.email)).statusCode).toBe(200);
+  });
+
   test('is locked by 20 wrong codes across resends', async () => {
     const user = await createUser();
     await lockAccount(user);
@@ -142,6 +153,16 @@ describe('an account', () => {
     await lockAccount(user);
 
     advanceClock(24 * 60 * MINUTE_MS);
+
+    expect((await redeemCode(user, await receiveCode(user))).statusCode).toBe(200);
+  });
+
+  test('is unlocked by an admin', async () => {
+    const user = await createUser();
+    const admin = await createSignedInUser({ orgId: user.orgId, isAdmin: true });
+    await lockAccount(user);
+
+    await sendRequest(admin, 'POST', `/admin/accounts/${user.id}/unlock`);
 
     expect((await redeemCode(user, await receiveCode(user))).statusCode).toBe(200);
   });

@@ -9,6 +9,7 @@ const ACCESS_ACTIONS = [
   'admin_granted',
   'admin_revoked',
   'signed_out',
+  'sign_in_unlocked',
   'member_added',
   'role_changed',
   'member_removed',

@@ -32,6 +32,8 @@ export const AccountSchema = v.object({
   locale: v.picklist(LOCALES),
   isAdmin: v.boolean(),
   isActive: v.boolean(),
+  /** True for up to 24 hours after too many wrong sign-in codes. */
+  isSignInLocked: v.boolean(),
   memberships: v.array(v.object({ projectId: v.string(), role: RoleSchema })),
 });
 export type Account = v.InferOutput<typeof AccountSchema>;

@@ -23,6 +23,12 @@ export const people = defineTranslations({
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateHint:
       'They are signed out at once and cannot sign in. Their reports stay. Reports still on their phone cannot be sent until you reactivate them.',
+    locked: 'Sign-in locked',
+    unlock: 'Unlock sign-in',
+    unlockTitle: 'Unlock sign-in for {{name}}?',
+    unlockHint:
+      'Too many wrong codes were entered for this account. Ask whether it was them: if not, someone may be guessing, and unlocking gives that person more tries.',
+    unlocked: '{{name}} can ask for a new code',
     signOut: 'Sign out everywhere',
     signOutTitle: 'Sign {{name}} out everywhere?',
     signOutHint:
@@ -51,6 +57,12 @@ export const people = defineTranslations({
     deactivateTitle: '¿Desactivar a {{name}}?',
     deactivateHint:
       'Su sesión se cierra al instante y no podrá iniciar otra. Sus partes se conservan. Los que sigan en su móvil no se podrán enviar hasta que reactives la cuenta.',
+    locked: 'Acceso bloqueado',
+    unlock: 'Desbloquear acceso',
+    unlockTitle: '¿Desbloquear el acceso de {{name}}?',
+    unlockHint:
+      'Se han escrito demasiados códigos incorrectos para esta cuenta. Pregúntale si ha sido cosa suya: si no, alguien puede estar probando códigos, y al desbloquear le das más intentos.',
+    unlocked: '{{name}} ya puede pedir otro código',
     signOut: 'Cerrar todas sus sesiones',
     signOutTitle: '¿Cerrar todas las sesiones de {{name}}?',
     signOutHint:
@@ -128,6 +140,7 @@ export const accessLog = defineTranslations({
       admin_granted: 'Made an admin',
       admin_revoked: 'No longer an admin',
       signed_out: 'Signed out everywhere',
+      sign_in_unlocked: 'Sign-in unlocked',
       member_added: 'Added to project',
       role_changed: 'Role changed',
       member_removed: 'Removed from project',
@@ -152,6 +165,7 @@ export const accessLog = defineTranslations({
       admin_granted: 'Pasa a administrar',
       admin_revoked: 'Deja de administrar',
       signed_out: 'Sesiones cerradas',
+      sign_in_unlocked: 'Acceso desbloqueado',
       member_added: 'Alta en el proyecto',
       role_changed: 'Rol cambiado',
       member_removed: 'Baja del proyecto',

@@ -1,5 +1,5 @@
 import type { Account } from '@field-reporting/domain/admin/accounts';
-import { IconDeviceMobileOff, IconPencil, IconUserCheck, IconUserOff } from '@tabler/icons-react';
+import { IconDeviceMobileOff, IconLockOpen, IconPencil, IconUserCheck, IconUserOff } from '@tabler/icons-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../api/admin-queries';
@@ -14,7 +14,7 @@ import { type Column, RecordTable } from '../../components/table/record-table';
 import { AccountDialog } from './account-dialog';
 import { useAccountColumns } from './use-account-columns';
 
-type OpenDialog = { type: 'edit'; account?: Account } | { type: 'signOut' | 'status'; account: Account };
+type OpenDialog = { type: 'edit'; account?: Account } | { type: 'signOut' | 'unlock' | 'status'; account: Account };
 
 interface AccountActionProps {
   account: Account;
@@ -30,6 +30,21 @@ function SignOutDialog({ account, onClose }: AccountActionProps): ReactNode {
       confirmLabel={t('people.signOut')}
       successMessage={t('people.signedOut', { name: account.displayName })}
       onConfirm={() => sendRequest('POST', `/admin/accounts/${account.id}/sign-out`)}
+      onClose={onClose}
+    />
+  );
+}
+
+function UnlockDialog({ account, onClose }: AccountActionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      title={t('people.unlockTitle', { name: account.displayName })}
+      message={t('people.unlockHint')}
+      confirmLabel={t('people.unlock')}
+      isDestructive={false}
+      successMessage={t('people.unlocked', { name: account.displayName })}
+      onConfirm={() => sendRequest('POST', `/admin/accounts/${account.id}/unlock`)}
       onClose={onClose}
     />
   );
@@ -71,6 +86,14 @@ export function PeoplePage(): ReactNode {
     const subject = account.displayName;
     return (
       <>
+        {account.isActive && account.isSignInLocked && (
+          <IconButton
+            icon={IconLockOpen}
+            label={t('people.unlock')}
+            subject={subject}
+            onClick={() => setDialog({ type: 'unlock', account })}
+          />
+        )}
         {account.isActive && account.email && (
           <IconButton
             icon={IconDeviceMobileOff}
@@ -112,6 +135,7 @@ export function PeoplePage(): ReactNode {
       </QueryContent>
       {dialog?.type === 'edit' && <AccountDialog account={dialog.account} onClose={closeDialog} />}
       {dialog?.type === 'signOut' && <SignOutDialog account={dialog.account} onClose={closeDialog} />}
+      {dialog?.type === 'unlock' && <UnlockDialog account={dialog.account} onClose={closeDialog} />}
       {dialog?.type === 'status' && <StatusDialog account={dialog.account} onClose={closeDialog} />}
     </Page>
   );

@@ -1,9 +1,20 @@
 import type { Account } from '@field-reporting/domain/admin/accounts';
 import { Group, Text } from '@mantine/core';
-import { IconBan, IconCheck, IconShield } from '@tabler/icons-react';
+import { IconBan, IconCheck, IconLock, IconShield } from '@tabler/icons-react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../components/status-badge';
 import type { Column } from '../../components/table/record-table';
+
+const BADGE_BY_STATUS = {
+  active: { icon: IconCheck, color: 'green' },
+  locked: { icon: IconLock, color: 'yellow' },
+  deactivated: { icon: IconBan, color: 'gray' },
+} as const;
+
+function getStatus({ isActive, isSignInLocked }: Account): keyof typeof BADGE_BY_STATUS {
+  if (!isActive) return 'deactivated';
+  return isSignInLocked ? 'locked' : 'active';
+}
 
 /** The columns that the People and Members pages share. */
 export function useAccountColumns(): Record<'name' | 'email' | 'status', Column<Account>> {
@@ -32,13 +43,11 @@ export function useAccountColumns(): Record<'name' | 'email' | 'status', Column<
     },
     status: {
       header: t('common.status'),
-      getText: ({ isActive }) => t(isActive ? 'people.active' : 'people.deactivated'),
-      render: ({ isActive }) =>
-        isActive ? (
-          <StatusBadge icon={IconCheck} color="green" label={t('people.active')} />
-        ) : (
-          <StatusBadge icon={IconBan} color="gray" label={t('people.deactivated')} />
-        ),
+      getText: (account) => t(`people.${getStatus(account)}`),
+      render: (account) => {
+        const status = getStatus(account);
+        return <StatusBadge {...BADGE_BY_STATUS[status]} label={t(`people.${status}`)} />;
+      },
     },
   };
 }

@@ -3,6 +3,7 @@ import { type Selectable, sql } from 'kysely';
 import type { Database, Tables } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import { NOT_FOUND } from '../../http/errors';
+import { IS_SIGN_IN_LOCKED } from '../auth/sign-in-codes';
 import { logAccessChange } from './access-log';
 import { advanceMemberships, advanceRowsNamingUser } from './advance-user-rows';
 import { EMAIL_TAKEN, handleDuplicate, LAST_ADMIN } from './errors';
@@ -15,7 +16,8 @@ const MEMBERSHIPS = sql<Account['memberships']>`(
 export function listAccounts(database: Database, orgId: string): Promise<Account[]> {
   return database
     .selectFrom('users')
-    .select(['id', 'displayName', 'email', 'locale', 'isAdmin', 'isActive', MEMBERSHIPS.as('memberships')])
+    .select(['id', 'displayName', 'email', 'locale', 'isAdmin', 'isActive'])
+    .select([IS_SIGN_IN_LOCKED.as('isSignInLocked'), MEMBERSHIPS.as('memberships')])
     .where('orgId', '=', orgId)
     .execute();
 }
@@ -103,4 +105,11 @@ export async function signOutAccount(write: OrganisationWrite, userId: string): 
   await requireAccount(write, userId);
   await revokeCredentials(write.transaction, userId);
   await logAccessChange(write, { userId, action: 'signed_out' });
+}
+
+/** Resets the counts of wrong and sent codes, and discards the current code. */
+export async function unlockSignIn(write: OrganisationWrite, userId: string): Promise<void> {
+  await requireAccount(write, userId);
+  await write.transaction.deleteFrom('signInCodes').where('userId', '=', userId).execute();
+  await logAccessChange(write, { userId, action: 'sign_in_unlocked' });
 }

@@ -38,8 +38,8 @@ export const TOO_MANY_CODES: ErrorDefinition = {
 export const SIGN_IN_LOCKED: ErrorDefinition = {
   code: 'sign_in_locked',
   status: 429,
-  en: 'Too many wrong codes. Sign-in to this account is paused for up to 24 hours.',
-  es: 'Demasiados códigos incorrectos. El acceso a esta cuenta queda en pausa hasta 24 horas.',
+  en: 'Too many wrong codes. Ask your administrator to unlock your account, or try again in 24 hours.',
+  es: 'Demasiados códigos incorrectos. Pide a tu administrador que desbloquee tu cuenta o inténtalo dentro de 24 horas.',
 };
 
 export const MAIL_UNAVAILABLE: ErrorDefinition = {

@@ -1,6 +1,6 @@
 import { createHmac, randomInt } from 'node:crypto';
 import type { User } from '@field-reporting/domain/auth';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { Database, Tables } from '../../database/database';
 import { lockUntilCommit } from '../../database/locks';
 import { ApiError } from '../../http/api-error';
@@ -15,6 +15,11 @@ const MAX_SENT_COUNT = 5;
 const SENT_WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURE_COUNT = 20;
 const FAILURE_WINDOW_SECONDS = 24 * 60 * 60;
+
+/** Whether wrong codes have locked the sign-in of a row of `users`. */
+export const IS_SIGN_IN_LOCKED = sql<boolean>`exists (
+  select from sign_in_codes
+  where user_id = users.id and failure_count >= ${MAX_FAILURE_COUNT} and failure_count_resets_at > now())`;
 
 type CodeRow = Selectable<Tables['signInCodes']>;
 
@@ -94,6 +99,12 @@ export async function sendSignInCode({ database, mailer, jwtSecret }: Dependenci
   try {
     await mailer.sendMail(buildSignInMail(user, code, CODE_LIFETIME_SECONDS / 60));
   } catch (cause) {
+    // Otherwise five requests during an outage would block sign-in after it.
+    await database
+      .updateTable('signInCodes')
+      .set((eb) => ({ sentCount: eb('sentCount', '-', 1) }))
+      .where('userId', '=', user.id)
+      .execute();
     throw new ApiError(MAIL_UNAVAILABLE, 'The SMTP server did not accept the sign-in mail', {}, { cause });
   }
 }

@@ -4,7 +4,14 @@ import { CreatedIdSchema, createListSchema } from '@field-reporting/domain/admin
 import type { Database } from '../../../database/database';
 import type { App } from '../../../http/validation';
 import { readAccessLog } from '../access-log';
-import { createAccount, listAccounts, setAccountActive, signOutAccount, updateAccount } from '../accounts';
+import {
+  createAccount,
+  listAccounts,
+  setAccountActive,
+  signOutAccount,
+  unlockSignIn,
+  updateAccount,
+} from '../accounts';
 import { editOrganisation } from '../transactions';
 import { AccountParamsSchema } from './params';
 
@@ -57,6 +64,15 @@ export function registerAccountRoutes(app: App, database: Database): void {
     { schema: { summary: 'End every session of an account', params: AccountParamsSchema } },
     async ({ caller, params }, reply) => {
       await editOrganisation(database, caller, (write) => signOutAccount(write, params.userId));
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/admin/accounts/:userId/unlock',
+    { schema: { summary: 'Unlock a sign-in that wrong codes have locked', params: AccountParamsSchema } },
+    async ({ caller, params }, reply) => {
+      await editOrganisation(database, caller, (write) => unlockSignIn(write, params.userId));
       return reply.code(204).send();
     },
   );
