@@ -2,9 +2,9 @@ import { getInitialStatus } from '@field-reporting/domain/reports/report';
 import type { Insertable } from 'kysely';
 import type { Database, Tables } from '../../src/database/database';
 import type { Member } from '../../src/modules/auth/caller';
+import { buildRevisionRow, listReaderIds } from '../../src/modules/reports/insert-report';
 import { formatReportNumber } from '../../src/modules/reports/report-numbers';
-import { buildRevisionRow, listReaderIds } from '../../src/modules/reports/store-report';
-import { insertTypedRows } from '../../src/modules/reports/typed-tables';
+import { buildTypedInsert } from '../../src/modules/reports/typed-tables';
 import type { ValidReport } from '../../src/modules/reports/validate-submission';
 
 export type ReportValues = ValidReport & {
@@ -44,7 +44,7 @@ export async function insertReports(
       changeSequence,
       ...outcome,
     });
-    await insertTypedRows(transaction, author, id, report);
+    await transaction.executeQuery(buildTypedInsert(transaction, author, id, report));
   }
   const revisionRows = reports.map((report) => ({
     ...buildRevisionRow({ ...report, attachments: [] }),

@@ -3,6 +3,18 @@ import type { TypedContent } from '@field-reporting/domain/reports/report-conten
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 
+function listPointIds(report: TypedContent): string[] {
+  return listReferences(report).pointIds;
+}
+
+function listWorkLogIds({ type, content }: TypedContent): string[] {
+  return type === 'daily_hse' ? (content.workLogIds ?? []) : [];
+}
+
+export function hasDependentRows(report: TypedContent): boolean {
+  return listPointIds(report).length > 0 || listWorkLogIds(report).length > 0;
+}
+
 /**
  * Makes phones sync the rows that show something of `reports`: inspections, for their findings and NCR
  * counts, and work logs, for their `dailyReportIds`. Pass both versions of a report that changed.
@@ -13,7 +25,7 @@ export async function advanceDependentRows(
   reports: TypedContent[],
   changeSequence: number,
 ): Promise<void> {
-  const pointIds = reports.flatMap((report) => listReferences(report).pointIds);
+  const pointIds = reports.flatMap(listPointIds);
   if (pointIds.length > 0) {
     await transaction
       .updateTable('inspections')
@@ -22,7 +34,7 @@ export async function advanceDependentRows(
       .execute();
   }
 
-  const workLogIds = reports.flatMap(({ type, content }) => (type === 'daily_hse' ? (content.workLogIds ?? []) : []));
+  const workLogIds = reports.flatMap(listWorkLogIds);
   if (workLogIds.length > 0) {
     await transaction
       .updateTable('reports')

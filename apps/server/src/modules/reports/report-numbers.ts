@@ -1,7 +1,5 @@
 import { REPORT_TYPES, type ReportType } from '@field-reporting/domain/reports/report-content';
-import { sql } from 'kysely';
-import { NEXT_CHANGE_SEQUENCE } from '../../database/change-sequence';
-import type { Database } from '../../database/database';
+import { type RawBuilder, sql } from 'kysely';
 
 const PREFIX_BY_TYPE: Record<ReportType, string> = {
   qhsse_event: 'EVT',
@@ -28,23 +26,16 @@ export function isReportNumberPart(word: string): boolean {
   return prefix === '' || Object.values(PREFIX_BY_TYPE).includes(prefix);
 }
 
-/**
- * Returns the project's next number for `type`, such as `NCR-0007`. The same statement does the work
- * of `advanceChangeSequence`, which saves a round trip while the counter is locked.
- */
-export async function issueReportNumber(
-  transaction: Database,
-  projectId: string,
-  type: ReportType,
-): Promise<{ reportNumber: string; changeSequence: number }> {
-  const { reportCounts, changeSequence } = await transaction
-    .updateTable('projectCounters')
-    .set({
-      changeSequence: NEXT_CHANGE_SEQUENCE,
-      reportCounts: sql`report_counts || jsonb_build_object(${type}::text, coalesce((report_counts ->> ${type})::integer, 0) + 1)`,
-    })
-    .where('projectId', '=', projectId)
-    .returning(['reportCounts', 'changeSequence'])
-    .executeTakeFirstOrThrow();
-  return { reportNumber: formatReportNumber(type, reportCounts[type]), changeSequence };
+function buildReportCount(type: ReportType): RawBuilder<number> {
+  return sql`coalesce((report_counts ->> ${type})::integer, 0)`;
+}
+
+/** The value of `project_counters.report_counts` after one more report of `type`. */
+export function buildNextReportCounts(type: ReportType): RawBuilder<unknown> {
+  return sql`report_counts || jsonb_build_object(${type}::text, ${buildReportCount(type)} + 1)`;
+}
+
+/** `formatReportNumber`, for the count in a row of `project_counters`. */
+export function buildLastReportNumber(type: ReportType): RawBuilder<string> {
+  return sql`${PREFIX_BY_TYPE[type]} || '-' || to_char(${buildReportCount(type)}, 'FM9999990000')`;
 }

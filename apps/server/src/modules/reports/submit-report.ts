@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isSeriousEvent } from '@field-reporting/domain/reports/qhsse-event';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
+import pg from 'pg';
 import { lockUntilCommit } from '../../database/locks';
 import { ApiError } from '../../http/api-error';
 import { raiseAlert } from '../alerts/raise-alert';
@@ -8,9 +9,12 @@ import { claimAttachments } from '../attachments/claim-attachments';
 import type { Member } from '../auth/caller';
 import type { Dependencies } from '../dependencies';
 import { DAILY_REPORT_EXISTS, REPORT_ID_IN_USE, REVISION_CONFLICT } from './errors';
+import { type CompleteReport, insertReport } from './insert-report';
 import { findStoredReport, isDailyReportConflict, isOwnReport, type StoredReport } from './report-repository';
-import { type CompleteReport, storeNewReport, storeNextRevision } from './store-report';
-import { type ReportSubmission, validateSubmission } from './validate-submission';
+import { changesOtherRecords, storeNewReport, storeNextRevision } from './store-report';
+import { type ReportSubmission, validateSubmission, type ValidReport } from './validate-submission';
+
+const UNIQUE_VIOLATION = '23505';
 
 function repeatReceipt(stored: StoredReport, { revision, content, attachments }: CompleteReport): Receipt {
   const isRepeat =
@@ -25,13 +29,12 @@ function repeatReceipt(stored: StoredReport, { revision, content, attachments }:
   return { id: stored.id, revision, reportNumber: stored.reportNumber, receivedAt: stored.receivedAt };
 }
 
-/** Stores a report exactly once, however often and however concurrently it is submitted. */
-export async function submitReport(
+async function storeInTransaction(
   { database, mediaDirectory }: Dependencies,
   author: Member,
+  validReport: ValidReport,
   submission: ReportSubmission,
 ): Promise<Receipt> {
-  const validReport = await validateSubmission(database, author, submission);
   const { id, type, revision, date } = validReport;
   try {
     return await database.transaction().execute(async (transaction) => {
@@ -61,4 +64,29 @@ export async function submitReport(
     if (!isDailyReportConflict(error)) throw error;
     throw new ApiError(DAILY_REPORT_EXISTS, `User ${author.userId} has another daily report for date ${date}`);
   }
+}
+
+/** Whether `insertReport` is all that `storeInTransaction` would write for a new report. */
+function isSelfContained(report: ValidReport, { attachments }: ReportSubmission): boolean {
+  const raisesAlert = report.type === 'qhsse_event' && isSeriousEvent(report.content);
+  return attachments.length === 0 && !raisesAlert && !changesOtherRecords(report);
+}
+
+/** Stores a report exactly once, however often and however concurrently it is submitted. */
+export async function submitReport(
+  dependencies: Dependencies,
+  author: Member,
+  submission: ReportSubmission,
+): Promise<Receipt> {
+  const report = await validateSubmission(dependencies.database, author, submission);
+  if (isSelfContained(report, submission)) {
+    try {
+      // A statement that commits by itself does not hold the project's counter during a round trip.
+      return await insertReport(dependencies.database, author, { ...report, attachments: [] });
+    } catch (error) {
+      // The transaction finds out whether a duplicate is a repeat, a revision or a conflict.
+      if (!(error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION)) throw error;
+    }
+  }
+  return storeInTransaction(dependencies, author, report, submission);
 }

@@ -1,5 +1,6 @@
 import type { ReportType, TypedContent } from '@field-reporting/domain/reports/report-content';
 import { calculateWorkedMinutes } from '@field-reporting/domain/reports/work-log';
+import type { Compilable } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Member } from '../auth/caller';
 
@@ -15,45 +16,33 @@ export async function deleteTypedRows(transaction: Database, reportId: string, t
   await transaction.deleteFrom(TABLE_BY_TYPE[type]).where('reportId', '=', reportId).execute();
 }
 
-/** Stores the content as columns. Its date and location are columns of `reports`. */
-export function insertTypedRows(
-  transaction: Database,
+/** Returns the statement that stores the content as columns. Its date and location are columns of `reports`. */
+export function buildTypedInsert(
+  database: Database,
   member: Member,
   reportId: string,
   { type, content }: TypedContent,
-): Promise<unknown> {
+): Compilable {
   const key = { reportId, projectId: member.projectId };
   switch (type) {
     case 'qhsse_event': {
       const { locationId, gps, ...columns } = content;
-      return transaction
-        .insertInto('qhsseEvents')
-        .values({ ...key, ...columns, gpsLat: gps?.lat, gpsLon: gps?.lon })
-        .execute();
+      return database.insertInto('qhsseEvents').values({ ...key, ...columns, gpsLat: gps?.lat, gpsLon: gps?.lon });
     }
     case 'daily_hse': {
       const { date, workLogIds = [], ...columns } = content;
-      return transaction
-        .insertInto('dailyHseReports')
-        .values({ ...key, ...columns, workLogIds })
-        .execute();
+      return database.insertInto('dailyHseReports').values({ ...key, ...columns, workLogIds });
     }
     case 'ncr':
-      return transaction
-        .insertInto('ncrs')
-        .values({ ...key, ...content })
-        .execute();
+      return database.insertInto('ncrs').values({ ...key, ...content });
     case 'inspection': {
       const rows = content.points.map(({ id, ...columns }) => ({ ...key, ...columns, inspectionPointId: id }));
-      return transaction.insertInto('inspectionResults').values(rows).execute();
+      return database.insertInto('inspectionResults').values(rows);
     }
     case 'work_log': {
       const { date, locationId, ...columns } = content;
       const workedMinutes = calculateWorkedMinutes(content, member.timezone);
-      return transaction
-        .insertInto('workLogs')
-        .values({ ...key, ...columns, workedMinutes })
-        .execute();
+      return database.insertInto('workLogs').values({ ...key, ...columns, workedMinutes });
     }
   }
 }
