@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { constants, type FileHandle, mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { constants, type FileHandle, mkdir, open, rm } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { fileTypeFromFile } from 'file-type';
 import { ApiError } from '../../http/api-error';
 import type { Dependencies } from '../dependencies';
 import { ATTACHMENT_TOO_LARGE, ATTACHMENT_TYPE_MISMATCH, UPLOAD_OFFSET_MISMATCH, UPLOAD_URL_EXPIRED } from './errors';
-import { calculateSha256, getIncomingDirectory, storeDurably } from './media-files';
+import { copyAndHash, FILE_MODE, getIncomingDirectory, storeDurably } from './media-files';
 import { getPartialPath, readUploadProgress } from './upload-progress';
 import { recordUploadActivity, type Upload } from './upload-repository';
-
-/** Attachments hold health data, so other accounts on the host cannot read them. */
-const FILE_MODE = 0o640;
 
 /** Yields every byte that arrived. A lost connection ends the iteration like a short body. */
 async function* readReceivedChunks(body: Readable): AsyncGenerator<Buffer> {
@@ -47,8 +44,7 @@ async function writeBody(partialFile: FileHandle, upload: Upload, offsetBytes: n
   }
 }
 
-async function findContentError(file: string, upload: Upload): Promise<ApiError | undefined> {
-  const sha256 = await calculateSha256(file);
+async function findContentError(file: string, sha256: string, upload: Upload): Promise<ApiError | undefined> {
   if (sha256 !== upload.sha256) {
     return new ApiError(
       UPLOAD_OFFSET_MISMATCH,
@@ -69,8 +65,8 @@ async function completeUpload(
   const partialPath = getPartialPath(mediaDirectory, upload);
   const copyPath = `${partialPath}.${randomUUID()}`;
   try {
-    await writeFile(copyPath, partialFile.createReadStream({ start: 0 }), { mode: FILE_MODE });
-    const contentError = await findContentError(copyPath, upload);
+    const sha256 = await copyAndHash(partialFile, copyPath);
+    const contentError = await findContentError(copyPath, sha256, upload);
     if (contentError) {
       await rm(partialPath, { force: true });
       throw contentError;
@@ -80,8 +76,9 @@ async function completeUpload(
     }
     await storeDurably(mediaDirectory, copyPath, upload.key);
     await rm(partialPath, { force: true });
-  } finally {
+  } catch (error) {
     await rm(copyPath, { force: true });
+    throw error;
   }
 }
 
