@@ -1,4 +1,4 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { type CryptoKey, errors, jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../../http/api-error';
 import { UNAUTHENTICATED } from './errors';
 
@@ -23,19 +23,31 @@ interface TokenPayload {
   attachment_id?: string;
 }
 
-export function signToken(jwtSecret: string, audience: Audience, claims: TokenClaims): Promise<string> {
+/** Given a secret, jose imports it for every token, which costs as much as the signature. */
+const keyBySecret = new Map<string, CryptoKey>();
+
+async function loadKey(jwtSecret: string): Promise<CryptoKey> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  const key =
+    keyBySecret.get(jwtSecret) ??
+    (await crypto.subtle.importKey('raw', Buffer.from(jwtSecret), algorithm, false, ['sign', 'verify']));
+  keyBySecret.set(jwtSecret, key);
+  return key;
+}
+
+export async function signToken(jwtSecret: string, audience: Audience, claims: TokenClaims): Promise<string> {
   return new SignJWT({ org_id: claims.orgId, sid: claims.sessionId, attachment_id: claims.attachmentId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(claims.userId)
     .setAudience(audience)
     .setIssuedAt()
     .setExpirationTime(LIFETIME_BY_AUDIENCE[audience])
-    .sign(Buffer.from(jwtSecret));
+    .sign(await loadKey(jwtSecret));
 }
 
 export async function verifyToken(jwtSecret: string, audience: Audience, token: string): Promise<TokenClaims> {
   try {
-    const { payload } = await jwtVerify<TokenPayload>(token, Buffer.from(jwtSecret), {
+    const { payload } = await jwtVerify<TokenPayload>(token, await loadKey(jwtSecret), {
       audience,
       algorithms: ['HS256'],
     });
