@@ -1,21 +1,24 @@
 import { DateTime } from 'luxon';
 import type { Locale } from './locale';
+import { getZone } from './time-zone';
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 
 /** Returns the `YYYY-MM-DD` date on which `timestamp` falls in `timezone`. */
 export function getProjectDate(timestamp: string, timezone: string): string {
-  return DateTime.fromISO(timestamp, { zone: timezone }).toFormat(DATE_FORMAT);
+  return DateTime.fromISO(timestamp, { zone: getZone(timezone) }).toFormat(DATE_FORMAT);
 }
 
 /** Returns the `HH:mm` wall-clock time of `timestamp` in `timezone`. */
 export function getProjectTime(timestamp: string, timezone: string): string {
-  return DateTime.fromISO(timestamp, { zone: timezone }).toFormat('HH:mm');
+  return DateTime.fromISO(timestamp, { zone: getZone(timezone) }).toFormat('HH:mm');
 }
 
 /** Returns the UTC timestamp at which clocks in `timezone` show `date` and `time`. */
 export function buildTimestamp(date: string, time: string, timezone: string): string {
-  return DateTime.fromISO(`${date}T${time}`, { zone: timezone }).toJSDate().toISOString();
+  return DateTime.fromISO(`${date}T${time}`, { zone: getZone(timezone) })
+    .toJSDate()
+    .toISOString();
 }
 
 export function addDays(date: string, dayCount: number): string {
@@ -29,7 +32,7 @@ export function formatDate(date: string, locale: Locale): string {
 
 /** Formats an instant as `8 Jan 2027, 14:05` in `timezone`. */
 export function formatTimestamp(timestamp: string, timezone: string, locale: Locale): string {
-  return DateTime.fromISO(timestamp, { zone: timezone, locale }).toFormat('d LLL yyyy, HH:mm');
+  return DateTime.fromISO(timestamp, { zone: getZone(timezone), locale }).toFormat('d LLL yyyy, HH:mm');
 }
 
 /** Formats minutes as `7 h 30 min`, which reads the same in both languages. */

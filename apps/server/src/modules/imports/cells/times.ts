@@ -1,4 +1,5 @@
 import type { DateOrder } from '@field-reporting/domain/imports';
+import { getZone } from '@field-reporting/domain/time-zone';
 import { DateTime } from 'luxon';
 import { createImportError } from '../import-error';
 import { CELL_MESSAGES, FILE_MESSAGES } from '../messages';
@@ -46,7 +47,7 @@ export function assertLocalTimeHeaders(headers: (string | undefined)[], timezone
 /** Returns the UTC timestamp. Refuses a wall-clock time that a clock change skips or repeats in `timezone`. */
 export function convertToTimestamp({ date, time, offset = '' }: LocalTime, timezone: string): string {
   if (date === undefined) throw createImportError(CELL_MESSAGES.missingDate(time));
-  const dateTime = DateTime.fromISO(`${date}T${time}${offset}`, { zone: timezone });
+  const dateTime = DateTime.fromISO(`${date}T${time}${offset}`, { zone: getZone(timezone) });
   if (offset === '' && (dateTime.toFormat('HH:mm') !== time || dateTime.getPossibleOffsets().length > 1)) {
     throw createImportError(CELL_MESSAGES.clockChange(`${date} ${time}`));
   }
