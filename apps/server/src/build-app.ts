@@ -3,6 +3,7 @@ import type { ServerOptions } from 'node:https';
 import compress from '@fastify/compress';
 import fastify, { type FastifyServerOptions } from 'fastify';
 import { registerErrorHandler, sendError } from './http/error-handler';
+import { RequestLogController } from './http/logging';
 import { registerOpenApi } from './http/openapi';
 import { registerSecurityHeaders } from './http/security-headers';
 import { type App, registerValidation } from './http/validation';
@@ -24,6 +25,7 @@ export async function buildApp(
     connectionTimeout: IDLE_CONNECTION_TIMEOUT_MS,
     frameworkErrors: sendError,
     genReqId: () => randomUUID(),
+    logController: new RequestLogController(),
     ...serverOptions,
   };
   const app: App = fastify(options).withTypeProvider();
