@@ -1,5 +1,6 @@
 import type { AccessAction, AccessLogPage } from '@field-reporting/domain/admin/access-log';
 import type { Role } from '@field-reporting/domain/permissions';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { OrganisationWrite } from './transactions';
 
@@ -13,14 +14,18 @@ interface AccessChange {
   email?: string | null;
 }
 
-export async function logAccessChange(
+export async function logAccessChanges(
   { transaction, orgId, actorId }: OrganisationWrite,
-  change: AccessChange,
+  changes: AccessChange[],
 ): Promise<void> {
-  await transaction
-    .insertInto('accessLog')
-    .values({ orgId, actorId, ...change })
-    .execute();
+  await sql`
+    insert into access_log (org_id, actor_id, user_id, action, project_id, role, email)
+    select ${orgId}, ${actorId}, * from json_to_recordset(${JSON.stringify(changes)})
+      as changes ("userId" uuid, action text, "projectId" uuid, role text, email text)`.execute(transaction);
+}
+
+export function logAccessChange(write: OrganisationWrite, change: AccessChange): Promise<void> {
+  return logAccessChanges(write, [change]);
 }
 
 /** Returns the newest entries whose id is below `beforeId`. */

@@ -48,7 +48,7 @@ export async function updateActivity(write: ProjectWrite, activityId: string, in
   await requireMembers(write, input.userIds, previous.userIds);
   await transaction
     .updateTable('plannedActivities')
-    .set({ ...input, formerUserIds: buildFormerIds('user_ids', input.userIds), changeSequence })
+    .set({ ...input, formerUserIds: buildFormerIds('plannedActivities', input.userIds), changeSequence })
     .where('id', '=', activityId)
     .execute();
 }

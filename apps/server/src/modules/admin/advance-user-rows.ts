@@ -1,13 +1,15 @@
+import { sql } from 'kysely';
 import { advanceChangeSequence } from '../../database/change-sequence';
 import type { Database } from '../../database/database';
 import type { ProjectWrite } from './transactions';
 
-/** Makes phones fetch the user's entry in the member list of every project that the user is or was in. */
-export async function advanceMemberships(transaction: Database, userId: string): Promise<ProjectWrite[]> {
+/** Makes phones fetch the users' entries in the member list of every project that they are or were in. */
+export async function advanceMemberships(transaction: Database, ...userIds: string[]): Promise<ProjectWrite[]> {
   const memberships = await transaction
     .selectFrom('projectMemberships')
     .select('projectId')
-    .where('userId', '=', userId)
+    .distinct()
+    .where('userId', '=', sql<string>`any(${userIds})`)
     .execute();
   const writes: ProjectWrite[] = [];
   for (const { projectId } of memberships) {
@@ -16,30 +18,33 @@ export async function advanceMemberships(transaction: Database, userId: string):
       .updateTable('projectMemberships')
       .set({ changeSequence })
       .where('projectId', '=', projectId)
-      .where('userId', '=', userId)
+      .where('userId', '=', sql<string>`any(${userIds})`)
       .execute();
     writes.push({ transaction, projectId, changeSequence });
   }
   return writes;
 }
 
-async function advanceReports({ transaction, projectId, changeSequence }: ProjectWrite, userId: string): Promise<void> {
+async function advanceReports(
+  { transaction, projectId, changeSequence }: ProjectWrite,
+  userIds: string[],
+): Promise<void> {
   const reportIdsWithOwnedAction = transaction
     .selectFrom('correctiveActions')
     .select('reportId')
     .where('projectId', '=', projectId)
-    .where('ownerId', '=', userId);
+    .where('ownerId', '=', sql<string>`any(${userIds})`);
   await transaction
     .updateTable('reports')
     .set({ changeSequence })
     .where('projectId', '=', projectId)
-    .where((eb) => eb('authorId', '=', userId).or('id', 'in', reportIdsWithOwnedAction))
+    .where((eb) => eb('authorId', '=', sql<string>`any(${userIds})`).or('id', 'in', reportIdsWithOwnedAction))
     .execute();
 }
 
 async function advanceInspections(
   { transaction, projectId, changeSequence }: ProjectWrite,
-  userId: string,
+  userIds: string[],
 ): Promise<void> {
   const inspectedIds = transaction
     .selectFrom('reports')
@@ -47,28 +52,28 @@ async function advanceInspections(
     .innerJoin('inspectionPoints', 'inspectionPoints.id', 'inspectionResults.inspectionPointId')
     .select('inspectionPoints.inspectionId')
     .where('reports.projectId', '=', projectId)
-    .where('reports.authorId', '=', userId);
+    .where('reports.authorId', '=', sql<string>`any(${userIds})`);
   await transaction.updateTable('inspections').set({ changeSequence }).where('id', 'in', inspectedIds).execute();
 }
 
-async function renameActionOwner(
+async function renameActionOwners(
   { transaction, projectId, changeSequence }: ProjectWrite,
-  userId: string,
+  userIds: string[],
 ): Promise<void> {
-  const ownerName = transaction.selectFrom('users').select('displayName').where('id', '=', userId);
+  const ownerName = sql<string>`(select display_name from users where users.id = owner_id)`;
   await transaction
     .updateTable('correctiveActions')
     .set({ ownerName, changeSequence })
     .where('projectId', '=', projectId)
-    .where('ownerId', '=', userId)
+    .where('ownerId', '=', sql<string>`any(${userIds})`)
     .execute();
 }
 
-/** Makes phones fetch every synced row that embeds the user's name. */
-export async function advanceRowsNamingUser(transaction: Database, userId: string): Promise<void> {
-  for (const write of await advanceMemberships(transaction, userId)) {
-    await advanceReports(write, userId);
-    await advanceInspections(write, userId);
-    await renameActionOwner(write, userId);
+/** Makes phones fetch every synced row that embeds the name of one of the users. */
+export async function advanceRowsNamingUser(transaction: Database, ...userIds: string[]): Promise<void> {
+  for (const write of await advanceMemberships(transaction, ...userIds)) {
+    await advanceReports(write, userIds);
+    await advanceInspections(write, userIds);
+    await renameActionOwners(write, userIds);
   }
 }

@@ -1,10 +1,13 @@
 import { type RawBuilder, sql } from 'kysely';
 
-/** The value of `former_<column>` in an update that sets `column` to `nextIds`: everyone who was ever taken off. */
+const COLUMN_BY_TABLE = { inspections: 'assignee_ids', manifests: 'person_ids', plannedActivities: 'user_ids' };
+
+/** The value of `former_<column>` in an update that sets the table's people to `nextIds`: everyone who was ever taken off. */
 export function buildFormerIds(
-  column: 'assignee_ids' | 'person_ids' | 'user_ids',
-  nextIds: string[],
+  table: keyof typeof COLUMN_BY_TABLE,
+  nextIds: string[] | RawBuilder<string[]>,
 ): RawBuilder<string[]> {
-  return sql`array(
-    select unnest(${sql.ref(column)} || ${sql.ref(`former_${column}`)}) except select unnest(${nextIds}::uuid[]))`;
+  const currentIds = sql.ref(`${table}.${COLUMN_BY_TABLE[table]}`);
+  const formerIds = sql.ref(`${table}.former_${COLUMN_BY_TABLE[table]}`);
+  return sql`array(select unnest(${currentIds} || ${formerIds}) except select unnest(${nextIds}::uuid[]))`;
 }

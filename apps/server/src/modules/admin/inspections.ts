@@ -124,7 +124,7 @@ export async function updateInspection(
   await requireMembers(write, input.assigneeIds, previous.assigneeIds);
   await transaction
     .updateTable('inspections')
-    .set({ ...input, formerAssigneeIds: buildFormerIds('assignee_ids', input.assigneeIds), changeSequence })
+    .set({ ...input, formerAssigneeIds: buildFormerIds('inspections', input.assigneeIds), changeSequence })
     .where('id', '=', inspectionId)
     .execute();
   await replacePoints(write, inspectionId, points);
@@ -136,7 +136,7 @@ export async function rescheduleInspections(
 ): Promise<void> {
   const { transaction, projectId, changeSequence } = write;
   if (assigneeIds) await requireMembers(write, assigneeIds);
-  const formerAssigneeIds = assigneeIds && buildFormerIds('assignee_ids', assigneeIds);
+  const formerAssigneeIds = assigneeIds && buildFormerIds('inspections', assigneeIds);
   const rows = await transaction
     .updateTable('inspections')
     .set({ date, assigneeIds, formerAssigneeIds, changeSequence })

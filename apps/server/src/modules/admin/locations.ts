@@ -1,4 +1,5 @@
 import type { AdminLocation, LocationInput } from '@field-reporting/domain/admin/projects';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import { NOT_FOUND } from '../../http/errors';
@@ -27,11 +28,23 @@ export async function createLocation(
   return id;
 }
 
-export async function updateLocation(
+/** Makes phones fetch every synced row that embeds the name of one of the locations. */
+export async function advanceRowsNamingLocations(
   { transaction, projectId, changeSequence }: ProjectWrite,
-  locationId: string,
-  input: LocationInput,
+  locationIds: string[],
 ): Promise<void> {
+  for (const table of ['inspections', 'plannedActivities'] as const) {
+    await transaction
+      .updateTable(table)
+      .set({ changeSequence })
+      .where('projectId', '=', projectId)
+      .where('locationId', '=', sql<string>`any(${locationIds})`)
+      .execute();
+  }
+}
+
+export async function updateLocation(write: ProjectWrite, locationId: string, input: LocationInput): Promise<void> {
+  const { transaction, projectId, changeSequence } = write;
   const previous = await transaction
     .selectFrom('locations')
     .select('name')
@@ -44,15 +57,5 @@ export async function updateLocation(
     .where('id', '=', locationId)
     .execute()
     .catch(handleDuplicate(NAME_TAKEN, `name "${input.name}" belongs to another location`));
-  if (input.name === previous.name) return;
-
-  // These rows embed the location's name when they are synced.
-  for (const table of ['inspections', 'plannedActivities'] as const) {
-    await transaction
-      .updateTable(table)
-      .set({ changeSequence })
-      .where('projectId', '=', projectId)
-      .where('locationId', '=', locationId)
-      .execute();
-  }
+  if (input.name !== previous.name) await advanceRowsNamingLocations(write, [locationId]);
 }

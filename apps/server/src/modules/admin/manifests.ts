@@ -47,7 +47,7 @@ export async function updateManifest(write: ProjectWrite, manifestId: string, in
   await requireMembers(write, input.personIds, previous.personIds);
   await transaction
     .updateTable('manifests')
-    .set({ ...input, formerPersonIds: buildFormerIds('person_ids', input.personIds), changeSequence })
+    .set({ ...input, formerPersonIds: buildFormerIds('manifests', input.personIds), changeSequence })
     .where('id', '=', manifestId)
     .execute();
 }

@@ -83,13 +83,13 @@ export async function applyImport(
   const table = await readFileTable(request);
 
   return editOrganisation(database, { orgId, userId: actorId }, async (write) => {
-    const { records } = await IMPORTER_BY_KIND[request.kind].planImport(write.transaction, table, request);
-    const recordsToSave = records.filter((record) => getOutcome(record) !== 'unchanged');
+    const plan = await IMPORTER_BY_KIND[request.kind].planImport(write.transaction, table, request);
+    const recordsToSave = plan.records.filter((record) => getOutcome(record) !== 'unchanged');
     // Advancing the counter makes every phone sync, so a repeat leaves it alone.
     if (recordsToSave.length > 0) {
       const changeSequence = await advanceChangeSequence(write.transaction, projectId);
-      for (const record of recordsToSave) await record.save({ ...write, projectId, changeSequence });
+      await plan.saveRecords({ ...write, projectId, changeSequence }, recordsToSave);
     }
-    return countOutcomes(records);
+    return countOutcomes(plan.records);
   });
 }

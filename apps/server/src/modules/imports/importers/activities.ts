@@ -2,7 +2,7 @@ import type { AdminLocation } from '@field-reporting/domain/admin/projects';
 import { type ActivityInput, ActivityInputSchema } from '@field-reporting/domain/admin/schedule';
 import { normalizeText } from '@field-reporting/domain/text';
 import { formatDate } from '@field-reporting/domain/time';
-import { createActivity, listActivities, updateActivity } from '../../admin/activities';
+import { listActivities } from '../../admin/activities';
 import { listLocations } from '../../admin/locations';
 import { findDateOrder, parseDate } from '../cells/dates';
 import { parseName, requireCell } from '../cells/text';
@@ -14,6 +14,7 @@ import { RECORD_MESSAGES } from '../messages';
 import type { Importer } from './importer';
 import { collectUserIds, loadPeopleDirectory, PEOPLE_COLUMNS } from './people';
 import { assertNoConflict, getDateRange, groupByKey, groupRows, validateRecord } from './records';
+import { saveActivities } from './save-records';
 
 const COLUMNS = {
   date: {
@@ -98,13 +99,9 @@ export const activitiesImporter: Importer<keyof typeof COLUMNS, ActivityInput> =
         const activity = { ...firstValues, userIds: collectUserIds(activityRows) };
         const values = validateRecord(ActivityInputSchema, { rowNumber, values: activity }, headers);
         const stored = storedByKey.get(getActivityKey(values));
-        return {
-          rowNumber,
-          values,
-          storedValues: stored?.values,
-          save: (write) => (stored ? updateActivity(write, stored.id, values) : createActivity(write, values)),
-        };
+        return { rowNumber, values, storedValues: stored?.values, storedId: stored?.id };
       }),
+      saveRecords: saveActivities,
       formatValues: ({ date, locationId, userIds, ...otherValues }) => ({
         ...otherValues,
         date: formatDate(date, locale),

@@ -1,7 +1,6 @@
 import path from 'node:path';
 import { type ChecklistInput, ChecklistInputSchema, PointLabelSchema } from '@field-reporting/domain/admin/inspections';
-import { setArchived } from '../../admin/archive-records';
-import { createChecklist, listChecklists, updateChecklist } from '../../admin/checklists';
+import { listChecklists } from '../../admin/checklists';
 import { parseName, parseText, requireCell } from '../cells/text';
 import type { Column } from '../files/columns';
 import { cleanCellText } from '../files/sheet';
@@ -10,6 +9,7 @@ import { createImportError, mapCollectingIssues } from '../import-error';
 import { CELL_MESSAGES, FILE_MESSAGES } from '../messages';
 import type { Importer } from './importer';
 import { groupRows, validateRecord } from './records';
+import { saveChecklists } from './save-records';
 
 const COLUMNS = {
   name: {
@@ -86,13 +86,10 @@ export const checklistImporter: Importer<keyof typeof COLUMNS, ChecklistInput> =
           rowNumber,
           values,
           storedValues: stored?.isArchived ? undefined : stored?.values,
-          async save(write) {
-            if (!stored) return createChecklist(write, values);
-            if (stored.isArchived) await setArchived(write, 'checklists', { ids: [stored.id], isArchived: false });
-            return updateChecklist(write, stored.id, values);
-          },
+          storedId: stored?.id,
         };
       }),
+      saveRecords: saveChecklists,
       formatValues: ({ name, pointLabels }) => ({
         name,
         label: pointLabels.map((label, index) => `${index + 1}. ${label}`).join('\n'),

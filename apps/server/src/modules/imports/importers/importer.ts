@@ -21,13 +21,15 @@ export interface PlannedRecord<Values> {
   values: Values;
   /** Undefined if the project does not have the record. */
   storedValues: Values | undefined;
-  save(write: OrganisationWrite & ProjectWrite): Promise<unknown>;
+  /** The row to update. It can exist without `storedValues`: an archived record, or a new member's account. */
+  storedId?: string;
 }
 
 export interface ImportPlan<Key extends string = string, Values = unknown> {
   records: PlannedRecord<Values>[];
   /** Returns the text that the preview shows. */
   formatValues(values: Values): Cells<Key>;
+  saveRecords(write: OrganisationWrite & ProjectWrite, records: PlannedRecord<Values>[]): Promise<void>;
 }
 
 /** Records of the project for a template's example to name, so that the template imports as it is. */

@@ -2,8 +2,7 @@ import { type LocationInput, LocationInputSchema } from '@field-reporting/domain
 import { LABELS } from '@field-reporting/domain/labels';
 import type { Locale } from '@field-reporting/domain/locale';
 import type { LocationKind } from '@field-reporting/domain/projects';
-import { setArchived } from '../../admin/archive-records';
-import { createLocation, listLocations, updateLocation } from '../../admin/locations';
+import { listLocations } from '../../admin/locations';
 import { assertUnambiguousNumbers, createCoordinateParser, formatNumber } from '../cells/numbers';
 import { allowEmptyCell, createChoiceParser, parseName, requireCell } from '../cells/text';
 import type { Column } from '../files/columns';
@@ -11,6 +10,7 @@ import { type Cells, parseRows } from '../files/table';
 import { mapCollectingIssues } from '../import-error';
 import type { Importer } from './importer';
 import { assertNoDuplicates, groupRows, validateRecord } from './records';
+import { saveLocations } from './save-records';
 
 const COLUMNS = {
   name: {
@@ -93,13 +93,10 @@ export const locationsImporter: Importer<ColumnKey, LocationInput> = {
           rowNumber: row.rowNumber,
           values,
           storedValues: stored?.isArchived ? undefined : stored?.values,
-          async save(write) {
-            if (!stored) return createLocation(write, values);
-            if (stored.isArchived) await setArchived(write, 'locations', { ids: [stored.id], isArchived: false });
-            return updateLocation(write, stored.id, values);
-          },
+          storedId: stored?.id,
         };
       }),
+      saveRecords: saveLocations,
       formatValues: (location) => formatLocation(location, locale),
     };
   },

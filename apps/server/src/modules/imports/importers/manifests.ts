@@ -1,7 +1,7 @@
 import { type ManifestInput, ManifestInputSchema } from '@field-reporting/domain/admin/schedule';
 import { normalizeText } from '@field-reporting/domain/text';
 import { formatTimestamp, getProjectDate } from '@field-reporting/domain/time';
-import { createManifest, listManifests, updateManifest } from '../../admin/manifests';
+import { listManifests } from '../../admin/manifests';
 import { findDateOrder, parseDate } from '../cells/dates';
 import { allowEmptyCell, parseName, requireCell } from '../cells/text';
 import { assertLocalTimeHeaders, convertToTimestamp, parseLocalTime } from '../cells/times';
@@ -11,6 +11,7 @@ import { mapCollectingIssues, parseAtPosition } from '../import-error';
 import type { Importer } from './importer';
 import { collectUserIds, loadPeopleDirectory, PEOPLE_COLUMNS } from './people';
 import { assertNoConflict, getDateRange, groupRows, validateRecord } from './records';
+import { saveManifests } from './save-records';
 
 const COLUMNS = {
   vesselName: {
@@ -73,7 +74,8 @@ export const manifestsImporter: Importer<keyof typeof COLUMNS, ManifestInput> = 
       return { rowNumber, values: { ...values, departAt, returnAt } };
     });
 
-    const dateRange = getDateRange(rows.map(({ values }) => getProjectDate(values.departAt, timezone)));
+    const departures = getDateRange(rows.map(({ values }) => values.departAt));
+    const dateRange = { from: getProjectDate(departures.from, timezone), to: getProjectDate(departures.to, timezone) };
     const storedByKey = new Map(
       (await listManifests(database, project.id, dateRange)).map(({ id, projectId, ...values }) => [
         getVoyageKey(values),
@@ -88,13 +90,9 @@ export const manifestsImporter: Importer<keyof typeof COLUMNS, ManifestInput> = 
         const manifest = { ...voyage, personIds: collectUserIds(voyageRows) };
         const values = validateRecord(ManifestInputSchema, { rowNumber, values: manifest }, headers);
         const stored = storedByKey.get(getVoyageKey(values));
-        return {
-          rowNumber,
-          values,
-          storedValues: stored?.values,
-          save: (write) => (stored ? updateManifest(write, stored.id, values) : createManifest(write, values)),
-        };
+        return { rowNumber, values, storedValues: stored?.values, storedId: stored?.id };
       }),
+      saveRecords: saveManifests,
       formatValues: ({ vesselName, departAt, returnAt, personIds }) => ({
         vesselName,
         departAt: formatTimestamp(departAt, timezone, locale),

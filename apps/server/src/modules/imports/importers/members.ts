@@ -5,22 +5,16 @@ import type { Role } from '@field-reporting/domain/permissions';
 import { normalizeText } from '@field-reporting/domain/text';
 import { EmailSchema } from '@field-reporting/domain/validation/primitives';
 import type { Database } from '../../../database/database';
-import { createAccount, listAccounts, updateAccount } from '../../admin/accounts';
-import { setMembership } from '../../admin/memberships';
+import { listAccounts } from '../../admin/accounts';
 import { allowEmptyCell, createChoiceParser, parseName, parseText, requireCell } from '../cells/text';
 import type { Column } from '../files/columns';
 import { type Cells, type ParsedRow, parseRows } from '../files/table';
 import { createImportError, mapCollectingIssues, parseAtPosition } from '../import-error';
 import { RECORD_MESSAGES } from '../messages';
-import type { ImportContext, Importer, PlannedRecord } from './importer';
+import type { Importer, PlannedRecord } from './importer';
 import { EMAIL_COLUMN, findRole, joinName, NAME_ALIASES, SURNAME_COLUMN } from './people';
 import { assertNoDuplicates, groupByKey, groupRows } from './records';
-
-interface MemberValues {
-  displayName: string;
-  email: string | null;
-  role: Role;
-}
+import { type MemberValues, saveMembers } from './save-members';
 
 const COLUMNS = {
   displayName: {
@@ -79,35 +73,23 @@ function selectAccountByName(sameNameAccounts: Account[], projectId: string): Ac
 
 function planMember(
   { rowNumber, values: { account, ...values } }: ParsedRow<MemberValues & { account: Account | undefined }>,
-  { project, locale }: ImportContext,
+  projectId: string,
 ): PlannedRecord<MemberValues> {
   const { displayName, role } = values;
   const email = values.email ?? account?.email ?? null;
-  const storedRole = account && findRole(account, project.id);
+  const storedRole = account && findRole(account, projectId);
   return {
     rowNumber,
     values: { displayName, email, role },
     storedValues: storedRole && { displayName: account.displayName, email, role: storedRole },
-    async save(write) {
-      if (account && account.displayName !== displayName) {
-        await updateAccount(write, account.id, {
-          displayName,
-          email,
-          locale: account.locale,
-          isAdmin: account.isAdmin,
-        });
-      }
-      const userId = account?.id ?? (await createAccount(write, { displayName, email, locale, isAdmin: false }));
-      await setMembership(write, { projectId: project.id, userId, role });
-    },
+    storedId: account?.id,
   };
 }
 
 export const membersImporter: Importer<ColumnKey, MemberValues> = {
   columns: COLUMNS,
 
-  async planImport(database, table, context) {
-    const { project, locale } = context;
+  async planImport(database, table, { project, locale }) {
     const { headers } = table;
     const rows = parseRows(table, {
       displayName: (text: string | undefined, { surname }: Cells<ColumnKey>) => parseName(joinName(text, surname)),
@@ -142,7 +124,8 @@ export const membersImporter: Importer<ColumnKey, MemberValues> = {
     );
 
     return {
-      records: matchedRows.map((row) => planMember(row, context)),
+      records: matchedRows.map((row) => planMember(row, project.id)),
+      saveRecords: (write, records) => saveMembers(write, records, locale),
       formatValues: (member) => formatMember(member, locale),
     };
   },

@@ -4,7 +4,7 @@ import type { Locale } from '@field-reporting/domain/locale';
 import { formatDate } from '@field-reporting/domain/time';
 import { translateConditions } from '@field-reporting/domain/weather/conditions';
 import type { WeatherDay } from '@field-reporting/domain/weather/weather';
-import { listWeatherRecords, saveWeatherRecord } from '../../admin/weather-records';
+import { listWeatherRecords } from '../../admin/weather-records';
 import { findDateOrder, parseDate } from '../cells/dates';
 import { assertUnambiguousNumbers, formatNumber, parseNumber } from '../cells/numbers';
 import { allowEmptyCell, requireCell } from '../cells/text';
@@ -18,6 +18,7 @@ import { isJson, readJsonRows } from '../weather/read-json';
 import { createUnitConverter, HEIGHT, type Quantity, SPEED, TEMPERATURE } from '../weather/units';
 import type { Importer } from './importer';
 import { assertNoDuplicates, getDateRange, groupRows, validateRecord } from './records';
+import { saveWeatherDays } from './save-records';
 
 const EXAMPLE_VALUES = {
   tempMinC: 9,
@@ -106,8 +107,9 @@ export const weatherImporter: Importer<WeatherColumnKey, WeatherDay> = {
         // Wind and waves come in separate files, so a value that the file lacks keeps the stored one.
         const mergedDay = { ...storedValues, ...omitNullValues(day) };
         const values = validateRecord(WeatherRecordSchema, { rowNumber, values: mergedDay }, table.headers);
-        return { rowNumber, values, storedValues, save: (write) => saveWeatherRecord(write, values) };
+        return { rowNumber, values, storedValues };
       }),
+      saveRecords: saveWeatherDays,
       formatValues: (day) => ({ date: formatDate(day.date, locale), ...formatWeather(day, locale) }),
     };
   },
