@@ -30,9 +30,11 @@ export type Database = Kysely<Tables>;
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, TIME, TIMESTAMPTZ, INT8, NUMERIC } = pg.types.builtins;
   const types = new pg.TypeOverrides();
+  // `new Date` cannot read the offset with seconds that PostgreSQL gives a year mistyped as 1027.
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
   types.setTypeParser(DATE, (text) => text);
   types.setTypeParser(TIME, (text) => text.slice(0, 'HH:mm'.length));
-  types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
   types.setTypeParser(INT8, Number);
   types.setTypeParser(NUMERIC, Number);
   return types;

@@ -150,3 +150,10 @@ test('accepts an NCR on an archived point', async () => {
 
   expect((await putReport(supervisor, buildNcr(point))).statusCode).toBe(200);
 });
+
+test('stores a shift across a clock change of 75 seconds', async () => {
+  const { technician } = await createStaffedProject({ timezone: 'Europe/London' });
+  const workLog = buildWorkLog(technician, { date: '1847-11-30', startTime: '22:00', endsNextDay: true });
+
+  expect((await putReport(technician, workLog)).statusCode).toBe(200);
+});

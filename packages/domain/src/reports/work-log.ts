@@ -40,7 +40,7 @@ export function getShiftInterval(shift: Shift, timezone: string): { startMs: num
 /** Elapsed time minus the break, so a shift across a clock change counts its real length. */
 export function calculateWorkedMinutes(shift: Shift & { breakMinutes: number }, timezone: string): number {
   const { startMs, endMs } = getShiftInterval(shift, timezone);
-  return (endMs - startMs) / 60_000 - shift.breakMinutes;
+  return Math.round((endMs - startMs) / 60_000) - shift.breakMinutes;
 }
 
 export function crossesMidnight({ startTime, endTime }: Pick<Shift, 'startTime' | 'endTime'>): boolean {
