@@ -9,8 +9,9 @@ import { MAX_UNCLAIMED_BYTES, MAX_UNCLAIMED_FILE_COUNT } from '../../src/modules
 import { removeAbandonedUploadsJob } from '../../src/modules/attachments/remove-abandoned-uploads';
 import { createMember, createProject } from '../support/accounts';
 import { advanceClock } from '../support/clock';
+import { buildEntry, putEntry } from '../support/follow-up';
 import { runPendingJobs } from '../support/jobs';
-import { buildEvent, putReport } from '../support/reports';
+import { buildEvent, buildWorkLog, createReport, putReport } from '../support/reports';
 import { database, dependencies } from '../support/test-server';
 import { buildPhotoBytes, buildUploadRequest, postUpload, putBytes, uploadAttachment } from '../support/uploads';
 
@@ -29,7 +30,8 @@ async function prepareEvent() {
     event,
     attachment,
     file: path.join(dependencies.mediaDirectory, key),
-    sendPhoto: async (sizeBytes) => putBytes((await postUpload(member, request)).json().url, bytes.subarray(0, sizeBytes)),
+    sendPhoto: async (sizeBytes) =>
+      putBytes((await postUpload(member, request)).json().url, bytes.subarray(0, sizeBytes)),
     sendReport: (values) => putReport(member, { ...event, attachments: [attachment], ...values }),
   };
 }
@@ -68,7 +70,10 @@ describe('a report', () => {
   });
 
   test.each([
-    ["another member's upload", async ({ member, event }) => uploadAttachment(await createMember(member.project, 'qhsse'), event.id)],
+    [
+      "another member's upload",
+      async ({ member, event }) => uploadAttachment(await createMember(member.project, 'qhsse'), event.id),
+    ],
     ["another report's upload", ({ member }) => uploadAttachment(member, randomUUID())],
     ['a key outside its upload', ({ attachment }) => ({ ...attachment, key: '../other-file' })],
   ])('cannot name %s', async (_description, createAttachment) => {
@@ -79,6 +84,17 @@ describe('a report', () => {
 
     expect(response.json().error.code).toBe('attachment_missing');
   });
+});
+
+test("a comment with an event's id cannot move the event's photo to another report", async () => {
+  const { member, event, attachment, sendPhoto, sendReport } = await prepareEvent();
+  await sendPhoto();
+  await sendReport();
+  const comment = buildEntry(await createReport(member, buildWorkLog(member)), { type: 'comment', text: 'Photo' });
+
+  const response = await putEntry(member, { ...comment, id: event.id, attachments: [attachment] });
+
+  expect(response.json().error.code).toBe('attachment_missing');
 });
 
 describe('the clean-up', () => {

@@ -29,6 +29,7 @@ export async function claimAttachments(
     .where('projectId', '=', member.projectId)
     .where('reportId', '=', reportId)
     .where('uploaderId', '=', member.userId)
+    .where((eb) => eb('ownerReportId', 'is', null).or('ownerReportId', '=', ownerReportId))
     .returningAll()
     .execute();
   const uploadById = new Map(uploads.map((upload) => [upload.id, upload]));
