@@ -115,3 +115,11 @@ test.each(['assigneeIds', 'formerAssigneeIds'])('accepts an inspection from a te
 
   expect((await putReport(technician, buildInspectionReport(inspection))).statusCode).toBe(200);
 });
+
+test('checks the role before the content', async () => {
+  const technician = await createMember(await createProject(), 'technician');
+
+  const response = await putReport(technician, buildDailyReport(technician.project, { headcount: -1 }));
+
+  expect(response.statusCode).toBe(403);
+});

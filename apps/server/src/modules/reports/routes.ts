@@ -1,6 +1,9 @@
+import { canSubmitReport } from '@field-reporting/domain/permissions';
 import { ReportDetailSchema } from '@field-reporting/domain/reports/report';
 import { TypedContentSchema } from '@field-reporting/domain/reports/report-content';
 import { createSubmissionSchema, ReceiptSchema } from '@field-reporting/domain/reports/submission';
+import { ApiError } from '../../http/api-error';
+import { FORBIDDEN } from '../../http/errors';
 import { ReportParamsSchema } from '../../http/params';
 import type { App } from '../../http/validation';
 import type { Dependencies } from '../dependencies';
@@ -18,6 +21,10 @@ export function registerReportRoutes(app: App, dependencies: Dependencies): void
       `/projects/:projectId/reports/${type}/:reportId`,
       {
         bodyLimit: type === 'inspection' ? MAX_INSPECTION_BODY_BYTES : undefined,
+        preValidation({ member: { role } }, _reply, done) {
+          if (!canSubmitReport(role, type)) throw new ApiError(FORBIDDEN, `Role ${role} cannot submit type ${type}`);
+          done();
+        },
         schema: {
           summary: `Submit a report of type ${type}`,
           params: ReportParamsSchema,

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { canSubmitReport } from '@field-reporting/domain/permissions';
 import type { InspectionReport } from '@field-reporting/domain/reports/inspection-report';
 import type { Labels } from '@field-reporting/domain/reports/references';
 import { createContentRules, type ReportType, type TypedContent } from '@field-reporting/domain/reports/report-content';
@@ -8,7 +7,6 @@ import type { Submission, SubmittedAttachment } from '@field-reporting/domain/re
 import * as v from 'valibot';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
-import { FORBIDDEN } from '../../http/errors';
 import { parseInput } from '../../http/validation';
 import type { Member } from '../auth/caller';
 import { ATTACHMENTS_MISMATCH } from './errors';
@@ -44,10 +42,6 @@ export async function validateSubmission(
   submission: ReportSubmission,
 ): Promise<ValidReport> {
   const { id, type, revision, submittedAt, replacesReportId } = submission;
-  if (!canSubmitReport(member.role, type)) {
-    throw new ApiError(FORBIDDEN, `Role ${member.role} cannot submit type ${type}`);
-  }
-
   const context = { timezone: member.timezone, submittedAt };
   const { content } = parseInput(v.object({ content: createContentRules(type, context) }), submission);
   const report = { type, content } as TypedContent;
