@@ -12,7 +12,7 @@ import {
   reviseReport,
 } from '../support/reports';
 import { syncList } from '../support/sync-lists';
-import { database } from '../support/test-server';
+import { app, database } from '../support/test-server';
 
 test('lists a submitted event for its author', async () => {
   const { project, technician } = await createStaffedProject();
@@ -43,6 +43,20 @@ test('gives 20 parallel PUTs of one report the same receipt', async () => {
   const { receivedAt } = await readReport(technician, event);
   const receipt = { id: event.id, revision: 1, reportNumber: 'EVT-0001', receivedAt };
   expect(responses.map((response) => response.json())).toEqual(Array(20).fill(receipt));
+});
+
+test('repeats the receipt of an event whose longitude was rounded to -0.0', async () => {
+  const { project, technician } = await createStaffedProject();
+  const event = buildEvent(project, { gps: { lat: 53.6, lon: 0 } });
+  const request = {
+    method: 'PUT',
+    url: `/projects/${project.id}/reports/qhsse_event/${event.id}`,
+    headers: { authorization: `Bearer ${technician.accessToken}`, 'content-type': 'application/json' },
+    payload: JSON.stringify(event).replace('"lon":0', '"lon":-0.0'),
+  };
+  const receipt = (await app.inject(request)).json();
+
+  expect((await app.inject(request)).json()).toEqual({ ...receipt, reportNumber: 'EVT-0001' });
 });
 
 test('makes no phone sync after a repeated PUT', async () => {

@@ -66,6 +66,8 @@ export function createDecimalSchema(min: number, max: number): v.GenericSchema<n
     v.number(createMessage('decimalNumber')),
     v.minValue(min, createMessage('tooSmall', min)),
     v.maxValue(max, createMessage('tooLarge', max)),
+    // -0 is stored as 0, and a repeated request must equal what was stored.
+    v.transform((value) => (Object.is(value, -0) ? 0 : value)),
   );
 }
 
