@@ -10,7 +10,7 @@ import type { ValidationError } from './validation';
 const MAX_FULLY_DESCRIBED_BYTES = 32 * 1024;
 const MAX_ISSUE_COUNT = 50;
 const MAX_USER_MESSAGE_FIELD_COUNT = 3;
-/** valibot's own messages quote the value that they refuse. */
+/** The technical message quotes the values that were refused. */
 const MAX_MESSAGE_LENGTH = 2000;
 
 const FALLBACK_MESSAGES = { en: 'This value is missing or not valid', es: 'Este valor falta o no es válido' };
@@ -30,17 +30,22 @@ function getFieldLabel(dotPath: string, locale: Locale): string {
   return labels.findLast(Boolean) ?? dotPath;
 }
 
+/** A form's text, such as "Choose one", does not tell an integrator what was wrong. A check has no expected value. */
+function describeIssue(issue: v.GenericIssue): string {
+  const text = `${v.getDotPath(issue) ?? 'input'}: ${issue.message}`;
+  if (issue.type === 'check' || issue.type === 'partial_check') return text;
+  return `${text} (expected ${issue.expected ?? issue.type}, received ${issue.received})`;
+}
+
 export function describeInvalidInput({ schema, input }: ValidationError, locale: Locale, bodyBytes: number): ApiError {
   const abortEarly = bodyBytes > MAX_FULLY_DESCRIBED_BYTES;
-  function listFieldErrors(config: v.Config<v.GenericIssue>): [string, string][] {
-    const { issues = [] } = v.safeParse(schema, input, { ...config, abortEarly, abortPipeEarly: true });
-    return Object.entries(collectFieldErrors(issues.slice(0, MAX_ISSUE_COUNT)));
+  function listIssues(lang: Locale): v.GenericIssue[] {
+    const config = { lang, message: FALLBACK_MESSAGES[lang], abortEarly, abortPipeEarly: true };
+    return v.safeParse(schema, input, config).issues?.slice(0, MAX_ISSUE_COUNT) ?? [];
   }
 
-  const message = listFieldErrors({ lang: 'en' })
-    .map(([dotPath, text]) => `${dotPath || 'input'}: ${text}`)
-    .join('; ');
-  const fieldErrors = listFieldErrors({ lang: locale, message: FALLBACK_MESSAGES[locale] });
+  const message = listIssues('en').map(describeIssue).join('; ');
+  const fieldErrors = Object.entries(collectFieldErrors(listIssues(locale)));
   const userMessage = fieldErrors
     .slice(0, MAX_USER_MESSAGE_FIELD_COUNT)
     .map(([dotPath, text]) => (dotPath ? `${getFieldLabel(dotPath, locale)}: ${text}.` : VALIDATION_FAILED[locale]))

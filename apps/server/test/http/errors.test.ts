@@ -19,14 +19,15 @@ describe('invalid content', () => {
   test.each([
     ['en-GB', 'Description: Write at least 10 characters.'],
     ['es-ES,en;q=0.8', 'Descripción: Escribe al menos 10 caracteres.'],
+    ['gl-ES,gl;q=0.9,es;q=0.8,en;q=0.7', 'Descripción: Escribe al menos 10 caracteres.'],
   ])('names the field to a user of %s', async (language, expected) => {
     expect((await getEventError({ description: 'Short' }, language)).userMessage).toBe(expected);
   });
 
   test('is described to integrators in English', async () => {
-    const { message } = await getEventError({ description: 'Short' }, 'es');
+    const { message } = await getEventError({ locationId: 'T1' }, 'es');
 
-    expect(message).toBe('content.description: Write at least 10 characters');
+    expect(message).toBe('content.locationId: Choose one (expected uuid, received "T1")');
   });
 
   test("describes a missing field in the user's language", async () => {
