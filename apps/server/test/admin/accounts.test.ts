@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { insertMembership } from '../../dev/factories/accounts';
+import { raiseAlert } from '../../src/modules/alerts/raise-alert';
 import { createMember, createProject, createSignedInUser, sendRequest } from '../support/accounts';
 import { completeInspection, createSite, createSiteWithInspection, putAccount } from '../support/admin';
 import { assignAction } from '../support/follow-up';
@@ -179,4 +180,17 @@ describe('the last admin', () => {
 
     expect(responses.map((response) => response.statusCode).sort()).toEqual([...Array(7).fill(204), 409]);
   });
+});
+
+test("a change of e-mail does not wait for that user's serious event to be stored", async () => {
+  const { project, admin, technician } = await createSite();
+  const { id, content } = buildEvent(project, { type: 'accident' });
+  const report = { id, projectId: project.id, authorId: technician.id, replacesReportId: null };
+
+  const response = await database.transaction().execute(async (transaction) => {
+    await raiseAlert(transaction, report, content);
+    return putAccount(admin, technician, { email: `new.${technician.email}` });
+  });
+
+  expect(response.statusCode).toBe(204);
 });

@@ -8,13 +8,16 @@ export const accountsMigration = `
   create table users (
     id uuid primary key default gen_random_uuid(),
     org_id uuid not null references organisations,
-    email text unique check (email = lower(email)),
+    email text check (email = lower(email)),
     display_name text not null,
     locale text not null default 'en',
     is_admin boolean not null default false,
     is_active boolean not null default true
   );
   create index on users (org_id);
+  -- Partial, so that PostgreSQL does not treat email as a key. Changing a key waits for every
+  -- transaction that refers to the row, which deadlocks with one that waits for a project's counter.
+  create unique index on users (email) where email is not null;
 
   create table sessions (
     id uuid primary key default gen_random_uuid(),
