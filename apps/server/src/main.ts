@@ -4,7 +4,7 @@ import { runMigrations } from 'graphile-worker';
 import { buildApp } from './build-app';
 import { type Config, ConfigError, loadConfig } from './config';
 import { connectDatabase } from './database/database';
-import { migrateDatabase } from './database/migrate';
+import { DatabaseUnreachableError, migrateDatabase } from './database/migrate';
 import { buildLoggerOptions } from './http/logging';
 import { buildRunnerOptions, runJobs } from './jobs/runner';
 import { createSmtpMailer } from './mail/smtp-mailer';
@@ -51,6 +51,6 @@ async function runServer(config: Config): Promise<void> {
 try {
   await runServer(loadConfig(process.env));
 } catch (error) {
-  console.error(error instanceof ConfigError ? error.message : error);
+  console.error(error instanceof ConfigError || error instanceof DatabaseUnreachableError ? error.message : error);
   process.exit(1);
 }

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { connectDatabase, type Database } from '../database/database';
 import { migrateDatabase } from '../database/migrate';
 import { CommandError, EXIT_CODES } from './command-error';
@@ -11,14 +10,6 @@ export interface CommandEnvironment {
   printError: (text: string) => void;
 }
 
-async function assertConnection(database: Database): Promise<void> {
-  try {
-    await sql`select 1`.execute(database);
-  } catch (error) {
-    throw new CommandError(`Cannot connect to the database in DATABASE_URL. ${String(error)}`, EXIT_CODES.failure);
-  }
-}
-
 /** Migrates first, so that a command works before the server's first start. */
 export async function runWithDatabase<Result>(
   databaseUrl: string | undefined,
@@ -29,7 +20,6 @@ export async function runWithDatabase<Result>(
   }
   const database = connectDatabase(databaseUrl);
   try {
-    await assertConnection(database);
     await migrateDatabase(database);
     return await runQueries(database);
   } finally {

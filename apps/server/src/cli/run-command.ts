@@ -1,5 +1,6 @@
 import { inspect } from 'node:util';
 import { Command, CommanderError } from 'commander';
+import { DatabaseUnreachableError } from '../database/migrate';
 import { ApiError } from '../http/api-error';
 import { CommandError, EXIT_CODES } from './command-error';
 import { addCommands } from './commands';
@@ -23,7 +24,7 @@ function reportError(error: unknown, { printError }: CommandEnvironment): number
     printError(error.definition.en);
     return EXIT_CODES.refused;
   }
-  printError(inspect(error));
+  printError(error instanceof DatabaseUnreachableError ? error.message : inspect(error));
   return EXIT_CODES.failure;
 }
 

@@ -30,8 +30,19 @@ const MIGRATIONS = {
   '008-follow-up': createMigration(followUpMigration),
 };
 
+export class DatabaseUnreachableError extends Error {}
+
+async function assertConnection(database: Database): Promise<void> {
+  try {
+    await sql`select 1`.execute(database);
+  } catch (error) {
+    throw new DatabaseUnreachableError(`Cannot connect to the database in DATABASE_URL. ${String(error)}`);
+  }
+}
+
 /** Applies pending migrations in one transaction, under a lock that other server processes wait for. */
 export async function migrateDatabase(database: Database): Promise<void> {
+  await assertConnection(database);
   const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw new Error('Database migration failed', { cause: error });

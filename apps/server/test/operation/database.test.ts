@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { buildDatabaseUrl } from '../../dev/local-postgres';
+import { connectDatabase } from '../../src/database/database';
+import { migrateDatabase } from '../../src/database/migrate';
 import { database } from '../support/test-server';
 
 test("reads a timestamp from before standard time in the database's time zone", async () => {
@@ -11,4 +14,11 @@ test("reads a timestamp from before standard time in the database's time zone", 
   });
 
   expect(rows).toEqual([{ timestamp }]);
+});
+
+test('names the setting when the database to migrate does not exist', async () => {
+  const missingDatabase = connectDatabase(buildDatabaseUrl('field_reporting_missing'));
+  onTestFinished(() => missingDatabase.destroy());
+
+  await expect(migrateDatabase(missingDatabase)).rejects.toThrow(/DATABASE_URL.*field_reporting_missing/);
 });
