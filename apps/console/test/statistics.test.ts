@@ -1,5 +1,6 @@
 import { beforeAll, describe, test } from 'vitest';
 import { insertMembership, insertUser } from '../../server/dev/factories/accounts';
+import { expectNoViolations } from './support/axe';
 import { createPage, expect, getButton, openConsole, signIn } from './support/browser';
 import { createSite, database } from './support/server';
 
@@ -32,13 +33,20 @@ describe('with the demo data', () => {
     await signIn(page, (await createAdviser(project)).email);
   });
 
+  test('the page has no axe violations', async () => {
+    await page.goto(statisticsUrl);
+    await page.getByRole('table').waitFor();
+
+    await expectNoViolations(page);
+  });
+
   test('a warning opens the reports behind it', async () => {
     await page.goto(statisticsUrl);
 
     await page.getByRole('link', { name: /^Work logs in no daily report/ }).click();
 
     // The returned work log and today's.
-    await expect(page.getByRole('row', { name: /LOG-\d+/ })).toHaveCount(2);
+    await expect(page.getByRole('link', { name: /LOG-\d+/ })).toHaveCount(2);
   });
 
   test('the PDF is of the selected month', async () => {

@@ -10,7 +10,7 @@ export const MONTH_CHART_PROPS = {
   gridColor: 'var(--app-divider)',
   textColor: 'var(--mantine-color-dimmed)',
   xAxisProps: { interval: 'equidistantPreserveEnd', minTickGap: 2, padding: { left: 6, right: 10 } },
-  yAxisProps: { allowDecimals: false, niceTicks: 'snap125', width: 'auto' },
+  yAxisProps: { allowDecimals: false, width: 'auto' },
   // Keyboard and screen reader users get the table of figures instead.
   accessibilityLayer: false,
 } as const;

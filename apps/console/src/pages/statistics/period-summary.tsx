@@ -62,6 +62,8 @@ function RateChecks({ period: { fromDate, toDate, totals } }: { period: Period }
               component={Link}
               to={buildReportListPath(project.id, { ...FILTER_BY_WARNING[name], fromDate, toDate })}
               underline="always"
+              c="inherit"
+              fw={600}
               inherit
             >
               {t(`statistics.total.${name}`)}: {formatTotal(totals[name], locale)}
