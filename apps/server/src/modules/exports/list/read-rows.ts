@@ -6,7 +6,7 @@ import { getProjectDate } from '@field-reporting/domain/time';
 import type { Database } from '../../../database/database';
 import type { Member } from '../../auth/caller';
 import { buildCommonCells, buildContentCells, type CellContext, listPointCells } from './cells';
-import { type CellValue, type Column, hasRowPerPoint } from './columns';
+import { type Cells, type CellValue, type Column, hasRowPerPoint } from './columns';
 import { type ExportedReport, readReportBatches } from './read-reports';
 import { createWallClockFormatter } from './wall-clock';
 
@@ -28,12 +28,26 @@ export async function* readRowBatches(
     formatWallClock: createWallClockFormatter(member.timezone),
   };
 
+  const indexByKey = new Map<string, number>(columns.map(({ key }, index) => [key, index]));
+
+  /** Goes through the cells rather than the columns, most of which are empty in a mixed list. */
+  function buildRow(...cellGroups: Cells[]): CellValue[] {
+    const row = new Array<CellValue>(columns.length).fill(null);
+    for (const cells of cellGroups) {
+      for (const key in cells) {
+        const index = indexByKey.get(key);
+        if (index !== undefined) row[index] = cells[key as keyof Cells];
+      }
+    }
+    return row;
+  }
+
   function buildRows(report: ExportedReport): CellValue[][] {
     const commonCells = buildCommonCells(report, context);
     const contentRows = hasRowPerPoint(filter.type)
       ? listPointCells(report, context)
       : [buildContentCells(report, context)];
-    return contentRows.map((contentCells) => columns.map(({ key }) => contentCells[key] ?? commonCells[key]));
+    return contentRows.map((contentCells) => buildRow(commonCells, contentCells));
   }
 
   // The stream reads one batch ahead, so the database works while the previous batch is formatted.
