@@ -14,14 +14,10 @@ export class FakeSqlite {
     database.exec('savepoint recovery; rollback');
 
     function readRows(sql: string, parameters: readonly unknown[]): unknown[] {
-      const statement = database.prepare(sql, parameters as SqlValue[]);
-      try {
-        const rows = [];
-        while (statement.step()) rows.push(statement.getAsObject());
-        return rows;
-      } finally {
-        statement.free();
-      }
+      const [result] = database.exec(sql, parameters as SqlValue[]);
+      if (!result) return [];
+      const { columns, values: rows } = result;
+      return rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
     }
     return {
       runStatement: (sql, parameters) => Promise.resolve().then(() => readRows(sql, parameters)),
