@@ -1,5 +1,5 @@
 import type { Inspection } from '@field-reporting/domain/plans';
-import { compareNames } from '@field-reporting/domain/text';
+import { sortByName } from '@field-reporting/domain/text';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, UserTables } from './user-database';
 
@@ -87,7 +87,7 @@ export async function listInspectedLocations(
     .where('projectId', '=', projectId)
     .groupBy('locationId')
     .execute();
-  return locations.sort((first, second) => compareNames(first.locationName, second.locationName));
+  return sortByName(locations, ({ locationName }) => locationName);
 }
 
 export async function listInspectionIdsAtLocation(

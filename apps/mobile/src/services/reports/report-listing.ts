@@ -3,7 +3,7 @@ import { type Labels, listReferences, type References } from '@field-reporting/d
 import { getReportDate, getReportTitle } from '@field-reporting/domain/reports/report-summary';
 import type { ValidationContext } from '@field-reporting/domain/reports/validation-context';
 import { findLocalReport, type ReportListing } from '../../database/local-reports';
-import { findInspection, findInspectionByPoint, listLocations, listMembers } from '../../database/reference-data';
+import { findInspection, findInspectionByPoint, findLocation, listMembers } from '../../database/reference-data';
 import type { Database, ReportInput } from '../../database/user-database';
 
 async function findReferencedInspection(
@@ -29,11 +29,11 @@ export async function buildReportListing(
   if (inspection) {
     labels[inspection.id] = inspection.title;
     labels[inspection.locationId] = inspection.locationName;
-    for (const point of inspection.points.filter(({ id }) => references.pointIds.includes(id)))
-      labels[point.id] = point.label;
+    const pointIds = new Set(references.pointIds);
+    for (const point of inspection.points.filter(({ id }) => pointIds.has(id))) labels[point.id] = point.label;
   }
   if (references.locationId) {
-    const location = (await listLocations(database, input.projectId)).find(({ id }) => id === references.locationId);
+    const location = await findLocation(database, input.projectId, references.locationId);
     if (location) labels[location.id] = location.name;
   }
   if (references.memberIds.length > 0) {
