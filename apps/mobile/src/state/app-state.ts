@@ -9,7 +9,7 @@ import type { Unsubscribe } from '../platform/service-adapters';
 import type { AppServices } from '../services/app-services';
 import { createSerialRunner } from '../services/serial-runner';
 import { isConnectedAtom, themeAtom, userStateAtom } from './atoms';
-import { LOCAL_QUERY_KEY } from './use-project-query';
+import { LOCAL_QUERY_KEY } from './local-query-key';
 
 export interface AppState {
   adapters: Adapters;
@@ -52,9 +52,13 @@ export async function createAppState(adapters: Adapters, services: AppServices):
   const reloadUserState = createSerialRunner(() => loadUserState().catch(adapters.logError));
 
   let unsubscribeFromChanges: Unsubscribe | undefined;
-  function followSession(): void {
+  function subscribeToChanges(): void {
     unsubscribeFromChanges?.();
     unsubscribeFromChanges = services.auth.session.getValue()?.changeCount.subscribe(() => void reloadUserState());
+  }
+
+  function followSession(): void {
+    subscribeToChanges();
     store.set(userStateAtom, null);
     queryClient.clear();
     void reloadUserState();
@@ -67,7 +71,7 @@ export async function createAppState(adapters: Adapters, services: AppServices):
     void i18n.changeLanguage(services.getLocale());
   }
 
-  followSession();
+  subscribeToChanges();
   applyPreferences();
   await loadUserState();
   const subscriptions = [

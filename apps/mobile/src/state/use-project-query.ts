@@ -1,9 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { Database } from '../database/user-database';
 import { useProject, useSession } from './contexts';
-
-/** Queries whose key starts with this are read again after every write. */
-export const LOCAL_QUERY_KEY = 'local';
+import { LOCAL_QUERY_KEY } from './local-query-key';
 
 /**
  * Reads the current project's data from SQLite, and again after every write. `key` names the query
@@ -18,6 +17,8 @@ export function useProjectQuery<Result>(
   return useQuery({
     queryKey: [LOCAL_QUERY_KEY, project.id, ...key],
     queryFn: () => loadResult(database, project.id),
+    // A hidden screen stays mounted. It reads again when it is shown, and not at each write meanwhile.
+    enabled: useIsFocused(),
     throwOnError: true,
   }).data;
 }

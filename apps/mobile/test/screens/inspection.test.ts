@@ -119,6 +119,21 @@ test('is read-only once queued', async () => {
   expect(screen.queryAllByRole('button', { name: 'Complete' }).length).toBe(0);
 });
 
+test('a result tap runs no query of the hidden Home screen', async () => {
+  const context = await launchPhoneOnInspection('supervisor', 2);
+  const { phone } = context;
+  const runStatement = jest.spyOn(phone.device.sqlite.databases.get(`${phone.getSession().user.id}.db`), 'exec');
+
+  // The second save is queued behind the reads that the first one starts.
+  for (const pointNumber of [1, 2]) {
+    await setResult(pointNumber, 'OK');
+    await waitForSavedAnswer(context, pointNumber, { result: 'ok' });
+  }
+
+  expect(runStatement).toHaveBeenCalledWith(expect.stringContaining('from "inspections"'), expect.anything());
+  expect(runStatement).not.toHaveBeenCalledWith(expect.stringContaining('from "activities"'), expect.anything());
+});
+
 describe('with 300 points', () => {
   test('a blocked Complete shows a distant pending point', async () => {
     const { phone, project, inspection } = await launchPhoneOnInspection('technician', 300);

@@ -8,7 +8,7 @@ import { useDayFormatter } from '../../components/use-day-formatter';
 import { type InspectionQuery, loadInspectionPage } from '../../services/inspections/inspection-list';
 import { useProject, useSession } from '../../state/contexts';
 import { useToday } from '../../state/use-now';
-import { LOCAL_QUERY_KEY } from '../../state/use-project-query';
+import { LOCAL_QUERY_KEY } from '../../state/local-query-key';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';

@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { listStoredReports, type ReportFilter, type StoredReport } from '../../database/stored-reports';
 import { useProject, useSession } from '../../state/contexts';
-import { LOCAL_QUERY_KEY } from '../../state/use-project-query';
+import { LOCAL_QUERY_KEY } from '../../state/local-query-key';
 
 const PAGE_SIZE = 30;
 
@@ -24,6 +25,7 @@ export function useReportPages(filter: ReportFilter): ReportPages {
     queryKey: [LOCAL_QUERY_KEY, project.id, 'report-list', filter, limit],
     queryFn: () => listStoredReports(session, project.id, filter, limit),
     placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
     throwOnError: true,
   });
 
