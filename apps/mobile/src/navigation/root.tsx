@@ -6,10 +6,20 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ProjectPickerScreen } from '../screens/project-picker/project-picker-screen';
 import { SignInScreen } from '../screens/sign-in/sign-in-screen';
 import { currentProjectAtom, sessionAtom, themeAtom } from '../state/atoms';
-import { ProjectContext, SessionContext } from '../state/contexts';
+import { ProjectContext, SessionContext, TodayContext } from '../state/contexts';
+import { useClockDate } from '../state/use-now';
 import { Column } from '../ui/layout';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '../ui/theme';
 import { ProjectNavigator } from './project-navigator';
+
+function ProjectScreens({ timezone }: { timezone: string }): ReactElement {
+  const today = useClockDate(timezone);
+  return (
+    <TodayContext value={today}>
+      <ProjectNavigator />
+    </TodayContext>
+  );
+}
 
 function CurrentScreen(): ReactElement {
   const session = useAtomValue(sessionAtom);
@@ -19,7 +29,7 @@ function CurrentScreen(): ReactElement {
       <ProjectContext value={project}>
         {project ? (
           // The key starts each project on Home, with no screen state from the previous one.
-          <ProjectNavigator key={project.id} />
+          <ProjectScreens key={project.id} timezone={project.timezone} />
         ) : (
           <SafeAreaView edges={['top']} style={{ flex: 1 }}>
             {session ? <ProjectPickerScreen /> : <SignInScreen />}

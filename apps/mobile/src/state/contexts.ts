@@ -8,8 +8,9 @@ export const AppContext = createContext<{ adapters: Adapters; services: AppServi
 // The navigator provides these from their atoms, so a screen that needs them is never rendered without them.
 export const SessionContext = createContext<UserSession | null>(null);
 export const ProjectContext = createContext<LocalProject | null>(null);
+export const TodayContext = createContext<string | null>(null);
 
-function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+export function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
   const value = useContext(context);
   if (value === null) throw new Error(`${contextName} has no value in this part of the tree`);
   return value;

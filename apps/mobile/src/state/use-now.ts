@@ -1,6 +1,6 @@
 import { getProjectDate } from '@field-reporting/domain/time';
 import { useCallback, useSyncExternalStore } from 'react';
-import { useAdapters, useProject } from './contexts';
+import { TodayContext, useAdapters, useRequiredContext } from './contexts';
 
 const MINUTE_MS = 60_000;
 
@@ -33,8 +33,12 @@ export function useNow(): string {
   return useClockText((timestamp) => timestamp);
 }
 
+/** Converts between time zones at each render, which is slow on Hermes, so only the root calls it. */
+export function useClockDate(timezone: string): string {
+  return useClockText((timestamp) => getProjectDate(timestamp, timezone));
+}
+
 /** Today's date in the project's time zone. */
 export function useToday(): string {
-  const { timezone } = useProject();
-  return useClockText((timestamp) => getProjectDate(timestamp, timezone));
+  return useRequiredContext(TodayContext, 'TodayContext');
 }

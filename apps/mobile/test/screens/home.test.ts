@@ -89,6 +89,27 @@ test('an offline start shows the cached plan with its age', async () => {
   expect(await screen.findByText(/^Last updated \d\d:\d\d/)).toBeOnTheScreen();
 });
 
+test('starts without waiting for any request', async () => {
+  const technician = await createTechnician();
+  await planActivity(technician, 'Bolt tensioning', 0);
+  const phone = await launchSignedInPhone(technician);
+  phone.device.network.interceptRequest = () => new Promise(() => undefined);
+
+  await phone.restartApp();
+
+  expect(await screen.findByText('Bolt tensioning')).toBeOnTheScreen();
+});
+
+test("shows the next day's activities once the date changes", async () => {
+  const technician = await createTechnician();
+  await planActivity(technician, 'Bolt tensioning', 1);
+  const phone = await launchSignedInPhone(technician);
+
+  phone.device.clock.advanceTime(Date.parse(buildTimestamp(getDate(1), '06:00', TIMEZONE)) - Date.now());
+
+  expect(await screen.findByText('Bolt tensioning')).toBeOnTheScreen();
+});
+
 test.each([-24, 24])('warns when the clock is %i hours off', async (offsetHours) => {
   const phone = await launchSignedInPhone(await createTechnician());
   phone.device.clock.offsetMs = offsetHours * 60 * 60_000;
