@@ -66,6 +66,8 @@ function createInspectionEditor(
   const attachmentTasks = new Set<Promise<void>>();
   let hasUnsavedChanges = false;
   let isSubmitted = false;
+  // The screen reloads the checklist after each write, so a save need not read it again.
+  let loadedChecklist: EditorChecklist | undefined;
 
   async function loadChecklist(): Promise<EditorChecklist | null> {
     const localWork = await loadLocalWork(session, projectId);
@@ -73,6 +75,7 @@ function createInspectionEditor(
     const [checklist] = await loadChecklists(session, projectId, [inspectionId], { ...localWork, reports });
     if (!checklist) return null;
     const { draft, ...editorChecklist } = checklist;
+    loadedChecklist = editorChecklist;
     return editorChecklist;
   }
 
@@ -90,7 +93,7 @@ function createInspectionEditor(
 
   /** Includes the pending points, so that the draft can be finished after its plan has left the phone. */
   async function listDraftAnswers(): Promise<PointAnswer[]> {
-    const points = (await loadChecklist())?.points ?? [];
+    const points = (loadedChecklist ?? (await loadChecklist()))?.points ?? [];
     const currentAnswers = answers.getValue();
     const pointIds = [
       ...points.filter((point) => canAnswerPoint(point, currentAnswers, session.user.id)),
