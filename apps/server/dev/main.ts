@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import cors from '@fastify/cors';
 import { runMigrations } from 'graphile-worker';
 import pg from 'pg';
 import { buildApp } from '../src/build-app';
@@ -14,6 +13,7 @@ import { consoleMailer } from './console-mailer';
 import { seedDemoData } from './demo-data/seed-demo-data';
 import { createDevWeatherSource } from './fake-weather-source';
 import { buildDatabaseUrl, createDatabaseIfMissing, PostgresUnreachableError, runWithLock } from './local-postgres';
+import { allowPreviewRequests } from './preview-cors';
 
 const DATA_DIRECTORY = path.resolve(import.meta.dirname, '../../../.data');
 
@@ -52,12 +52,7 @@ async function startServer(databaseName: string): Promise<void> {
   await seedDemoData(dependencies);
 
   void runJobs(runnerOptions, app.log, new AbortController().signal);
-  // The preview runs on another port.
-  await app.register(cors, {
-    origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
-    methods: '*',
-    exposedHeaders: ['Date'],
-  });
+  await allowPreviewRequests(app);
   console.log(`Server listening at ${await app.listen({ host: HOST, port: Number(PORT) })}`);
 }
 
