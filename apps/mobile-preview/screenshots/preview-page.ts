@@ -31,6 +31,11 @@ export class PreviewPage {
     await input.fill(text);
   }
 
+  /** A closing modal takes the focus back, which cancels a press on the screen below it. */
+  async waitForModalToClose(): Promise<void> {
+    await this.page.locator('[aria-modal]').waitFor({ state: 'detached' });
+  }
+
   async openTab(routeName: string): Promise<void> {
     await this.page.getByTestId(`tab-${routeName}`).click();
   }
@@ -62,6 +67,7 @@ export class PreviewPage {
     await this.chooseOption(t('labels.eventType.near_miss'));
     await this.pressButton(t('labels.field.location'));
     await this.chooseOption('T1');
+    await this.waitForModalToClose();
     await this.chooseOption(new RegExp(t('labels.eventSeverity.2')));
     await this.typeText(t('labels.field.description'), description);
     await this.chooseOption(t('labels.no'));

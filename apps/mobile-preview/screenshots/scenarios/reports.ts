@@ -22,6 +22,7 @@ async function captureEventForm(preview: PreviewPage): Promise<void> {
   await preview.pressButton(t('labels.field.location'));
   await preview.saveScreenshot('location-picker');
   await preview.chooseOption('T1');
+  await preview.waitForModalToClose();
   await preview.chooseOption(t('labels.no'));
   await preview.chooseOption(`4 ${t('labels.eventSeverity.4')}`);
   await preview.pressButton(t('forms.event.useGps'));
@@ -40,8 +41,10 @@ async function captureWorkLogForm(preview: PreviewPage): Promise<void> {
   await preview.page.getByRole('checkbox', { checked: false }).first().click();
   await preview.saveScreenshot('team-picker');
   await preview.pressButton(t('forms.workLog.teamDone', { total: 2 }));
+  await preview.waitForModalToClose();
   await preview.pressButton(t('labels.field.location'));
   await preview.chooseOption('T1');
+  await preview.waitForModalToClose();
   await preview.chooseOption(t('labels.workPhase.maintenance'));
   await pickTime(preview, t('labels.field.startTime'), '07:00');
   await pickTime(preview, t('labels.field.endTime'), '15:45');
@@ -85,7 +88,7 @@ async function captureProjectReports(preview: PreviewPage): Promise<void> {
       .getByRole('dialog')
       .getByLabel(t(`labels.reportType.${type}`))
       .click();
-    await preview.page.getByRole('heading', { name: t('labels.field.type') }).waitFor({ state: 'detached' });
+    await preview.waitForModalToClose();
     await preview.pressButton(/[A-Z]+-\d{4}/);
     await preview.saveScreenshot(`report-detail-${type.replace('_', '-')}`);
     await preview.pressButton(t('common.done'));
