@@ -6,6 +6,7 @@ import { chromium } from '@playwright/test';
 import { getChromiumLaunchOptions } from '../../../scripts/chromium';
 import { PreviewPage, type Scenario } from './preview-page';
 import { attachmentScenarios } from './scenarios/attachments';
+import { followUpScenarios } from './scenarios/follow-up';
 import { homeScenarios } from './scenarios/home';
 import { inspectionScenarios } from './scenarios/inspections';
 import { reportScenarios } from './scenarios/reports';
@@ -19,6 +20,7 @@ const SCENARIOS: Record<string, Scenario> = {
   ...reportScenarios,
   ...attachmentScenarios,
   ...inspectionScenarios,
+  ...followUpScenarios,
 };
 
 // The second variant is the hardest case: the longer language on the narrowest phone.

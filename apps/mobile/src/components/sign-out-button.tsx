@@ -5,6 +5,7 @@ import { unsentItemsAtom } from '../state/atoms';
 import { useAdapters, useServices } from '../state/contexts';
 import { useActionRunner } from '../state/use-action-runner';
 import { Button } from '../ui/button';
+import { useQueueItemLabel } from './use-queue-item-label';
 
 const MAX_LISTED_ITEM_COUNT = 5;
 
@@ -13,12 +14,13 @@ export function SignOutButton(): ReactElement {
   const { auth } = useServices();
   const { dialogs } = useAdapters();
   const runAction = useActionRunner();
+  const getItemLabel = useQueueItemLabel();
   const unsentItems = useAtomValue(unsentItemsAtom);
 
   function describeUnsentItems(): { title: string; message: string } {
     const lines = unsentItems
       .slice(0, MAX_LISTED_ITEM_COUNT)
-      .map(({ type, title }) => `• ${[t(`labels.reportType.${type}`), title].filter(Boolean).join(': ')}`);
+      .map((item) => `• ${[getItemLabel(item), item.title].filter(Boolean).join(': ')}`);
     if (unsentItems.length > lines.length)
       lines.push(t('settings.moreItems', { count: unsentItems.length - lines.length }));
     return {

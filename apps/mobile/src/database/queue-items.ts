@@ -4,8 +4,9 @@ import type { Database, QueueError, QueueState, UserTables } from './user-databa
 
 type QueueRow = Selectable<UserTables['queueItems']>;
 
-export interface QueueItem extends Omit<QueueRow, 'isSerious' | 'lastError'> {
+export interface QueueItem extends Omit<QueueRow, 'isSerious' | 'isAlertSent' | 'lastError'> {
   isSerious: boolean;
+  isAlertSent: boolean;
   lastError: QueueError | null;
 }
 
@@ -18,18 +19,23 @@ function parseQueueRow(row: QueueRow): QueueItem {
   return {
     ...row,
     isSerious: row.isSerious === 1,
+    isAlertSent: row.isAlertSent === 1,
     lastError: row.lastError === null ? null : parseJson(row.lastError),
   };
 }
 
+/** Without `position`, the item goes last. */
 export async function insertQueueItem(
   database: Database,
-  item: Pick<QueueItem, 'id' | 'projectId' | 'type' | 'title' | 'isSerious'>,
+  item: Pick<QueueItem, 'id' | 'projectId' | 'reportId' | 'type' | 'title' | 'isSerious'>,
+  position?: number,
 ): Promise<void> {
-  const position = database.selectFrom('queueItems').select(sql<number>`coalesce(max(position), 0) + 1`.as('position'));
+  const nextPosition = database
+    .selectFrom('queueItems')
+    .select(sql<number>`coalesce(max(position), 0) + 1`.as('position'));
   await database
     .insertInto('queueItems')
-    .values({ ...item, ...FIRST_ATTEMPT, isSerious: Number(item.isSerious), position })
+    .values({ ...item, ...FIRST_ATTEMPT, isSerious: Number(item.isSerious), position: position ?? nextPosition })
     .execute();
 }
 
@@ -48,6 +54,27 @@ export async function listUnsentItems(database: Database): Promise<QueueItem[]> 
     .orderBy('position')
     .execute();
   return rows.map(parseQueueRow);
+}
+
+/** Returns the ids of the serious events that are waiting for an attempt, and whose alert has no receipt. */
+export async function listUnalertedItemIds(database: Database): Promise<string[]> {
+  const rows = await database
+    .selectFrom('queueItems')
+    .select('id')
+    .where('state', 'in', UNSENT_STATES)
+    .where('nextTryAtMs', 'is not', null)
+    .where('isSerious', '=', 1)
+    .where('isAlertSent', '=', 0)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+export async function markAlertSent(database: Database, id: string): Promise<void> {
+  await database.updateTable('queueItems').set({ isAlertSent: 1 }).where('id', '=', id).execute();
+}
+
+export async function suspendRetries(database: Database, id: string): Promise<void> {
+  await database.updateTable('queueItems').set({ nextTryAtMs: null }).where('id', '=', id).execute();
 }
 
 /** Returns null when the item was edited, deleted or confirmed since it was listed. */

@@ -2,8 +2,8 @@ import { UNFINISHED_ACTION_STATUSES } from '@field-reporting/domain/follow-up/ac
 import { OPEN_STATUSES } from '@field-reporting/domain/reports/open-statuses';
 import type { Database } from './user-database';
 
-/** Deletes the reports that the server received before `sentBeforeMs`, and returns the paths of their files. */
-export async function deleteSentReports(transaction: Database, sentBeforeMs: number): Promise<string[]> {
+/** Deletes the reports and entries that the server received before `sentBeforeMs`, and returns the paths of their files. */
+export async function deleteSentItems(transaction: Database, sentBeforeMs: number): Promise<string[]> {
   const expiredIds = transaction
     .selectFrom('queueItems')
     .select('id')
@@ -15,6 +15,7 @@ export async function deleteSentReports(transaction: Database, sentBeforeMs: num
     .returning('path')
     .execute();
   await transaction.deleteFrom('localReports').where('id', 'in', expiredIds).execute();
+  await transaction.deleteFrom('localEntries').where('id', 'in', expiredIds).execute();
   await transaction.deleteFrom('queueItems').where('id', 'in', expiredIds).execute();
   return attachments.map(({ path }) => path);
 }
@@ -44,6 +45,7 @@ export async function deleteOrphanAttachmentRows(database: Database): Promise<vo
     .deleteFrom('attachments')
     .where('reportId', 'not in', database.selectFrom('localReports').select('id'))
     .where('reportId', 'not in', database.selectFrom('formSnapshots').select('id'))
+    .where('reportId', 'not in', database.selectFrom('entrySnapshots').select('id'))
     .where('reportId', 'not in', database.selectFrom('queueItems').select('id'))
     .execute();
 }

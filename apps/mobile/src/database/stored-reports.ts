@@ -22,6 +22,7 @@ export type StoredReport = DescribableReport & {
   authorName: string;
   attachmentIds: string[];
   replacesReportId: string | null;
+  followUp?: Report['followUp'];
   /** The server's record. Null while the phone's own version is the newer one. */
   synced: Report | null;
 };

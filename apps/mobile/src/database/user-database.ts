@@ -1,5 +1,6 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
 import type { ActionStatus, CorrectiveAction } from '@field-reporting/domain/follow-up/action';
+import type { PhoneChange, PhoneChangeType } from '@field-reporting/domain/follow-up/phone-change';
 import type { Inspection, Manifest, PlannedActivity } from '@field-reporting/domain/plans';
 import type { Location, Project, ProjectMember } from '@field-reporting/domain/projects';
 import type { DraftContent } from '@field-reporting/domain/reports/draft-content';
@@ -21,7 +22,24 @@ export type ReportInput = DraftContent & {
   replacesReportId: string | null;
 };
 
+/** A follow-up entry, with copies of the texts that name it after its report or action has left the phone. */
+export interface EntryInput {
+  id: string;
+  projectId: string;
+  reportId: string;
+  reportNumber: string;
+  /** The report's title, or the action's description. */
+  subject: string;
+  change: PhoneChange;
+  attachmentIds: string[];
+}
+
+export interface LocalEntry extends EntryInput {
+  submittedAt: string;
+}
+
 export interface LocalAttachment extends Attachment {
+  /** The id of the report or follow-up entry that has the file. */
   reportId: string;
   sha256: string;
   /** Relative to the app's data directory. */
@@ -66,16 +84,22 @@ export interface UserTables {
     attachmentIds: Json<string[]>;
   };
   formSnapshots: { id: string; projectId: string; updatedAt: string; input: Json<ReportInput> };
+  /** Each has a queue item. `isSynced` is 1 once a sync that began after its receipt has completed. */
+  localEntries: { id: string; isSynced: Generated<number>; data: Json<LocalEntry> };
+  entrySnapshots: { id: string; projectId: string; input: Json<EntryInput> };
   attachments: LocalAttachment;
   /** The report or inspection point whose photo picker is open. Android can end the app behind the picker. */
   openPickers: { targetId: string };
-  /** `id` is that of the report. */
+  /** `id` is that of the report or follow-up entry. */
   queueItems: {
     id: string;
     projectId: string;
-    type: ReportType;
+    /** The report that an entry is about. On a report's own item, it equals `id`. */
+    reportId: string;
+    type: ReportType | PhoneChangeType;
     title: string;
     isSerious: number;
+    isAlertSent: Generated<number>;
     /** Submit order, which a clock change cannot disturb. */
     position: number;
     state: QueueState;

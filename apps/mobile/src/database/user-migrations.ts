@@ -42,6 +42,8 @@ const LOCAL_WORK: Migration = [
     updated_at text not null,
     input text not null
   )`,
+  `create table local_entries (id text primary key, is_synced integer not null default 0, data text not null)`,
+  `create table entry_snapshots (id text primary key, project_id text not null, input text not null)`,
   `create table attachments (
     id text primary key,
     report_id text not null,
@@ -57,9 +59,11 @@ const LOCAL_WORK: Migration = [
   `create table queue_items (
     id text primary key,
     project_id text not null,
+    report_id text not null,
     type text not null,
     title text not null,
     is_serious integer not null,
+    is_alert_sent integer not null default 0,
     position integer not null,
     state text not null,
     attempts integer not null,
@@ -114,6 +118,7 @@ const SYNCED_DATA: Migration = [
   `alter table reports add column search_text text not null default ''`,
   // Covers every filter of the report list, so that a search reads no row's JSON.
   `create index reports_by_date on reports (project_id, date, submitted_at, type, author_id, location_id, search_text)`,
+  `create index reports_by_status on reports (project_id, status, type, id)`,
   `create index inspections_by_state on inspections (project_id, state, date, assignee_ids, id)`,
   `create index inspections_by_location on inspections (project_id, location_id, location_name)`,
   `create index event_summaries_by_time on event_summaries (project_id, occurred_at)`,

@@ -1,8 +1,10 @@
+import { FOLLOW_UP_LABELS } from '@field-reporting/domain/follow-up/labels';
 import { LABELS } from '@field-reporting/domain/labels';
 import { type Locale, LOCALES } from '@field-reporting/domain/locale';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { attachments } from './translations/attachments';
 import { common } from './translations/common';
+import { followUp } from './translations/follow-up';
 import { forms } from './translations/forms';
 import { home } from './translations/home';
 import { inspections } from './translations/inspections';
@@ -14,8 +16,10 @@ import { uploads } from './translations/uploads';
 
 export const TRANSLATIONS = {
   labels: LABELS,
+  followUpLabels: FOLLOW_UP_LABELS,
   attachments,
   common,
+  followUp,
   forms,
   home,
   inspections,

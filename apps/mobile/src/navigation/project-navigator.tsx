@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DailyHseFormScreen } from '../screens/daily-hse/daily-hse-form-screen';
 import { EventFormScreen } from '../screens/event/event-form-screen';
+import { ActionScreen } from '../screens/follow-up/action-screen';
+import { EntryFormScreen } from '../screens/follow-up/entry-form-screen';
+import { WorkLogReviewScreen } from '../screens/follow-up/work-log-review-screen';
 import { InspectionScreen } from '../screens/inspections/inspection-screen';
 import { NcrFormScreen } from '../screens/ncr/ncr-form-screen';
 import { ProjectPickerScreen } from '../screens/project-picker/project-picker-screen';
@@ -70,6 +73,13 @@ export function ProjectNavigator(): ReactElement {
           component={ReportDetailScreen}
           options={{ title: t('reports.detailTitle') }}
         />
+        <Stack.Screen
+          name="EntryForm"
+          component={EntryFormScreen}
+          options={({ route }) => ({ title: t(`followUp.type.${route.params.input.change.type}`) })}
+        />
+        <Stack.Screen name="Action" component={ActionScreen} options={{ title: t('followUp.myActions') }} />
+        <Stack.Screen name="WorkLogReview" component={WorkLogReviewScreen} options={{ title: '' }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { EntryInput } from '../database/user-database';
 
 export type TabParams = {
   Home: undefined;
@@ -20,6 +21,9 @@ export type StackParams = {
   WorkLogForm: { reportId: string; activityId?: string };
   Inspection: { reportId: string; inspectionId?: string };
   ReportDetail: { reportId: string };
+  EntryForm: { input: EntryInput };
+  Action: { actionId: string };
+  WorkLogReview: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -3,13 +3,13 @@ import { addDays, getProjectDate } from '@field-reporting/domain/time';
 import {
   deleteOldSyncedRows,
   deleteOrphanAttachmentRows,
-  deleteSentReports,
+  deleteSentItems,
   listAttachmentPaths,
 } from '../database/retention';
 import { getAttachmentDirectory } from './attachments/storage';
 import type { UserContext } from './user-context';
 
-const SENT_REPORT_RETENTION_MS = 30 * 24 * 60 * 60_000;
+const SENT_ITEM_RETENTION_MS = 30 * 24 * 60 * 60_000;
 /** The extra day covers every project's time zone, so the phone keeps all that a first sync brings. */
 const SYNCED_ROW_RETENTION_DAYS = FIRST_SYNC_DAYS + 1;
 
@@ -20,7 +20,7 @@ export async function deleteExpiredData(
 ): Promise<void> {
   const today = getProjectDate(new Date(serverTimeMs).toISOString(), 'utc');
   const unusedPaths = await database.transaction().execute(async (transaction) => {
-    const paths = await deleteSentReports(transaction, serverTimeMs - SENT_REPORT_RETENTION_MS);
+    const paths = await deleteSentItems(transaction, serverTimeMs - SENT_ITEM_RETENTION_MS);
     await deleteOldSyncedRows(transaction, addDays(today, -SYNCED_ROW_RETENTION_DAYS));
     return paths;
   });

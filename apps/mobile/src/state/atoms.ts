@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 import type { Preferences } from '../database/device-database';
 import type { LocalProject } from '../database/projects';
 import type { QueueItem } from '../database/queue-items';
+import { selectUnblockedItems } from '../services/upload-queue/sending-order';
 import type { UserSession } from '../services/user-session';
 
 /** One value, so that no screen ever sees one user's session beside another's data. */
@@ -17,6 +18,7 @@ export const currentProjectAtom = atom((get) => get(projectsAtom).find((project)
 
 /** The unsent items of every project. */
 export const unsentItemsAtom = atom((get) => get(userStateAtom)?.unsentItems ?? []);
+export const unblockedItemsAtom = atom((get) => selectUnblockedItems(get(unsentItemsAtom)));
 export const projectQueueAtom = atom((get) =>
   get(unsentItemsAtom).filter((item) => item.projectId === get(currentProjectAtom)?.id),
 );

@@ -4,11 +4,12 @@ import { Icon, type IconName } from './icon';
 import { IconBadge } from './icon-badge';
 import { Column } from './layout';
 import { Text } from './text';
-import { SPACING } from './theme';
+import { SPACING, type Tone } from './theme';
 import { Touchable } from './touchable';
 
 interface Props extends AccessibilityProps {
   icon: IconName;
+  tone?: Tone;
   title: string;
   subtitle?: string;
   onPress: () => void;
@@ -16,7 +17,15 @@ interface Props extends AccessibilityProps {
   accessory?: ReactNode;
 }
 
-export function ListRow({ icon, title, subtitle, onPress, accessory, ...accessibilityProps }: Props): ReactElement {
+export function ListRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  onPress,
+  accessory,
+  ...accessibilityProps
+}: Props): ReactElement {
   return (
     <Touchable
       label={subtitle ? `${title}, ${subtitle}` : title}
@@ -24,7 +33,7 @@ export function ListRow({ icon, title, subtitle, onPress, accessory, ...accessib
       style={styles.row}
       {...accessibilityProps}
     >
-      <IconBadge icon={icon} />
+      <IconBadge icon={icon} tone={tone} />
       <Column isFlexible>
         <Text variant="strong">{title}</Text>
         {subtitle ? (

@@ -6,12 +6,13 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { resetSync } from '../../../server/src/cli/reset-sync';
 import { createCrew } from './support/crew';
+import { buildAssignment, listServerEntries, recordChange, submitEntry } from './support/follow-up';
 import { createPhoto, MINUTE_MS } from './support/headless-phone';
 import { REPORT_PUT } from './support/network-faults';
 import { launchSignedInPhone } from './support/phones';
 import { PrivateServer } from './support/private-server';
 import { buildEvent } from './support/report-inputs';
-import { listRevisions, readStoredFiles } from './support/server-data';
+import { listRevisions, readRevisionFiles, readStoredFiles } from './support/server-data';
 
 const runProgram = promisify(execFile);
 
@@ -21,7 +22,7 @@ afterAll(() => server.stop());
 
 async function setUpPhone() {
   const { users, projects } = await createCrew(server.database);
-  return { project: projects[0], phone: await launchSignedInPhone(users[0], server) };
+  return { users, project: projects[0], phone: await launchSignedInPhone(users[0], server) };
 }
 
 test('the phone keeps a report until the media directory can be written again', async () => {
@@ -77,6 +78,50 @@ describe('after a restore from an older backup', () => {
 
     expect(await listRevisions(server, report)).toMatchObject([{ content: report.content }]);
     expect(await readStoredFiles(server, project, report)).toEqual(photos);
+  });
+
+  test("a later report's entries come back in their order", async () => {
+    const { project, phone } = await setUpPhone();
+    const backup = await createBackup();
+    const report = await phone.submitReport(buildEvent(project));
+    const first = await submitEntry(phone, report, { type: 'comment', text: 'First' }, [createPhoto()]);
+    const second = await submitEntry(phone, report, { type: 'comment', text: 'Second' });
+    await restoreBackup(backup);
+
+    await phone.runSync();
+
+    expect(await listServerEntries(server, report)).toMatchObject([{ id: first.id }, { id: second.id }]);
+  });
+
+  test('a completion comes back from an owner who cannot read the report', async () => {
+    const { users, project, phone } = await setUpPhone();
+    const qhssePhone = await launchSignedInPhone(users.at(-1), server);
+    const report = await qhssePhone.submitReport(buildEvent(project));
+    const actionId = await recordChange(qhssePhone, report, buildAssignment(users[0]));
+    const backup = await createBackup();
+    const photos = [createPhoto()];
+    await submitEntry(phone, report, { type: 'complete_action', actionId, note: 'Done.' }, photos);
+    await restoreBackup(backup);
+
+    await phone.runSync();
+
+    const [, completion] = await listServerEntries(server, report);
+    expect(await readRevisionFiles(server, project, completion, completion)).toEqual(photos);
+  });
+
+  test("an entry comes back after another user's phone has resent its report", async () => {
+    const { users, project, phone } = await setUpPhone();
+    const qhssePhone = await launchSignedInPhone(users.at(-1), server);
+    const backup = await createBackup();
+    const report = await phone.submitReport(buildEvent(project));
+    const entry = await submitEntry(qhssePhone, report, { type: 'start' });
+    await restoreBackup(backup);
+    await qhssePhone.runSync();
+    await phone.runSync();
+
+    await qhssePhone.runSync();
+
+    expect(await listServerEntries(server, report)).toMatchObject([{ id: entry.id }]);
   });
 
   test('a report that is in the backup is not sent again', async () => {

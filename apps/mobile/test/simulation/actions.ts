@@ -5,12 +5,8 @@ import { saveCurrentProjectId } from '../../src/database/projects';
 import { runBackgroundTask } from '../../src/services/background-task';
 import { deleteReport, returnToDraft, saveDraft, submitReport } from '../../src/services/reports/drafts';
 import { createPhoto, MINUTE_MS, TIMEZONE } from '../services/support/headless-phone';
-import { dropResponse } from '../services/support/network-faults';
-import { SESSION_REQUEST } from './faults';
 import { ModelReport } from './model';
 import { pickItem } from './world';
-
-const MAX_ATTEMPT_COUNT = 8;
 
 /** 60 values, which `pickItem` spreads evenly over up to six items. */
 const index = fc.nat(59);
@@ -103,13 +99,7 @@ export const ACTIONS = {
     parameters: { typeIndex: index, isSerious: fc.boolean(), editsAfterwards: fc.boolean(), photoCount },
     async run(world, phone, parameters) {
       const report = startReport(world, phone, parameters);
-      phone.injectFault(SESSION_REQUEST, dropResponse);
-      await editAndSubmit(phone, report, { photoCount: 0 });
-      await phone.performAction(() => phone.waitUntilIdle());
-      for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
-        await phone.performAction(() => phone.advanceTime(30 * MINUTE_MS));
-      }
-      phone.clearFaults();
+      await phone.exhaustAttempts(() => editAndSubmit(phone, report, { photoCount: 0 }));
       if (parameters.editsAfterwards && report.state === 'submitted') await editFailedReport(phone, report, parameters);
     },
   },
@@ -117,8 +107,8 @@ export const ACTIONS = {
     weight: 2,
     parameters: {},
     async run(world, phone) {
-      const reportIds = world.listReports(phone, 'submitted').map(({ id }) => id);
-      await phone.performAction((session) => session.uploadQueue.retryItems(reportIds));
+      const itemIds = [...world.listReports(phone, 'submitted'), ...world.listEntries(phone)].map(({ id }) => id);
+      await phone.performAction((session) => session.uploadQueue.retryItems(itemIds));
     },
   },
   editAfterFailure: {

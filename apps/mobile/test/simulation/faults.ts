@@ -7,7 +7,7 @@ import {
   dropResponse,
   duplicateRequest,
   interruptBody,
-  REPORT_PUT,
+  PROJECT_PUT,
   respondWithError,
   respondWithHtml,
   SYNC_PAGE,
@@ -22,7 +22,7 @@ export const SESSION_REQUEST = /^(?!POST \/auth\/(codes|tokens))/;
 
 const count = fc.integer({ min: 1, max: 3 });
 const AFFECTED_REQUESTS = {
-  pattern: fc.constantFrom(REPORT_PUT, SESSION_REQUEST, UPLOAD_START, UPLOAD_PUT, SYNC_PAGE, TOKEN_REFRESH),
+  pattern: fc.constantFrom(PROJECT_PUT, SESSION_REQUEST, UPLOAD_START, UPLOAD_PUT, SYNC_PAGE, TOKEN_REFRESH),
   count,
 };
 
@@ -97,7 +97,7 @@ export const FAULTS = {
   },
   restartServer: {
     weight: 1,
-    parameters: { pattern: fc.constantFrom(REPORT_PUT, UPLOAD_PUT), delayMs: fc.nat(10) },
+    parameters: { pattern: fc.constantFrom(PROJECT_PUT, UPLOAD_PUT), delayMs: fc.nat(10) },
     run({ server }, phone, { pattern, delayMs }) {
       async function restartDuringRequest(url, init, sendRequest) {
         const response = sendRequest(url, init);

@@ -1,33 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { getPastDate } from '../services/support/crew';
-import { buildEvent, buildInput, buildInspectionReport, buildNcr } from '../services/support/report-inputs';
+import {
+  buildDailyReport,
+  buildEvent,
+  buildInspectionReport,
+  buildNcr,
+  buildWorkLog,
+} from '../services/support/report-inputs';
 
 const BUILD_INPUT_BY_TYPE = {
   qhsse_event: ({ project, isSerious }, text) => buildEvent(project, { description: text, injury: isSerious }),
   ncr: ({ project }, text) => buildNcr(project, project.inspection, { description: text }),
   inspection: ({ project }, text, attachmentIds) =>
     buildInspectionReport(project, project.inspection, { comment: text, attachmentIds }),
-  daily_hse: ({ project, date }, text) =>
-    buildInput(project, 'daily_hse', {
-      date,
-      headcount: 12,
-      hoursWorked: 97.5,
-      toolboxTalks: 1,
-      eventsCount: 0,
-      remarks: text,
-    }),
-  work_log: ({ project, author, date }, text) =>
-    buildInput(project, 'work_log', {
-      date,
-      memberIds: [author.id],
-      locationId: project.locationId,
-      phase: 'maintenance',
-      startTime: '08:00',
-      endTime: '16:00',
-      endsNextDay: false,
-      breakMinutes: 30,
-      notes: text,
-    }),
+  daily_hse: ({ project, date }, text) => buildDailyReport(project, { date, remarks: text }),
+  work_log: ({ project, author, date }, text) => buildWorkLog(project, { date, memberIds: [author.id], notes: text }),
 };
 
 /**

@@ -10,10 +10,13 @@ import {
   checkServerReports,
   checkSyncedData,
 } from './checks';
+import { ENTRY_ACTIONS } from './entry-actions';
+import { checkEntriesAreDrained, checkEntryStates, checkServerAlerts, checkServerEntries } from './entry-checks';
 import { FAULTS } from './faults';
 import { PHONE_COUNT, World } from './world';
 
 const MAX_STEP_COUNT = 30;
+const ALL_ACTIONS = { ...ACTIONS, ...ENTRY_ACTIONS };
 
 /** Generates `{ name, parameters }` for one of `definitions`. */
 function createChoiceArbitrary(definitions) {
@@ -27,7 +30,7 @@ function createChoiceArbitrary(definitions) {
 const stepArbitrary = fc.record({
   phoneIndex: fc.nat(PHONE_COUNT - 1),
   fault: fc.option(createChoiceArbitrary(FAULTS), { freq: 3 }),
-  action: createChoiceArbitrary(ACTIONS),
+  action: createChoiceArbitrary(ALL_ACTIONS),
   // Null waits until the phone is idle. A number lets the next step begin while the phone is still sending.
   pauseMs: fc.option(fc.nat(15), { freq: 2 }),
 });
@@ -43,20 +46,24 @@ async function runStep(world, { phoneIndex, fault, action, pauseMs }) {
   const phone = world.phones[phoneIndex];
   await phone.relaunchIfKilled();
   if (fault) await FAULTS[fault.name].run(world, phone, fault.parameters);
-  await ACTIONS[action.name].run(world, phone, action.parameters);
+  await ALL_ACTIONS[action.name].run(world, phone, action.parameters);
   if (pauseMs === null) await phone.performAction(() => phone.waitUntilIdle());
   else await setTimeout(pauseMs);
   await world.deliverDelayedRequests(1);
   await checkDeliveryStates(world, phone);
+  await checkEntryStates(world, phone);
 }
 
-/** The user only signs in when asked, and taps Retry after regaining a project. The rest must happen by itself. */
+/**
+ * The user only signs in when asked, and taps Retry after regaining a project or abandoning an entry's edit.
+ * The rest must happen by itself.
+ */
 async function drainQueue(world, phone, user) {
   if (phone.user !== user) await phone.signInAs(user);
   await phone.advanceTime(30 * MINUTE_MS);
   if (phone.session.needsSignIn.getValue()) await phone.signInAs(user);
-  for (const report of world.listReports(phone, 'submitted')) {
-    if (phone.readDelivery(report)?.errorCode === 'not_a_member') await phone.retryReport(report);
+  for (const item of [...world.listReports(phone, 'submitted'), ...world.listEntries(phone)]) {
+    if (item.hasAbandonedEdit || phone.readDelivery(item)?.errorCode === 'not_a_member') await phone.retryReport(item);
   }
 }
 
@@ -66,13 +73,17 @@ async function drainAndCheck(world) {
     for (const user of new Set([phone.user, ...phone.knownUsers])) {
       await drainQueue(world, phone, user);
       await checkDeliveryStates(world, phone);
+      await checkEntryStates(world, phone);
       checkQueueIsDrained(world, phone);
+      checkEntriesAreDrained(world, phone);
       await checkLocalWork(world, phone);
       await checkSyncedData(world, phone);
     }
     if (phone.unexpectedErrors.length > 0) throw phone.unexpectedErrors[0];
   }
   await checkServerReports(world);
+  await checkServerEntries(world);
+  await checkServerAlerts(world);
 }
 
 /** Returns how many submissions the steps made. */
@@ -82,7 +93,7 @@ async function runSteps(server, steps) {
     await world.setUp();
     for (const step of steps) await runStep(world, step);
     await drainAndCheck(world);
-    return world.reports.flatMap((report) => report.submittedVersions).length;
+    return world.reports.flatMap((report) => report.submittedVersions).length + world.entries.length;
   } finally {
     for (const phone of world.phones) phone.disposeDevice();
   }

@@ -1,8 +1,11 @@
 import { DiskFullError } from '../../dev/fake-device';
 import { NetworkError } from '../../src/api/errors';
 import { ReportLockedError } from '../../src/services/reports/drafts';
-import { HeadlessPhone } from '../services/support/headless-phone';
+import { HeadlessPhone, MINUTE_MS } from '../services/support/headless-phone';
+import { dropResponse } from '../services/support/network-faults';
+import { SESSION_REQUEST } from './faults';
 
+const MAX_ATTEMPT_COUNT = 8;
 const MAX_SIGN_IN_ATTEMPTS = 10;
 /** The errors that the app shows to its user as "this did not work". */
 const REFUSALS = [DiskFullError, ReportLockedError, NetworkError];
@@ -55,15 +58,33 @@ export class SimulatedPhone extends HeadlessPhone {
     throw new Error(`The ${user.role} could not sign in within ${MAX_SIGN_IN_ATTEMPTS} attempts`);
   }
 
+  /** Loses every response until the item that `submitItem` queues has failed. Returns the result of `submitItem`. */
+  async exhaustAttempts(submitItem) {
+    this.injectFault(SESSION_REQUEST, dropResponse);
+    const result = await submitItem();
+    await this.performAction(() => this.waitUntilIdle());
+    for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+      await this.performAction(() => this.advanceTime(30 * MINUTE_MS));
+    }
+    this.clearFaults();
+    return result;
+  }
+
   /** Reads a user's database from outside the app, so that no injected fault applies. */
   readRows(user, sql) {
     const [result] = this.device.sqlite.databases.get(`${user.id}.db`).exec(sql);
     return result?.values ?? [];
   }
 
-  /** Returns the state that the Upload queue screen would show for `report`, or undefined if it is not queued. */
-  readDelivery(report) {
-    const rows = this.readRows(report.author, `select id, state, last_error ->> 'code' from queue_items`);
-    return rows.map(([id, state, errorCode]) => ({ id, state, errorCode })).find(({ id }) => id === report.id);
+  readSyncedItems(tableName) {
+    return this.readRows(this.user, `select data from ${tableName}`).map(([data]) => JSON.parse(data));
+  }
+
+  /** Returns the state that the Upload queue screen would show for a report or entry, or undefined if it is not queued. */
+  readDelivery(item) {
+    const rows = this.readRows(item.author, `select id, state, last_error ->> 'code', is_alert_sent from queue_items`);
+    return rows
+      .map(([id, state, errorCode, isAlertSent]) => ({ id, state, errorCode, isAlertSent }))
+      .find(({ id }) => id === item.id);
   }
 }

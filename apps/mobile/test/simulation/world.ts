@@ -15,6 +15,8 @@ export class World {
   phones = [];
   /** Every `ModelReport` that a user has started. */
   reports = [];
+  /** `{ id, phone, author, report, change, photos, state }` for each submitted follow-up entry, in queue order. */
+  entries = [];
   /** `{ remainingStepCount, sendRequest }` for each request that the network is holding back. */
   delayedRequests = [];
   /** `{ project, user }` for each membership that a fault has removed. */
@@ -39,6 +41,13 @@ export class World {
   listReports(phone, ...states) {
     return this.reports.filter(
       (report) => report.phone === phone && report.author === phone.user && states.includes(report.state),
+    );
+  }
+
+  /** Returns the entries that the phone's current user submitted on it, and has neither edited nor deleted. */
+  listEntries(phone) {
+    return this.entries.filter(
+      (entry) => entry.phone === phone && entry.author === phone.user && entry.state === 'submitted',
     );
   }
 

@@ -3,7 +3,12 @@ import { AttachmentSchema, MAX_ATTACHMENT_COUNT } from '../attachments';
 import { createAttachmentListSchema } from '../reports/submission';
 import { createMessage } from '../validation/messages';
 import { TimestampSchema, UuidSchema } from '../validation/primitives';
-import { FollowUpChangeSchema } from './change';
+import { type FollowUpChange, FollowUpChangeSchema } from './change';
+
+/** Every reader of the report can download an entry's files, so a classification must not carry a medical document. */
+export function canHaveAttachments({ type }: FollowUpChange): boolean {
+  return type === 'comment' || type === 'complete_action';
+}
 
 /** The body of `PUT /projects/:projectId/follow-ups/:entryId`. */
 export const FollowUpSubmissionSchema = v.pipe(
@@ -14,11 +19,9 @@ export const FollowUpSubmissionSchema = v.pipe(
     /** Uploaded with the entry's id as their `reportId`. */
     attachments: v.optional(createAttachmentListSchema(MAX_ATTACHMENT_COUNT), []),
   }),
-  // Every reader of the report can download an entry's files, so a classification must not carry a medical document.
   v.forward(
     v.check(
-      ({ change, attachments }) =>
-        attachments.length === 0 || change.type === 'comment' || change.type === 'complete_action',
+      ({ change, attachments }) => attachments.length === 0 || canHaveAttachments(change),
       createMessage('tooMany', 0),
     ),
     ['attachments'],

@@ -7,6 +7,7 @@ import type { InspectionReport, PointAnswer } from './inspection-report';
 import { type Ncr, NCR_CATEGORIES } from './ncr';
 import { formatPosition, type QhsseEvent } from './qhsse-event';
 import type { Labels } from './references';
+import { type CorrectableReport, findEventType } from './report-summary';
 import { findWorkedMinutes, type WorkLog } from './work-log';
 
 /** A report from the server, or a draft on the phone. */
@@ -138,10 +139,9 @@ export function describeReport(report: DescribableReport, options: DisplayOption
 }
 
 /** Returns what people call the report: an event goes by its own type, such as "Near miss". */
-export function getReportTypeLabel({ type, content }: DraftContent, locale: Locale): string {
-  return type === 'qhsse_event' && content.type
-    ? LABELS[locale].eventType[content.type]
-    : LABELS[locale].reportType[type];
+export function getReportTypeLabel(report: CorrectableReport, locale: Locale): string {
+  const eventType = findEventType(report);
+  return eventType ? LABELS[locale].eventType[eventType] : LABELS[locale].reportType[report.type];
 }
 
 /** Formats a row as plain text, for a message or an e-mail. */

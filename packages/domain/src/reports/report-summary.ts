@@ -1,10 +1,14 @@
+import { type FollowUp, getEventType } from '../follow-up/follow-up';
 import { getProjectDate } from '../time';
 import type { DraftContent } from './draft-content';
-import { isSeriousEvent } from './qhsse-event';
+import { type EventType, isSeriousEvent } from './qhsse-event';
 import type { Labels } from './references';
 import type { ValidationContext } from './validation-context';
 
 const MAX_TITLE_LENGTH = 120;
+
+/** A draft has no `followUp`. */
+export type CorrectableReport = DraftContent & { followUp?: Pick<FollowUp, 'correctedEventType'> };
 
 function getMainText({ type, content }: DraftContent, labels: Labels): string | null | undefined {
   switch (type) {
@@ -21,10 +25,14 @@ function getMainText({ type, content }: DraftContent, labels: Labels): string | 
   }
 }
 
+/** Makes one line of `text`, short enough for a list. */
+export function shortenTitle(text: string): string {
+  return Array.from(text.replace(/\s+/g, ' ').trim()).slice(0, MAX_TITLE_LENGTH).join('');
+}
+
 /** Returns one line in the author's own words. It is empty when the report has no such text. */
 export function getReportTitle(report: DraftContent, labels: Labels): string {
-  const line = (getMainText(report, labels) ?? '').replace(/\s+/g, ' ').trim();
-  return Array.from(line).slice(0, MAX_TITLE_LENGTH).join('');
+  return shortenTitle(getMainText(report, labels) ?? '');
 }
 
 /** Returns the date under which a report is listed and counted. */
@@ -34,8 +42,14 @@ export function getReportDate({ type, content }: DraftContent, { submittedAt, ti
   return getProjectDate(submittedAt, timezone);
 }
 
-export function isSeriousReport({ type, content }: DraftContent): boolean {
-  return type === 'qhsse_event' && isSeriousEvent(content);
+/** Returns an event's type after any correction. Null for other reports, and for a draft without a type. */
+export function findEventType({ type, content, followUp }: CorrectableReport): EventType | null {
+  if (type !== 'qhsse_event' || content.type === null) return null;
+  return followUp ? getEventType({ content: { type: content.type }, followUp }) : content.type;
+}
+
+export function isSeriousReport(report: CorrectableReport): boolean {
+  return report.type === 'qhsse_event' && isSeriousEvent({ ...report.content, type: findEventType(report) });
 }
 
 /** True when the author's clock was ahead. Times are shown to the minute, so a smaller lead is not marked. */

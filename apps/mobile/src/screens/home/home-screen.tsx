@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { UnfinishedEntries } from '../../components/follow-up/unfinished-entries';
 import { UnfinishedForms } from '../../components/unfinished-forms';
 import { useMomentFormatter } from '../../components/use-moment-formatter';
 import { findSyncedAt } from '../../database/projects';
@@ -15,8 +16,10 @@ import { Button } from '../../ui/button';
 import { Column, Row, ScrollScreen } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useRefreshControl } from '../../ui/use-refresh-control';
+import { ActionSection } from './action-section';
 import { ActivitySection } from './activity-section';
 import { ManifestSection } from './manifest-section';
+import { ReturnedSection } from './returned-section';
 import { UploadBadge } from './upload-badge';
 import { WeatherCard } from './weather-card';
 
@@ -74,8 +77,11 @@ export function HomeScreen(): ReactElement {
           style={styles.reportButton}
         />
         <UnfinishedForms />
+        <UnfinishedEntries />
         <WeatherCard />
       </Column>
+      <ReturnedSection />
+      <ActionSection />
       <ActivitySection />
       <ManifestSection />
     </ScrollScreen>

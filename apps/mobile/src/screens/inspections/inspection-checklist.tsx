@@ -98,6 +98,7 @@ export function InspectionChecklist({ editor, checklist }: Props): ReactElement 
             />
           ) : (
             <InspectionHeading
+              draftId={editor.reportId}
               checklist={checklist}
               isReadOnly={isReadOnly}
               onAddOwnResults={() => setIsAddingOwnResults(true)}

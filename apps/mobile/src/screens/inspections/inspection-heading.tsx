@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CorrectionNotice } from '../../components/follow-up/correction-notice';
 import { useDayFormatter } from '../../components/use-day-formatter';
 import type { EditorChecklist } from '../../services/inspections/inspection-editor';
 import { useSession } from '../../state/contexts';
@@ -12,6 +13,7 @@ import { Text } from '../../ui/text';
 import { INSPECTION_NOTICES, type InspectionNotice } from './inspection-notices';
 
 interface Props {
+  draftId: string;
   checklist: EditorChecklist;
   isReadOnly: boolean;
   onAddOwnResults: () => void;
@@ -30,7 +32,7 @@ function chooseNotice(
 }
 
 /** The inspection's title, location and day, and a notice when it is not simply open. */
-export function InspectionHeading({ checklist, isReadOnly, onAddOwnResults }: Props): ReactElement {
+export function InspectionHeading({ draftId, checklist, isReadOnly, onAddOwnResults }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
@@ -64,6 +66,7 @@ export function InspectionHeading({ checklist, isReadOnly, onAddOwnResults }: Pr
           <Text color="textSecondary">{`${checklist.locationName} · ${formatDay(checklist.date)}`}</Text>
         </Row>
       </Column>
+      <CorrectionNotice reportId={draftId} />
       {notice && (
         <Banner
           {...INSPECTION_NOTICES[notice]}

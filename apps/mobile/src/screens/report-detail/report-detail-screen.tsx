@@ -1,33 +1,45 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
 import { describeReport, getReportTypeLabel } from '@field-reporting/domain/reports/describe-report';
+import { getInitialStatus, type Report } from '@field-reporting/domain/reports/report';
 import { isSeriousReport, isSubmittedAfterReceipt } from '@field-reporting/domain/reports/report-summary';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AnotherDayButton } from '../../components/another-day-button';
 import { AttachmentGallery } from '../../components/attachments/attachment-gallery';
 import { EmergencyNotice } from '../../components/emergency-notice';
+import { FailedEntryBanner } from '../../components/follow-up/failed-entry-banner';
+import { UnsentChip } from '../../components/follow-up/follow-up-chips';
+import { useOptimisticReport } from '../../components/follow-up/use-optimistic-report';
 import { ReportBadge } from '../../components/report-badge';
 import { StatusChip } from '../../components/report-chips';
 import { useReportActions } from '../../components/use-report-actions';
 import { listAttachments } from '../../database/attachments';
 import { findStoredReport, type ReportStore, type StoredReport } from '../../database/stored-reports';
 import { useLocale } from '../../i18n/use-locale';
+import type { Optimistic } from '../../services/follow-up/apply-entries';
+import { unsentItemsAtom } from '../../state/atoms';
 import { useProject, useSession } from '../../state/contexts';
 import { useToday } from '../../state/use-now';
 import { useProjectQuery } from '../../state/use-project-query';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { ActionBar } from '../../ui/form-layout';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useRefreshControl } from '../../ui/use-refresh-control';
 import type { ScreenProps } from '../route-params';
 import { DeliveryBanner } from './delivery-banner';
+import { OriginalReportLink } from './original-report-link';
+import { OutcomeBanner } from './outcome-banner';
 import { PointAnswerCard } from './point-answer-card';
 import { ReportFields } from './report-fields';
+import { ReportFollowUp } from './report-follow-up';
 import { ReportHistory } from './report-history';
 
 async function loadReportDetail(
@@ -41,7 +53,14 @@ async function loadReportDetail(
   return { report, attachments };
 }
 
-function ReportHeading({ report }: { report: StoredReport }): ReactElement {
+function ReportHeading({
+  report,
+  optimisticReport,
+}: {
+  report: StoredReport;
+  optimisticReport: Optimistic<Report> | null;
+}): ReactElement {
+  const { t } = useTranslation();
   const locale = useLocale();
   return (
     <Row gap="md">
@@ -52,7 +71,11 @@ function ReportHeading({ report }: { report: StoredReport }): ReactElement {
         </Text>
         <Row isWrapping>
           <Text color="textSecondary">{report.reportNumber ?? report.authorName}</Text>
-          {report.synced && <StatusChip status={report.synced.status} />}
+          {optimisticReport && <StatusChip status={optimisticReport.status} />}
+          {optimisticReport?.isStatusUnsent && <UnsentChip />}
+          {report.followUp?.isHighPotential && (
+            <Chip tone="danger" icon="flag-outline" label={t('followUpLabels.field.highPotential')} />
+          )}
         </Row>
       </Column>
     </Row>
@@ -63,6 +86,9 @@ function ReportHeading({ report }: { report: StoredReport }): ReactElement {
 function SeriousEventNotice({ report }: { report: StoredReport }): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
+  const queueItem = useAtomValue(unsentItemsAtom).find(({ id }) => id === report.id);
+  if (queueItem?.isAlertSent)
+    return <EmergencyNotice title={t('followUp.alerted')} advice={t('forms.event.nobodyToldAdvice')} />;
   if (report.state !== 'sent')
     return <EmergencyNotice title={t('forms.event.nobodyTold')} advice={t('forms.event.nobodyToldAdvice')} />;
   if (report.date !== today) return null;
@@ -77,6 +103,8 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
   const project = useProject();
   const { shareReport } = useReportActions();
   const detail = useProjectQuery(['report-detail', reportId], () => loadReportDetail(session, project.id, reportId));
+  const { optimisticReport, entries } = useOptimisticReport(detail?.report.synced ?? null);
+  const refreshControl = useRefreshControl(session.sendAndSync);
   if (detail === undefined) return null;
   if (detail === null)
     return <EmptyState icon="file-hidden" title={t('reports.missingTitle')} message={t('reports.missingMessage')} />;
@@ -84,12 +112,20 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
   const { report, attachments } = detail;
   const rows = describeReport(report, { locale, timezone: project.timezone });
   const isOwnReport = report.authorId === session.user.id;
+  const isReviewed = report.synced !== null && report.synced.status !== getInitialStatus(report.type);
+  const failedEntry = entries.find(({ state }) => state === 'failed');
+  // The heading names the type, so its row is needed only when that type has been corrected.
+  const fieldRows = rows
+    .filter(({ key, value, point }) => !point && !(key === 'type' && value === getReportTypeLabel(report, locale)))
+    .map((row) => (row.key === 'type' ? { ...row, label: t('followUp.reportedAs') } : row));
 
   const header = (
     <Column gap="lg">
-      <ReportHeading report={report} />
+      <ReportHeading report={report} optimisticReport={optimisticReport} />
+      {failedEntry && <FailedEntryBanner entry={failedEntry} />}
+      {report.synced && <OutcomeBanner report={report.synced} />}
       {isOwnReport && isSeriousReport(report) && <SeriousEventNotice report={report} />}
-      {isOwnReport && <DeliveryBanner report={report} onDeleted={() => navigation.goBack()} />}
+      {isOwnReport && !isReviewed && <DeliveryBanner report={report} onDeleted={() => navigation.goBack()} />}
       {report.synced && isSubmittedAfterReceipt(report.synced) && (
         <Banner
           tone="warning"
@@ -98,7 +134,8 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
           message={t('reports.clockAheadMessage')}
         />
       )}
-      <ReportFields rows={rows.filter((row) => !row.point && row.key !== 'type')} />
+      <ReportFields rows={fieldRows} />
+      {report.replacesReportId && <OriginalReportLink reportId={reportId} />}
       {isOwnReport && report.type === 'daily_hse' && <AnotherDayButton />}
     </Column>
   );
@@ -109,7 +146,8 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
           <AttachmentGallery attachments={attachments} />
         </Section>
       )}
-      {report.state !== 'draft' && <ReportHistory report={report} />}
+      {optimisticReport && <ReportFollowUp report={optimisticReport} hasFailedEntry={failedEntry !== undefined} />}
+      {report.state !== 'draft' && <ReportHistory report={report} entries={entries} />}
     </Column>
   );
 
@@ -121,6 +159,7 @@ export function ReportDetailScreen({ route, navigation }: ScreenProps<'ReportDet
         renderItem={({ item }) => <PointAnswerCard label={item.label} answer={item.point} attachments={attachments} />}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
       <ActionBar>

@@ -1,75 +1,67 @@
-import { formatTimestamp } from '@field-reporting/domain/time';
-import type { ReactElement } from 'react';
+import { describeEntry } from '@field-reporting/domain/follow-up/describe-entry';
+import type { FollowUpEntry } from '@field-reporting/domain/follow-up/entry';
+import { canChangeReport } from '@field-reporting/domain/follow-up/rules';
+import type { Locale } from '@field-reporting/domain/locale';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ENTRY_ICONS } from '../../components/follow-up/entry-icons';
+import { useEntryActions } from '../../components/follow-up/use-entry-actions';
+import type { UnsyncedEntry } from '../../database/local-entries';
 import type { StoredReport } from '../../database/stored-reports';
 import { useLocale } from '../../i18n/use-locale';
-import { useProject } from '../../state/contexts';
-import type { IconName } from '../../ui/icon';
-import { IconBadge } from '../../ui/icon-badge';
-import { Card, Column, Row } from '../../ui/layout';
+import { useSession } from '../../state/contexts';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/layout';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
-import { SPACING, useTheme } from '../../ui/theme';
+import { ChangeButtons } from './change-buttons';
+import { type HistoryItem, HistoryRow } from './history-row';
+import { useActor } from './use-actor';
 
-interface HistoryEntry {
-  icon: IconName;
-  text: string;
-  timestamp: string;
+const PAGE_SIZE = 20;
+
+function buildEntryItem(entry: Omit<FollowUpEntry, 'authorId' | 'receivedAt'>, locale: Locale): HistoryItem {
+  const { id, change, authorName, submittedAt: timestamp, attachments } = entry;
+  return { ...describeEntry(entry, locale), id, icon: ENTRY_ICONS[change.type], timestamp, authorName, attachments };
 }
 
-function HistoryRow({ entry, isLast }: { entry: HistoryEntry; isLast: boolean }): ReactElement {
-  const locale = useLocale();
-  const { colors } = useTheme();
-  const { timezone } = useProject();
-  return (
-    <Row gap="md" accessible style={styles.row}>
-      <Column style={styles.marker}>
-        <IconBadge icon={entry.icon} tone="textSecondary" size={32} />
-        {!isLast && <View style={[styles.line, { backgroundColor: colors.divider }]} />}
-      </Column>
-      <Column isFlexible style={!isLast && styles.textAboveNext}>
-        <Text>{entry.text}</Text>
-        <Text variant="caption" color="textSecondary">
-          {formatTimestamp(entry.timestamp, timezone, locale)}
-        </Text>
-      </Column>
-    </Row>
-  );
+function buildUnsyncedItem(entry: UnsyncedEntry, authorName: string, locale: Locale): HistoryItem {
+  // Only an assignment's description names the owner, and the phone assigns no actions.
+  const action = 'actionId' in entry.change ? { description: entry.subject, ownerName: '' } : null;
+  return { ...buildEntryItem({ ...entry, authorName, action }, locale), queueState: entry.state };
 }
 
-export function ReportHistory({ report }: { report: StoredReport }): ReactElement {
+/** The report's delivery and follow-up, oldest first, ending with the user's `entries` that are not synced yet. */
+export function ReportHistory({ report, entries }: { report: StoredReport; entries: UnsyncedEntry[] }): ReactElement {
   const { t } = useTranslation();
+  const locale = useLocale();
+  const { user } = useSession();
+  const actor = useActor();
+  const { changeReport } = useEntryActions();
+  const [limit, setLimit] = useState(PAGE_SIZE);
   const { authorName, revision, synced, updatedAt } = report;
-  const entries: HistoryEntry[] = [
-    {
-      icon: 'send',
-      text: t(revision > 1 ? 'reports.resubmittedBy' : 'reports.submittedBy', { name: authorName }),
-      timestamp: updatedAt,
-    },
-  ];
+
+  const submissionTitle = t(revision > 1 ? 'reports.resubmittedBy' : 'reports.submittedBy', { name: authorName });
+  const items: HistoryItem[] = [{ id: 'submission', icon: 'send', title: submissionTitle, timestamp: updatedAt }];
   if (synced) {
-    entries.push({
-      icon: 'cloud-check-outline',
-      text: t('reports.received', { reportNumber: synced.reportNumber }),
-      timestamp: synced.receivedAt,
-    });
+    const receiptTitle = t('reports.received', { reportNumber: synced.reportNumber });
+    items.push(
+      { id: 'receipt', icon: 'cloud-check-outline', title: receiptTitle, timestamp: synced.receivedAt },
+      ...synced.followUp.history.map((entry) => buildEntryItem(entry, locale)),
+      ...entries.map((entry) => buildUnsyncedItem(entry, user.displayName, locale)),
+    );
   }
 
   return (
     <Section title={t('reports.history')}>
+      {items.length > limit && <Button label={t('followUp.showEarlier')} onPress={() => setLimit(limit + PAGE_SIZE)} />}
       <Card>
-        {entries.map((entry, index) => (
-          <HistoryRow key={index} entry={entry} isLast={index === entries.length - 1} />
+        {items.slice(-limit).map((item) => (
+          <HistoryRow key={item.id} item={item} isLast={item === items.at(-1)} />
         ))}
       </Card>
+      {synced && canChangeReport(actor, synced, 'comment') && (
+        <ChangeButtons changes={[{ type: 'comment', text: '' }]} onPress={(change) => changeReport(synced, change)} />
+      )}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'stretch' },
-  marker: { alignItems: 'center' },
-  line: { flex: 1, width: 2 },
-  textAboveNext: { paddingBottom: SPACING.lg },
-});

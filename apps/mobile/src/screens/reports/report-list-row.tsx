@@ -1,10 +1,11 @@
 import { type DisplayOptions, getReportTypeLabel } from '@field-reporting/domain/reports/describe-report';
-import { getInitialStatus, type ReportStatus } from '@field-reporting/domain/reports/report';
+import { getInitialStatus, type Report, type ReportStatus } from '@field-reporting/domain/reports/report';
 import { getReportTitle } from '@field-reporting/domain/reports/report-summary';
 import { getProjectTime } from '@field-reporting/domain/time';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useOptimisticReport } from '../../components/follow-up/use-optimistic-report';
 import { ReportBadge } from '../../components/report-badge';
 import { StateChip, StatusChip } from '../../components/report-chips';
 import { useReportActions } from '../../components/use-report-actions';
@@ -12,6 +13,7 @@ import type { StoredReport } from '../../database/stored-reports';
 import { useLocale } from '../../i18n/use-locale';
 import { useAdapters, useProject, useSession } from '../../state/contexts';
 import { IconButton } from '../../ui/button';
+import { Chip } from '../../ui/chip';
 import { Card, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
@@ -26,7 +28,7 @@ function formatTimes({ type, content }: StoredReport, { locale, timezone }: Disp
 }
 
 /** In their own list, authors see "Sent" until someone has acted on the report. */
-function getListedStatus({ synced }: StoredReport, isProjectList: boolean): ReportStatus | null {
+function getListedStatus(synced: Report | null, isProjectList: boolean): ReportStatus | null {
   if (!synced) return null;
   return isProjectList || synced.status !== getInitialStatus(synced.type) ? synced.status : null;
 }
@@ -74,7 +76,10 @@ export const ReportListRow = memo(function ReportListRow({ report, isProjectList
 
   const typeLabel = getReportTypeLabel(report, locale);
   const title = getReportTitle(report, report.labels);
-  const status = getListedStatus(report, isProjectList);
+  const { optimisticReport, entries } = useOptimisticReport(report.synced);
+  const unsentCount = entries.filter(({ state }) => state !== 'sent').length;
+  const unsentLabel = unsentCount > 0 && t('followUp.unsentUpdates', { count: unsentCount });
+  const status = getListedStatus(optimisticReport, isProjectList);
   const stateLabel = status ? t(`labels.reportStatus.${status}`) : t(`reports.state.${report.state}`);
   const details = [
     report.reportNumber,
@@ -86,7 +91,7 @@ export const ReportListRow = memo(function ReportListRow({ report, isProjectList
   return (
     <Card isPadded={false} style={styles.card}>
       <Touchable
-        label={[typeLabel, title, stateLabel, ...details].filter(Boolean).join(', ')}
+        label={[typeLabel, title, stateLabel, unsentLabel, ...details].filter(Boolean).join(', ')}
         onPress={() => openReport(report)}
         style={[styles.content, report.state === 'draft' && styles.contentBesideMenu]}
       >
@@ -101,6 +106,11 @@ export const ReportListRow = memo(function ReportListRow({ report, isProjectList
             <Text variant="caption" color="textSecondary">
               {details.join(' · ')}
             </Text>
+          )}
+          {unsentLabel && (
+            <Row>
+              <Chip tone="warning" icon="clock-outline" label={unsentLabel} />
+            </Row>
           )}
         </Column>
       </Touchable>

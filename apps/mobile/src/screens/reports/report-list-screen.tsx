@@ -1,4 +1,4 @@
-import { PROJECT_WIDE_REPORT_TYPES } from '@field-reporting/domain/permissions';
+import { hasPermission, PROJECT_WIDE_REPORT_TYPES } from '@field-reporting/domain/permissions';
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +18,7 @@ import { useRefreshControl } from '../../ui/use-refresh-control';
 import { ReportFilters } from './report-filters';
 import { ReportListRow } from './report-list-row';
 import { ReportTiles } from './report-tiles';
+import { ReviewLink } from './review-link';
 import { useReportPages } from './use-report-pages';
 
 function EmptyList({ isFiltered, onClear }: { isFiltered: boolean; onClear: () => void }): ReactElement {
@@ -68,6 +69,7 @@ export function ReportListScreen(): ReactElement {
       </Text>
       {!isSearching && <UnfinishedForms />}
       {!isSearching && isMember && <ReportTiles />}
+      {!isSearching && hasPermission(role, 'reviewWorkLogs') && <ReviewLink />}
       <Column gap="sm" style={styles.controls}>
         {hasProjectList ? (
           <SegmentedControl

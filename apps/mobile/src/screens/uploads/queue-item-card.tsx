@@ -1,13 +1,15 @@
+import { isPhoneChangeType } from '@field-reporting/domain/follow-up/phone-change';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ENTRY_ICONS } from '../../components/follow-up/entry-icons';
 import { REPORT_TYPE_ICONS } from '../../components/report-icons';
 import { useMomentFormatter } from '../../components/use-moment-formatter';
 import { useQueueErrorText } from '../../components/use-queue-error-text';
-import { useReportActions } from '../../components/use-report-actions';
+import { useQueueItemLabel } from '../../components/use-queue-item-label';
 import type { QueueItem } from '../../database/queue-items';
-import { isConnectedAtom } from '../../state/atoms';
+import { isConnectedAtom, unblockedItemsAtom } from '../../state/atoms';
 import { useSession } from '../../state/contexts';
 import { useObservable } from '../../state/use-observable';
 import { Button } from '../../ui/button';
@@ -17,6 +19,7 @@ import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useQueueItemActions } from './use-queue-item-actions';
 
 function TransferProgress({ itemId }: { itemId: string }): ReactElement {
   const { t } = useTranslation();
@@ -43,24 +46,27 @@ function useItemStatus({ state }: QueueItem): ChipAppearance & { label: string }
 export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
   const status = useItemStatus(item);
-  const actions = useReportActions();
+  const { openItem, retryItem, editItem, deleteItem } = useQueueItemActions(item);
+  const getItemLabel = useQueueItemLabel();
   const getErrorText = useQueueErrorText();
   const formatMoment = useMomentFormatter();
   const isConnected = useAtomValue(isConnectedAtom);
-  const { state, lastError, nextTryAtMs } = item;
+  const isBlocked = !useAtomValue(unblockedItemsAtom).some(({ id }) => id === item.id);
+  const { type, state, lastError, nextTryAtMs } = item;
 
   return (
     <Card isPadded={false}>
       <ListRow
-        icon={REPORT_TYPE_ICONS[item.type]}
-        title={t(`labels.reportType.${item.type}`)}
+        icon={isPhoneChangeType(type) ? ENTRY_ICONS[type] : REPORT_TYPE_ICONS[type]}
+        title={getItemLabel(item)}
         subtitle={item.title}
-        onPress={() => actions.openReport(item)}
+        onPress={openItem}
       />
       <Column gap="md" style={styles.details}>
         <Row isWrapping>
           <Chip {...status} />
           {item.isSerious && <Chip tone="danger" icon="priority-high" label={t('uploads.serious')} />}
+          {item.isAlertSent && <Chip tone="success" icon="bell-check-outline" label={t('followUp.alertSent')} />}
           <Text variant="caption" color="textSecondary">
             {t('uploads.failedAttempts', { count: item.attempts })}
           </Text>
@@ -76,19 +82,15 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
             ) : null}
           </Column>
         )}
-        {state !== 'uploading' && (
+        {isBlocked && <Text color="textSecondary">{t('followUp.waitingForEarlier')}</Text>}
+        {state !== 'uploading' && !isBlocked && (
           <Row isWrapping>
-            <Button label={t('common.retry')} onPress={() => actions.retryReport(item)} style={styles.action} />
-            {state === 'failed' && (
-              <Button label={t('common.edit')} onPress={() => actions.editReport(item)} style={styles.action} />
+            <Button label={t('common.retry')} onPress={retryItem} style={styles.action} />
+            {state === 'failed' && editItem && (
+              <Button label={t('common.edit')} onPress={editItem} style={styles.action} />
             )}
             {state === 'failed' && (
-              <Button
-                tone="danger"
-                label={t('common.delete')}
-                onPress={() => actions.deleteReport(item)}
-                style={styles.action}
-              />
+              <Button tone="danger" label={t('common.delete')} onPress={deleteItem} style={styles.action} />
             )}
           </Row>
         )}

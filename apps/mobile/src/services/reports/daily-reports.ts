@@ -3,6 +3,7 @@ import { WITHDRAWN_STATUSES } from '@field-reporting/domain/reports/report';
 import type { WorkLog } from '@field-reporting/domain/reports/work-log';
 import { addDays } from '@field-reporting/domain/time';
 import { listEventIdsOnDate } from '../../database/event-summaries';
+import { loadCorrectionIds } from '../../database/follow-up-lists';
 import { listSnapshots } from '../../database/form-snapshots';
 import type { LocalProject } from '../../database/projects';
 import { listStoredReports, type ReportStore, type StoredReport } from '../../database/stored-reports';
@@ -23,14 +24,20 @@ function selectCountedReports(reports: StoredReport[]): StoredReport[] {
   return submitted.filter(({ id }) => !submitted.some((report) => report.replacesReportId === id));
 }
 
-/** Returns the user's daily reports, drafts included. A withdrawn one leaves its day free. */
+/**
+ * Returns the user's daily reports, drafts included. A withdrawn one leaves its day free, and a returned one is
+ * left out once its correction has been started.
+ */
 export async function listDailyReports(
   store: ReportStore,
   projectId: string,
   dates: { fromDate: string; toDate: string },
 ): Promise<StoredReport[]> {
   const reports = await listStoredReports(store, projectId, { ...dates, type: 'daily_hse', authorId: store.user.id });
-  return reports.filter((report) => !isWithdrawn(report));
+  const correctionIds = await loadCorrectionIds(store.database);
+  return reports.filter(
+    (report) => !isWithdrawn(report) && !(report.synced?.status === 'returned' && correctionIds.has(report.id)),
+  );
 }
 
 /** Returns the report that keeps the one with `reportId` from taking `date`. */
@@ -72,7 +79,10 @@ export async function findCrewHoursOffer(
   // The previous day's night shift can reach into this day.
   const filter = { type: 'work_log', fromDate: addDays(date, -1), toDate: date } as const;
   const logs = await listStoredReports(store, project.id, filter);
-  const coveredLogs = logs.filter(({ synced }) => synced?.dailyReportIds.some((id) => id !== reportId));
+  const correctionIds = await loadCorrectionIds(store.database);
+  // A correction takes over the work logs of the report that it replaces.
+  const isOtherReport = (id: string): boolean => id !== reportId && correctionIds.get(id) !== reportId;
+  const coveredLogs = logs.filter(({ synced }) => synced?.dailyReportIds.some(isOtherReport));
   const offeredLogs = selectCountedReports(logs).filter((log) => log.date === date && !coveredLogs.includes(log));
 
   // Neither list has a draft, so each log is complete.

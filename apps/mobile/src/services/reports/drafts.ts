@@ -11,39 +11,51 @@ import type { UserContext } from '../user-context';
 import type { UserSession } from '../user-session';
 import { buildReportListing } from './report-listing';
 
-/** The report is on its way or on the server, so the phone can no longer change it. */
+/** The report or follow-up entry is on its way or on the server, so the phone can no longer change it. */
 export class ReportLockedError extends Error {}
 
-function isLocked(item: QueueItem | null): boolean {
+export function isLocked(item: QueueItem | null): boolean {
   return item !== null && item.state !== 'failed';
+}
+
+/** Returns the failed item with `id`, or null when there is no item. Refuses an item in any other state. */
+export async function requireUnlockedItem(transaction: Database, id: string): Promise<QueueItem | null> {
+  const item = await findQueueItem(transaction, id);
+  if (isLocked(item)) throw new ReportLockedError(`Queue item ${id} has state ${item?.state}`);
+  return item;
 }
 
 /** Makes a failed report a draft again, and refuses any other report that has been submitted. */
 async function removeFromQueue(transaction: Database, reportId: string): Promise<void> {
-  const item = await findQueueItem(transaction, reportId);
-  if (!item) return;
-  if (isLocked(item)) throw new ReportLockedError(`Report ${reportId} has queue state ${item.state}`);
-  await deleteQueueItem(transaction, reportId);
+  if (await requireUnlockedItem(transaction, reportId)) await deleteQueueItem(transaction, reportId);
+}
+
+/** Runs `writeRows` in a transaction, and then deletes the files whose paths it returns. */
+export async function commitAndDeleteFiles(
+  { database, adapters, notifyChange }: UserContext,
+  writeRows: (transaction: Database) => Promise<string[]>,
+): Promise<void> {
+  const unusedPaths = await database.transaction().execute(writeRows);
+  notifyChange();
+  // The edit is committed, so a file that cannot be deleted is no reason to report a failed save.
+  for (const path of unusedPaths) await adapters.files.deleteFile(path).catch(adapters.logError);
 }
 
 /**
  * Ends an edit in one transaction with `writeRows`: drops the report's snapshot, and the attachments that its
  * stored row does not name.
  */
-async function commitEdit(
-  { database, adapters, notifyChange }: UserContext,
+function commitEdit(
+  context: UserContext,
   reportId: string,
   writeRows?: (transaction: Database) => Promise<void>,
 ): Promise<void> {
-  const unusedPaths = await database.transaction().execute(async (transaction) => {
+  return commitAndDeleteFiles(context, async (transaction) => {
     await writeRows?.(transaction);
     await deleteSnapshot(transaction, reportId);
     const report = await findLocalReport(transaction, reportId);
     return deleteAttachmentsExcept(transaction, reportId, report?.attachmentIds ?? []);
   });
-  notifyChange();
-  // The edit is committed, so a file that cannot be deleted is no reason to report a failed save.
-  for (const path of unusedPaths) await adapters.files.deleteFile(path).catch(adapters.logError);
 }
 
 /** Autosaves a form's input, valid or not. A snapshot is not a draft: no list shows it. */
@@ -79,6 +91,7 @@ export async function submitReport(session: UserSession, input: ReportInput, tim
     await insertQueueItem(transaction, {
       id,
       projectId,
+      reportId: id,
       type,
       title: listing.title,
       isSerious: isSeriousReport(report),

@@ -2,6 +2,7 @@ import { hasPermission } from '@field-reporting/domain/permissions';
 import { type Project, ProjectListSchema } from '@field-reporting/domain/projects';
 import { createSyncPageSchema, SYNC_LIST_NAMES, type SyncListName, type SyncPage } from '@field-reporting/domain/sync';
 import { NetworkError } from '../../api/errors';
+import { listEntriesAwaitingSync, markEntriesSynced } from '../../database/local-entries';
 import {
   findCurrentProjectId,
   listNewlyLostProjectIds,
@@ -20,6 +21,7 @@ import {
 import { deleteProjectDownloads } from '../attachments/downloads';
 import { getCurrentTimestamp } from '../current-time';
 import type { UserContext } from '../user-context';
+import { reconcileUnsentEntries, requeueMissingEntries } from './reconcile-entries';
 import { confirmSyncedReports, requeueMissingReports } from './reconcile-reports';
 
 /** The files go first, so that the next sync repeats a removal that was interrupted. Local work stays. */
@@ -77,7 +79,10 @@ async function syncPage(
     await savePage(transaction, key, page, isFullSync);
     if (key.listName !== 'reports') return;
     await confirmSyncedReports(transaction, key.projectId);
-    if (isFullSync && !page.hasMore) await requeueMissingReports(transaction, key.projectId);
+    await reconcileUnsentEntries(transaction, key.projectId, page.items);
+    if (!isFullSync || page.hasMore) return;
+    await requeueMissingReports(transaction, key.projectId);
+    await requeueMissingEntries(transaction, key.projectId);
   });
   if (page.items.length + page.removedIds.length > 0) notifyChange();
   return page.hasMore || page.requiresFullSync;
@@ -119,16 +124,24 @@ async function syncProject(context: UserContext, project: Project, signal: Abort
  * request. A project that fails does not hold up the others: its error is thrown at the end.
  */
 export async function syncProjects(context: UserContext, signal: AbortSignal): Promise<void> {
+  // Only an entry that was sent before this sync began is sure to be reflected in the rows that it brings.
+  const sentEntries = await listEntriesAwaitingSync(context.database);
   let remainingProjects = await syncProjectList(context, signal);
   context.notifyChange();
 
-  const errors: unknown[] = [];
+  const errorByProjectId = new Map<string, unknown>();
   while (remainingProjects[0]) {
     // Read for each project, since a new user chooses theirs while the first sync runs.
     const currentProjectId = await findCurrentProjectId(context.database);
     const project = remainingProjects.find(({ id }) => id === currentProjectId) ?? remainingProjects[0];
     remainingProjects = remainingProjects.filter(({ id }) => id !== project.id);
-    await syncProject(context, project, signal).catch((error: unknown) => errors.push(error));
+    await syncProject(context, project, signal).catch((error: unknown) => errorByProjectId.set(project.id, error));
   }
-  if (errors.length > 0) throw errors[0];
+
+  const syncedEntryIds = sentEntries.filter(({ projectId }) => !errorByProjectId.has(projectId)).map(({ id }) => id);
+  if (syncedEntryIds.length > 0) {
+    await markEntriesSynced(context.database, syncedEntryIds);
+    context.notifyChange();
+  }
+  if (errorByProjectId.size > 0) throw [...errorByProjectId.values()][0];
 }

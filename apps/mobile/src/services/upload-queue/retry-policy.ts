@@ -46,7 +46,7 @@ export function isResumableFailure(error: unknown): boolean {
   return hasErrorCode(error, 'upload_url_expired', 'upload_offset_mismatch', 'attachment_missing');
 }
 
-function isPermanentFailure(error: unknown): boolean {
+export function isPermanentFailure(error: unknown): boolean {
   if (isResumableFailure(error)) return false;
   if (error instanceof ApiError)
     return error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);

@@ -1,41 +1,24 @@
 import { type Receipt, ReceiptSchema } from '@field-reporting/domain/reports/submission';
-import { ApiError, hasErrorCode, NetworkError } from '../../api/errors';
-import { clearRemoteKeys } from '../../database/attachments';
+import { ApiError, NetworkError } from '../../api/errors';
 import { findLocalReport, type LocalReport, updateLocalReport } from '../../database/local-reports';
 import { markSent } from '../../database/queue-items';
 import type { Database } from '../../database/user-database';
 import type { UserContext } from '../user-context';
-import { type Transfer, uploadAttachments } from './upload-attachments';
+import { sendWithAttachments, type Transfer } from './upload-attachments';
 
 async function putReport(context: UserContext, report: LocalReport, transfer: Transfer): Promise<Receipt> {
   const { id, projectId, type, revision, submittedAt, content, replacesReportId } = report;
-  const attachments = await uploadAttachments(context, report.attachmentIds, transfer);
-  const receipt = await context.api.requestJson({
-    method: 'PUT',
-    path: `/projects/${projectId}/reports/${type}/${id}`,
-    body: { revision, submittedAt, content, attachments, replacesReportId },
-    responseSchema: ReceiptSchema,
-    signal: transfer.signal,
-  });
+  const receipt = await sendWithAttachments(context, report, transfer, (attachments) =>
+    context.api.requestJson({
+      method: 'PUT',
+      path: `/projects/${projectId}/reports/${type}/${id}`,
+      body: { revision, submittedAt, content, attachments, replacesReportId },
+      responseSchema: ReceiptSchema,
+      signal: transfer.signal,
+    }),
+  );
   if (receipt.id !== id || receipt.revision !== revision) throw new NetworkError('unexpected_response');
   return receipt;
-}
-
-/** The server removes abandoned uploads, and a restore can lose them, so a saved key may no longer hold. */
-async function putReportWithReupload(
-  context: UserContext,
-  report: LocalReport,
-  transfer: Transfer,
-  isRepeat = false,
-): Promise<Receipt> {
-  try {
-    return await putReport(context, report, transfer);
-  } catch (error) {
-    if (!hasErrorCode(error, 'attachment_missing')) throw error;
-    await clearRemoteKeys(context.database, report.id);
-    if (isRepeat) throw error;
-    return putReportWithReupload(context, report, transfer, true);
-  }
 }
 
 export async function saveReceipt(transaction: Database, { id, reportNumber, receivedAt }: Receipt): Promise<void> {
@@ -48,7 +31,7 @@ export async function sendReport(context: UserContext, reportId: string, transfe
   const report = await findLocalReport(context.database, reportId);
   if (!report) throw new Error(`Queue item ${reportId} has no local report`);
   try {
-    const receipt = await putReportWithReupload(context, report, transfer);
+    const receipt = await putReport(context, report, transfer);
     await context.database.transaction().execute((transaction) => saveReceipt(transaction, receipt));
   } catch (error) {
     // After a revision conflict, the next Submit counts from the server's revision.

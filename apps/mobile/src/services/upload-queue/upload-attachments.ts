@@ -1,7 +1,7 @@
 import { type UploadTarget, UploadTargetSchema } from '@field-reporting/domain/attachments';
 import type { SubmittedAttachment } from '@field-reporting/domain/reports/submission';
 import { hasErrorCode } from '../../api/errors';
-import { listAttachments, saveRemoteKey } from '../../database/attachments';
+import { clearRemoteKeys, listAttachments, saveRemoteKey } from '../../database/attachments';
 import type { LocalAttachment } from '../../database/user-database';
 import type { UserContext } from '../user-context';
 import { FileMissingError, isResumableFailure } from './retry-policy';
@@ -64,7 +64,7 @@ async function uploadAttachment(
 }
 
 /** Uploads the attachments one at a time, saving each success at once. */
-export async function uploadAttachments(
+async function uploadAttachments(
   context: UserContext,
   attachmentIds: string[],
   transfer: Transfer,
@@ -85,4 +85,25 @@ export async function uploadAttachments(
     finishedBytes += sizeBytes;
   }
   return uploaded;
+}
+
+/**
+ * Uploads the files of a report or entry, and then calls `sendBody`. The server removes abandoned uploads, and a
+ * restore can lose them, so when it misses a file, all are declared again, once.
+ */
+export async function sendWithAttachments<Result>(
+  context: UserContext,
+  item: { id: string; attachmentIds: string[] },
+  transfer: Transfer,
+  sendBody: (attachments: SubmittedAttachment[]) => Promise<Result>,
+  isRepeat = false,
+): Promise<Result> {
+  try {
+    return await sendBody(await uploadAttachments(context, item.attachmentIds, transfer));
+  } catch (error) {
+    if (!hasErrorCode(error, 'attachment_missing')) throw error;
+    await clearRemoteKeys(context.database, item.id);
+    if (isRepeat) throw error;
+    return sendWithAttachments(context, item, transfer, sendBody, true);
+  }
 }

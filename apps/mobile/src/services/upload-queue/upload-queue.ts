@@ -1,3 +1,4 @@
+import { isPhoneChangeType } from '@field-reporting/domain/follow-up/phone-change';
 import { isRequestFailure } from '../../api/errors';
 import {
   clearBackoffDelays,
@@ -13,8 +14,11 @@ import { createObservable, type Observable } from '../observable';
 import type { RunTracker } from '../run-tracker';
 import { createSerialRunner } from '../serial-runner';
 import type { UserContext } from '../user-context';
+import { createAlertSender } from './alert-sender';
 import { calculateWaitMs, decideDelivery, FileMissingError, STORAGE_RETRY_DELAY_MS } from './retry-policy';
+import { sendEntry } from './send-entry';
 import { sendReport } from './send-report';
+import { selectUnblockedItems } from './sending-order';
 
 export interface UploadProgress {
   itemId: string;
@@ -47,6 +51,7 @@ export function createUploadQueue(
   const { database, notifyChange } = context;
   const { clock, network, logError } = context.adapters;
   const progress = createObservable<UploadProgress | null>(null);
+  const alertSender = createAlertSender(context, { trackRun, isPaused });
   // The items that have had no attempt since Retry, and since the last reconnect.
   const retriedItemIds = new Set<string>();
   const reconnectedItemIds = new Set<string>();
@@ -61,7 +66,7 @@ export function createUploadQueue(
   /** Also sets the timer for the earliest item that is not due yet. */
   async function findNextItem(): Promise<QueueItem | undefined> {
     const isConnected = await network.isConnected();
-    const items = (await listUnsentItems(database)).filter((item) => item.state !== 'uploading');
+    const items = selectUnblockedItems(await listUnsentItems(database)).filter((item) => item.state !== 'uploading');
     if (isPaused()) return undefined;
     const nowMs = clock.getNowMs();
     scheduleRun(Math.min(...items.map((item) => calculateWaitMs(item, nowMs)).filter((waitMs) => waitMs > 0)));
@@ -72,12 +77,16 @@ export function createUploadQueue(
   async function sendItem(item: QueueItem, signal: AbortSignal): Promise<boolean> {
     const isFirstAfterReconnect = reconnectedItemIds.delete(item.id);
     retriedItemIds.delete(item.id);
+    const sendContent = isPhoneChangeType(item.type) ? sendEntry : sendReport;
     try {
-      await sendReport(context, item.id, {
+      if (item.isSerious) await alertSender.startAlerts({ ignoresConnection: true });
+      await sendContent(context, item.id, {
         projectId: item.projectId,
         signal,
         onProgress: (sentBytes, totalBytes) => progress.setValue({ itemId: item.id, sentBytes, totalBytes }),
       });
+      // The server raises the alert of a report that arrives without one.
+      alertSender.abortAlert(item.id);
       return true;
     } catch (error) {
       if (!isRequestFailure(error) && !(error instanceof FileMissingError)) logError(error);
@@ -132,6 +141,7 @@ export function createUploadQueue(
   }
 
   function runQueue(): Promise<void> {
+    void trackRun(alertSender.startAlerts());
     return trackRun(interruptForSeriousEvent().catch(logError).then(sendDueItems));
   }
 
@@ -152,6 +162,7 @@ export function createUploadQueue(
     abortRun() {
       cancelTimer?.();
       activeAttempt?.controller.abort();
+      alertSender.abortAlerts();
     },
   };
 }

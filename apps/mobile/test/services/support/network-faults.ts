@@ -1,6 +1,9 @@
 // Patterns for `<method> <path>`.
 export const ANY_REQUEST = /./;
-export const REPORT_PUT = /^PUT \/projects\//;
+export const PROJECT_PUT = /^PUT \/projects\//;
+export const REPORT_PUT = /^PUT \/projects\/.+\/reports\//;
+export const ALERT_PUT = /^PUT \/projects\/.+\/alerts\//;
+export const ENTRY_PUT = /^PUT \/projects\/.+\/follow-ups\//;
 export const UPLOAD_START = /^POST \/uploads$/;
 export const UPLOAD_PUT = /^PUT \/uploads\//;
 export const TOKEN_REFRESH = /^POST \/auth\/refresh$/;

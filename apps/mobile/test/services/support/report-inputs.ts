@@ -41,6 +41,24 @@ export function buildInspectionReport(project, inspection, answer = {}) {
   });
 }
 
+export function buildDailyReport(project, content) {
+  const figures = { headcount: 12, hoursWorked: 97.5, toolboxTalks: 1, eventsCount: 0 };
+  return buildInput(project, 'daily_hse', { ...figures, remarks: '', ...content });
+}
+
+export function buildWorkLog(project, content) {
+  return buildInput(project, 'work_log', {
+    locationId: project.locationId,
+    phase: 'maintenance',
+    startTime: '08:00',
+    endTime: '16:00',
+    endsNextDay: false,
+    breakMinutes: 30,
+    notes: '',
+    ...content,
+  });
+}
+
 export function changeContent(input, changes) {
   return { ...input, content: { ...input.content, ...changes } };
 }

@@ -66,7 +66,7 @@ export async function insertLocalReport({ database }, state, values = {}) {
   await upsertLocalReport(database, report, { date, title: '', locationId, labels }, report.submittedAt);
   await updateLocalReport(database, id, { revision });
   if (state !== 'draft') {
-    await insertQueueItem(database, { id, projectId, type, title: '', isSerious: false });
+    await insertQueueItem(database, { id, projectId, reportId: id, type, title: '', isSerious: false });
     await database.updateTable('queueItems').set({ state }).where('id', '=', id).execute();
   }
   return report;
