@@ -17,9 +17,9 @@ async function captureActionCompletion(preview: PreviewPage): Promise<void> {
   await preview.openDemoProject('technician');
   await scrollToHeading(preview, t('followUp.toCorrect'));
   await preview.saveScreenshot('home-follow-up');
-  await preview.setConnected(false);
   await preview.pressButton(/^Replace the gas strut/);
   await preview.saveScreenshot('action');
+  await preview.setConnected(false);
   await preview.pressButton(t('followUpLabels.button.complete_action'));
   await preview.typeText(t('followUpLabels.field.note'), 'New strut fitted. The latch held in ten tests.');
   await takePhotos(preview, 2);
@@ -38,9 +38,9 @@ async function captureActionCompletion(preview: PreviewPage): Promise<void> {
 async function captureCorrection(preview: PreviewPage): Promise<void> {
   const { t } = preview;
   await preview.openDemoProject('technician');
-  await preview.setConnected(false);
   await preview.pressButton(/Please correct the end time/);
   await preview.saveScreenshot('report-returned');
+  await preview.setConnected(false);
   await preview.pressButton(t('followUp.correct'));
   await preview.saveScreenshot('correction-form');
   await preview.pressButton(t('forms.submit'));
@@ -80,7 +80,6 @@ async function captureInvestigation(preview: PreviewPage): Promise<void> {
 async function captureWorkLogReview(preview: PreviewPage): Promise<void> {
   const { page, t } = preview;
   await preview.openDemoProject('supervisor');
-  await preview.setConnected(false);
   await preview.openTab('Report');
   await preview.saveScreenshot('report-tab-review');
   await page.getByTestId('review-link').click();
@@ -89,6 +88,7 @@ async function captureWorkLogReview(preview: PreviewPage): Promise<void> {
   await preview.saveScreenshot('work-log-review');
   await preview.pressButton(/^\d\d:\d\d–/);
   await preview.saveScreenshot('work-log-decision');
+  await preview.setConnected(false);
   await preview.pressButton(t('followUpLabels.button.approve'));
   await preview.saveScreenshot('work-log-approved');
 }
@@ -102,9 +102,9 @@ async function captureAlert(preview: PreviewPage): Promise<void> {
   await preview.chooseOption(t('labels.eventType.accident'));
   await preview.pressButton(t('labels.field.location'));
   await preview.chooseOption('T1');
-  await preview.chooseOption(`4 ${t('labels.eventSeverity.4')}`);
   await preview.typeText(t('labels.field.description'), 'A technician slipped on the boat landing.');
   await preview.chooseOption(t('labels.yes'));
+  await preview.chooseOption(`4 ${t('labels.eventSeverity.4')}`);
   await preview.pressButton(t('forms.submit'));
   await page.getByText(t('followUp.alerted')).waitFor();
   await preview.saveScreenshot('event-alerted');

@@ -34,6 +34,11 @@ beforeEach(async () => {
   qhssePhone = await launchHeadlessPhone(await createMember(project, 'qhsse'));
 });
 
+afterEach(() => {
+  technicianPhone.disposeDevice();
+  qhssePhone.disposeDevice();
+});
+
 function submitWorkLog(dayCount) {
   return technicianPhone.submitReport(
     buildWorkLog(project, { date: getPastDate(dayCount), memberIds: [technician.id] }),

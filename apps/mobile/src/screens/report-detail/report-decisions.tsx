@@ -27,12 +27,12 @@ export function ReportDecisions({ report }: { report: Report }): ReactElement | 
 
   return (
     <Column gap="sm">
-      <ChangeButtons changes={offeredChanges} onPress={(change) => changeReport(report, change)} />
       {hasUnfinishedActions(report.followUp) && (
         <Text variant="caption" color="textSecondary">
           {t('followUp.closeHint')}
         </Text>
       )}
+      <ChangeButtons changes={offeredChanges} onPress={(change) => changeReport(report, change)} />
     </Column>
   );
 }
