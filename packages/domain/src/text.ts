@@ -31,3 +31,7 @@ export function sortByName<Item>(items: Item[], getName: (item: Item) => string)
     .sort((first, second) => compareKeys(first.key, second.key))
     .map(({ item }) => item);
 }
+
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

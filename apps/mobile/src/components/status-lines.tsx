@@ -5,14 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { isConnectedAtom } from '../state/atoms';
 import { useProject, useServices, useSession } from '../state/contexts';
 import { useObservable } from '../state/use-observable';
-import { Button } from '../ui/button';
 import type { ChipAppearance } from '../ui/chip';
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { SPACING, useTheme } from '../ui/theme';
+import { Touchable } from '../ui/touchable';
 
 const MAX_CLOCK_OFFSET_MINUTES = 5;
+
+/** The lines do not scroll, so at the largest text sizes they would leave no room for the tab below them. */
+const MAX_TEXT_SCALE = 1.3;
 
 function StatusLine({
   icon,
@@ -22,12 +25,14 @@ function StatusLine({
 }: ChipAppearance & { text: string; children?: ReactNode }): ReactElement {
   const { tints } = useTheme();
   return (
-    <Row
-      aria-live="polite"
-      style={{ backgroundColor: tints[tone], paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }}
-    >
+    <Row aria-live="polite" style={{ backgroundColor: tints[tone], paddingHorizontal: SPACING.lg }}>
       <Icon name={icon} color={tone} size={18} />
-      <Text variant="captionStrong" color={tone} style={{ flex: 1 }}>
+      <Text
+        variant="captionStrong"
+        color={tone}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={{ flex: 1, paddingVertical: SPACING.sm }}
+      >
         {text}
       </Text>
       {children}
@@ -48,7 +53,11 @@ export function StatusLines(): ReactElement {
       {!isConnected && <StatusLine tone="textSecondary" icon="cloud-off-outline" text={t('common.offline')} />}
       {needsSignIn && (
         <StatusLine tone="warning" icon="account-lock-outline" text={t('signIn.sessionEnded')}>
-          <Button label={t('signIn.title')} onPress={() => navigation.navigate('SignIn')} />
+          <Touchable label={t('signIn.title')} onPress={() => navigation.navigate('SignIn')}>
+            <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              {t('signIn.title')}
+            </Text>
+          </Touchable>
         </StatusLine>
       )}
       {!isMember && <StatusLine tone="warning" icon="lock-outline" text={t('projects.accessLostAdvice')} />}

@@ -3,6 +3,7 @@ import type { Draft } from '@field-reporting/domain/reports/draft-content';
 import { listReferences } from '@field-reporting/domain/reports/references';
 import type { WorkLog } from '@field-reporting/domain/reports/work-log';
 import { parseJson } from './json-column';
+import { listRecentActivities } from './schedule';
 import { listStoredReports, type ReportStore } from './stored-reports';
 import type { Database } from './user-database';
 
@@ -39,13 +40,8 @@ export async function findPreviousWorkLog(store: ReportStore, projectId: string)
 
 /** Suggests the places and people of today's activities, then those of the user's recent reports. */
 export async function findSuggestions(store: ReportStore, projectId: string, today: string): Promise<Suggestions> {
-  const activityRows = await store.database
-    .selectFrom('activities')
-    .select('data')
-    .where('projectId', '=', projectId)
-    .where('date', '=', today)
-    .execute();
-  const activities = activityRows.map((row) => parseJson(row.data));
+  const recentActivities = await listRecentActivities(store.database, projectId, today);
+  const activities = recentActivities.filter(({ date }) => date === today);
   const reports = await listStoredReports(store, projectId, { authorId: store.user.id }, RECENT_REPORT_COUNT);
 
   const locationIds = new Set([...activities, ...reports].flatMap(({ locationId }) => locationId ?? []));

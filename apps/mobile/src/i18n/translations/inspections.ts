@@ -3,7 +3,7 @@ import { defineTranslations } from '@field-reporting/domain/locale';
 export const inspections = defineTranslations({
   en: {
     list: {
-      search: 'Search by location or title',
+      search: 'Search inspections',
       scopeLabel: 'Whose inspections',
       scope: { mine: 'Mine', project: 'Project' },
       viewLabel: 'Show',
@@ -14,8 +14,9 @@ export const inspections = defineTranslations({
         completed: 'Open an inspection under To do, and give each point its result.',
         missingNcr: 'Every Not OK point has an NCR. Continue under To do.',
       },
-      noMatchTitle: 'Nothing found',
-      noMatchMessage: 'Try fewer letters, or another filter.',
+      noMatchTitle: 'No inspections match',
+      noMatchMessage: 'Search by location or title, or try another filter.',
+      showProject: 'Show the whole project',
       overdue: 'Overdue',
       ready: 'Ready to complete',
       missingNcr: '{{count}} without NCR',
@@ -30,7 +31,7 @@ export const inspections = defineTranslations({
     pendingCount_one: '1 point still needs a result',
     pendingCount_other: '{{count}} points still need a result',
     notice: {
-      queued: { title: 'Waiting to be sent', message: 'Saved on this phone. It will be sent when there is coverage.' },
+      queued: { title: 'Queued', message: 'Saved on this phone. It will be sent when there is coverage.' },
       failed: {
         title: 'Not sent',
         message: 'Your results are safe on this phone. Open the report to see why, then retry or edit it.',
@@ -82,7 +83,7 @@ export const inspections = defineTranslations({
   },
   es: {
     list: {
-      search: 'Buscar por ubicación o título',
+      search: 'Buscar inspecciones',
       scopeLabel: 'De quién son las inspecciones',
       scope: { mine: 'Mías', project: 'Proyecto' },
       viewLabel: 'Mostrar',
@@ -97,8 +98,9 @@ export const inspections = defineTranslations({
         completed: 'Abre una inspección en «Por hacer» e indica el resultado de cada punto.',
         missingNcr: 'Todos los puntos no conformes tienen su no conformidad. Continúa en «Por hacer».',
       },
-      noMatchTitle: 'Sin resultados',
-      noMatchMessage: 'Prueba con menos letras o con otro filtro.',
+      noMatchTitle: 'Ninguna inspección coincide',
+      noMatchMessage: 'Busca por ubicación o título, o prueba con otro filtro.',
+      showProject: 'Ver todo el proyecto',
       overdue: 'Con retraso',
       ready: 'Lista para completar',
       missingNcr: '{{count}} sin NC',
@@ -113,9 +115,9 @@ export const inspections = defineTranslations({
     pendingCount_one: 'Falta el resultado de 1 punto',
     pendingCount_other: 'Falta el resultado de {{count}} puntos',
     notice: {
-      queued: { title: 'Pendiente de envío', message: 'Guardada en este móvil. Se enviará cuando haya cobertura.' },
+      queued: { title: 'En cola', message: 'Guardada en este móvil. Se enviará cuando haya cobertura.' },
       failed: {
-        title: 'No enviada',
+        title: 'Sin enviar',
         message: 'Tus resultados siguen en este móvil. Abre el informe para ver el motivo y reintentar o editarlo.',
       },
       completed: { title: 'Inspección completada', message: 'Los resultados enviados no se pueden cambiar.' },

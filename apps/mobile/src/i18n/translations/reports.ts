@@ -50,7 +50,7 @@ export const reports = defineTranslations({
     shareFile: '¿Compartir el adjunto {{number}} de {{total}}?',
     skip: 'Omitir',
     shareFailed: 'No se ha podido compartir el informe',
-    state: { draft: 'Borrador', queued: 'En cola', sent: 'Enviado', failed: 'Fallido' },
+    state: { draft: 'Borrador', queued: 'En cola', sent: 'Enviado', failed: 'Con error' },
     scope: 'De quién son los informes',
     mine: 'Míos',
     project: 'Proyecto',

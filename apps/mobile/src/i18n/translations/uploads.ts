@@ -55,7 +55,7 @@ export const uploads = defineTranslations({
     errors: {
       network: 'No se ha podido conectar con el servidor.',
       timeout: 'El servidor ha tardado demasiado en responder.',
-      unexpected_response: 'Esta red no deja pasar a la app. Puede que la wifi pida iniciar sesión.',
+      unexpected_response: 'Esta red no deja pasar a la aplicación. Puede que la wifi pida iniciar sesión.',
       file_missing: 'Un adjunto está dañado o ya no está en este móvil. Edita el informe y quítalo.',
       too_large: 'Un adjunto supera el tamaño que admite el servidor. Quítalo o avisa a tu administrador.',
       storage: 'El móvil no ha podido usar su almacenamiento. Libera espacio.',

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import type { InspectionView } from '../../database/inspection-headers';
 import type { InspectionQuery } from '../../services/inspections/inspection-list';
 import { useProject } from '../../state/contexts';
-import { Input } from '../../ui/input';
 import { Column, Row } from '../../ui/layout';
+import { SearchInput } from '../../ui/search-input';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
 import { CORNER_RADIUS, SPACING, useTheme } from '../../ui/theme';
@@ -44,7 +44,7 @@ function ViewTabs({ query, missingNcrCount, onChange }: Props): ReactElement {
             role="tab"
             label={hasCount ? `${label}, ${missingNcrCount}` : label}
             aria-selected={isSelected}
-            onPress={() => onChange({ view })}
+            onPress={() => onChange({ view, scope: view === 'missingNcr' ? 'project' : query.scope })}
             style={[styles.tab, { borderColor: isSelected ? colors.primary : colors.background }]}
           >
             <Text variant="captionStrong" color={isSelected ? 'primary' : 'textSecondary'}>
@@ -80,14 +80,10 @@ export function InspectionFilters(props: Props): ReactElement {
           onChange={(scope) => onChange({ scope })}
         />
       )}
-      <Input
+      <SearchInput
         label={t('inspections.list.search')}
-        placeholder={t('inspections.list.search')}
         value={query.searchText}
         onChangeText={(searchText) => onChange({ searchText })}
-        inputMode="search"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
       />
       <ViewTabs {...props} />
     </Column>

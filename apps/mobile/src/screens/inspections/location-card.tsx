@@ -22,8 +22,8 @@ function listChips(inspection: InspectionSummary, canRaiseNcr: boolean, t: TFunc
   const { queueState, hasDraft, doneCount, pointCount, notOkCount, missingNcrCount } = inspection;
   const chips: ChipProps[] = [];
   if (queueState && queueState !== 'sent') {
-    const notice = queueState === 'failed' ? 'failed' : 'queued';
-    chips.push({ ...INSPECTION_NOTICES[notice], label: t(`inspections.notice.${notice}.title`) });
+    const state = queueState === 'failed' ? 'failed' : 'queued';
+    chips.push({ ...INSPECTION_NOTICES[state], label: t(`reports.state.${state}`) });
   }
   if (hasDraft && doneCount === pointCount)
     chips.push({ icon: 'check-all', tone: 'primary', label: t('inspections.list.ready') });

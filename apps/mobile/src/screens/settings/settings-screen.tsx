@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '../../components/sign-out-button';
 import type { Preferences } from '../../database/device-database';
-import { useAdapters, useProject, useServices, useSession } from '../../state/contexts';
+import { useAdapters, useServices } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';
 import { useObservable } from '../../state/use-observable';
 import { type Choice, ChoiceGroup } from '../../ui/choice-group';
 import { Field } from '../../ui/field';
-import { IconBadge } from '../../ui/icon-badge';
-import { Card, Column, Row, ScrollScreen } from '../../ui/layout';
+import { ScrollScreen } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { AccountCard } from './account-card';
 
 interface PreferenceProps<Name extends keyof Preferences> {
   name: Name;
@@ -40,29 +40,13 @@ function PreferenceField<Name extends keyof Preferences>({
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { user } = useSession();
-  const project = useProject();
   const { appVersion } = useAdapters();
   return (
     <ScrollScreen>
       <Text role="heading" variant="screen">
         {t('common.tabs.Settings')}
       </Text>
-      <Card>
-        <Row gap="lg">
-          <IconBadge icon="account-hard-hat" size={56} />
-          <Column isFlexible>
-            <Text variant="section">{user.displayName}</Text>
-            <Text variant="caption" color="textSecondary">
-              {user.email}
-            </Text>
-            <Text
-              variant="caption"
-              color="textSecondary"
-            >{`${t(`labels.role.${project.role}`)} · ${project.name}`}</Text>
-          </Column>
-        </Row>
-      </Card>
+      <AccountCard />
       <PreferenceField
         name="locale"
         label={t('settings.language')}

@@ -13,6 +13,8 @@ import { PickerButton } from '../../ui/input';
 import { PageModal } from '../../ui/page-modal';
 import type { WorkLogFieldProps } from './work-log-field-props';
 
+const MAX_LISTED_NAME_COUNT = 4;
+
 function isSameTeam(firstIds: string[], secondIds: string[]): boolean {
   return firstIds.length === secondIds.length && firstIds.every((id) => secondIds.includes(id));
 }
@@ -52,12 +54,15 @@ export function TeamField({ controller }: WorkLogFieldProps): ReactElement {
 
   const options = listOptions();
   const teamNames = options.filter(({ id }) => teamIds.includes(id)).map((option) => option.label);
+  const listedNames = teamNames.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const unlistedCount = teamNames.length - MAX_LISTED_NAME_COUNT;
+  const teamText = unlistedCount > 0 ? `${listedNames} ${t('common.andMore', { count: unlistedCount })}` : listedNames;
   return (
     <Field ref={ref} label={label} error={fieldState.error?.message}>
       <PickerButton
         label={label}
         icon="account-multiple-outline"
-        valueText={teamIds.length > 0 ? teamNames.join(', ') : null}
+        valueText={teamIds.length > 0 ? teamText : null}
         placeholder={t('forms.workLog.chooseTeam')}
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}

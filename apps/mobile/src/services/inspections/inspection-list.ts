@@ -29,7 +29,7 @@ export interface InspectionQuery {
 export interface InspectionPage {
   items: InspectionSummary[];
   hasMore: boolean;
-  /** How many inspections the `missingNcr` view has in this scope. */
+  /** How many inspections the `missingNcr` view has in the whole project, whatever the scope. */
   missingNcrCount: number;
 }
 
@@ -103,6 +103,6 @@ export async function loadInspectionPage(
     hasMore: headers.length > limit,
     missingNcrCount:
       localSummaries.filter((summary) => isInView(summary, 'missingNcr')).length +
-      (await countHeaders(database, { ...filter, view: 'missingNcr' })),
+      (await countHeaders(database, { ...filter, view: 'missingNcr', assigneeId: null })),
   };
 }

@@ -19,7 +19,7 @@ const TEXTS = defineTranslations({
     subject: 'Suceso grave',
     introduction: 'Se ha comunicado un suceso grave.',
     project: 'Proyecto',
-    reportPending: 'Los detalles están en camino: el teléfono aún está enviando el informe.',
+    reportPending: 'Los detalles están en camino: el móvil aún está enviando el informe.',
   },
 });
 
