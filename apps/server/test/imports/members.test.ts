@@ -4,6 +4,7 @@ import { insertUser } from '../../dev/factories/accounts';
 import { listAccounts } from '../../src/modules/admin/accounts';
 import { createMember } from '../support/accounts';
 import { createProjectWithAdmin, importFile, listStoredRows, previewFile } from '../support/imports';
+import { syncList } from '../support/sync-lists';
 import { database } from '../support/test-server';
 
 const HEADER = 'Name,E-mail,Role';
@@ -42,6 +43,17 @@ test("changes an existing member's role", async () => {
   await importFile(project, 'members', `${HEADER}\nTest user,${member.email},Supervisor`);
 
   expect(await listMembers(project)).toMatchObject([{ id: member.id, memberships: [{ role: 'supervisor' }] }]);
+});
+
+test("sends a member's new name to phones", async () => {
+  const project = await createProjectWithAdmin();
+  const member = await createMember(project, 'technician');
+  const firstSync = await syncList(member, 'members');
+
+  await importFile(project, 'members', `${HEADER}\nNew name,${member.email},technician`);
+
+  const { items } = await syncList(member, 'members', { since: firstSync.cursor });
+  expect(items).toMatchObject([{ displayName: 'New name' }]);
 });
 
 test('keeps the admin flag of an account that it renames', async () => {

@@ -183,6 +183,29 @@ describe('activities', () => {
     expect(await listStoredRows(project, 'plannedActivities')).toMatchObject([{ endTime: '00:00' }]);
   });
 
+  test('replaces the people of an existing activity', async () => {
+    const { project, ana, ben } = await createCrew();
+    const activity = 'Date,Activity,Location,Start,End,People\n2027-02-01,Service,T1,08:00,16:00';
+    await importFile(project, 'activities', `${activity},${ana.email}`);
+
+    await importFile(project, 'activities', `${activity},${ben.email}`);
+
+    expect(await listStoredRows(project, 'plannedActivities')).toMatchObject([
+      { userIds: [ben.id], formerUserIds: [ana.id] },
+    ]);
+  });
+
+  test('makes phones fetch an activity whose location an import respells', async () => {
+    const { project } = await createCrew();
+    await importFile(project, 'activities', buildFile('2027-02-01'));
+    const [earlierActivity] = await listStoredRows(project, 'plannedActivities');
+
+    await importFile(project, 'locations', 'Name,Type\nt1,turbine');
+
+    const [activity] = await listStoredRows(project, 'plannedActivities');
+    expect(activity.changeSequence).toBeGreaterThan(earlierActivity.changeSequence);
+  });
+
   test('refuses an unknown location', async () => {
     const { project } = await createCrew();
 
