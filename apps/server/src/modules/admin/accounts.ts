@@ -5,7 +5,7 @@ import { ApiError } from '../../http/api-error';
 import { NOT_FOUND } from '../../http/errors';
 import { IS_SIGN_IN_LOCKED } from '../auth/sign-in-codes';
 import { logAccessChange } from './access-log';
-import { advanceMemberships, advanceRowsNamingUser } from './advance-user-rows';
+import { advanceMemberships, advanceRowsNamingUsers } from './advance-user-rows';
 import { EMAIL_TAKEN, handleDuplicate, LAST_ADMIN } from './errors';
 import type { OrganisationWrite } from './transactions';
 
@@ -85,7 +85,7 @@ export async function updateAccount(write: OrganisationWrite, userId: string, in
     await revokeCredentials(transaction, userId);
     await logAccessChange(write, { userId, action: 'email_changed', email: input.email });
   }
-  if (input.displayName !== previous.displayName) await advanceRowsNamingUser(transaction, userId);
+  if (input.displayName !== previous.displayName) await advanceRowsNamingUsers(transaction, [userId]);
 }
 
 export async function setAccountActive(write: OrganisationWrite, userId: string, isActive: boolean): Promise<void> {
@@ -97,7 +97,7 @@ export async function setAccountActive(write: OrganisationWrite, userId: string,
   if (previous.isAdmin) await requireRemainingAdmin(write);
   // Otherwise a later reactivation would sign the old phones in again.
   if (!isActive) await revokeCredentials(transaction, userId);
-  await advanceMemberships(transaction, userId);
+  await advanceMemberships(transaction, [userId]);
   await logAccessChange(write, { userId, action: isActive ? 'account_reactivated' : 'account_deactivated' });
 }
 

@@ -4,7 +4,7 @@ import type { Database } from '../../database/database';
 import type { ProjectWrite } from './transactions';
 
 /** Makes phones fetch the users' entries in the member list of every project that they are or were in. */
-export async function advanceMemberships(transaction: Database, ...userIds: string[]): Promise<ProjectWrite[]> {
+export async function advanceMemberships(transaction: Database, userIds: string[]): Promise<ProjectWrite[]> {
   const memberships = await transaction
     .selectFrom('projectMemberships')
     .select('projectId')
@@ -70,8 +70,8 @@ async function renameActionOwners(
 }
 
 /** Makes phones fetch every synced row that embeds the name of one of the users. */
-export async function advanceRowsNamingUser(transaction: Database, ...userIds: string[]): Promise<void> {
-  for (const write of await advanceMemberships(transaction, ...userIds)) {
+export async function advanceRowsNamingUsers(transaction: Database, userIds: string[]): Promise<void> {
+  for (const write of await advanceMemberships(transaction, userIds)) {
     await advanceReports(write, userIds);
     await advanceInspections(write, userIds);
     await renameActionOwners(write, userIds);

@@ -3,7 +3,7 @@ import type { Locale } from '@field-reporting/domain/locale';
 import type { Role } from '@field-reporting/domain/permissions';
 import { sql } from 'kysely';
 import { logAccessChanges } from '../../admin/access-log';
-import { advanceRowsNamingUser } from '../../admin/advance-user-rows';
+import { advanceRowsNamingUsers } from '../../admin/advance-user-rows';
 import { EMAIL_TAKEN, handleDuplicate } from '../../admin/errors';
 import type { OrganisationWrite, ProjectWrite } from '../../admin/transactions';
 import type { PlannedRecord } from './importer';
@@ -28,7 +28,7 @@ async function saveAccounts(write: OrganisationWrite, members: MemberRecord[], l
     .catch(handleDuplicate(EMAIL_TAKEN, 'An email belongs to another account'));
   // No row names a new account yet, so this affects only the renamed ones.
   const changedIds = changedAccounts.map(({ id }) => id);
-  await advanceRowsNamingUser(write.transaction, ...changedIds);
+  await advanceRowsNamingUsers(write.transaction, changedIds);
 
   const newAccounts = members.filter(({ storedId }) => storedId === undefined);
   await logAccessChanges(
