@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import * as v from 'valibot';
 import { addDays } from '../time';
+import { getZone } from '../time-zone';
 import { createMessage } from '../validation/messages';
 import {
   createIdListSchema,
@@ -32,8 +33,8 @@ type Shift = Pick<WorkLog, 'date' | 'startTime' | 'endTime' | 'endsNextDay'>;
 export function getShiftInterval(shift: Shift, timezone: string): { startMs: number; endMs: number } {
   const endDate = shift.endsNextDay ? addDays(shift.date, 1) : shift.date;
   return {
-    startMs: DateTime.fromISO(`${shift.date}T${shift.startTime}`, { zone: timezone }).toMillis(),
-    endMs: DateTime.fromISO(`${endDate}T${shift.endTime}`, { zone: timezone }).toMillis(),
+    startMs: DateTime.fromISO(`${shift.date}T${shift.startTime}`, { zone: getZone(timezone) }).toMillis(),
+    endMs: DateTime.fromISO(`${endDate}T${shift.endTime}`, { zone: getZone(timezone) }).toMillis(),
   };
 }
 

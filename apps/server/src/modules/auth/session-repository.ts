@@ -14,20 +14,18 @@ export async function insertSession(database: Database, userId: string): Promise
   return id;
 }
 
-/** Returns undefined unless both the session and the account are still active. */
-export function findCaller(database: Database, claims: SessionClaims): Promise<Caller | undefined> {
-  return database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.userId', 'users.orgId', 'users.isAdmin', ACTIVE_MEMBERSHIPS.as('memberships')])
-    .where('sessions.id', '=', claims.sessionId)
-    .where('sessions.revokedAt', 'is', null)
-    .where('sessions.lastUsedAt', '>', sql<string>`now() - interval '60 days'`)
-    .where('sessions.createdAt', '>', sql<string>`now() - interval '180 days'`)
-    .where('users.id', '=', claims.userId)
-    .where('users.orgId', '=', claims.orgId)
-    .where('users.isActive', '=', true)
-    .executeTakeFirst();
+/**
+ * Returns undefined unless both the session and the account are still active. Every request runs it,
+ * so it is SQL text, which is much quicker to compile than a chain of query builder calls.
+ */
+export async function findCaller(database: Database, claims: SessionClaims): Promise<Caller | undefined> {
+  const { rows } = await sql<Caller>`
+    select user_id, org_id, is_admin, ${ACTIVE_MEMBERSHIPS} as memberships
+    from sessions join users on users.id = user_id
+    where sessions.id = ${claims.sessionId} and revoked_at is null
+      and last_used_at > now() - interval '60 days' and sessions.created_at > now() - interval '180 days'
+      and users.id = ${claims.userId} and org_id = ${claims.orgId} and is_active`.execute(database);
+  return rows[0];
 }
 
 export async function recordSessionUse(database: Database, sessionId: string): Promise<void> {

@@ -12,7 +12,7 @@ import { followsPosition, type ListPosition, NEWEST_FIRST } from '../../search/l
 import { hasRowPerPoint } from './columns';
 
 /** Small enough that formatting a batch delays other requests by only a few milliseconds. */
-export const EXPORT_BATCH_SIZE = 500;
+export const EXPORT_BATCH_SIZE = 250;
 /** One inspection can have 500 points, and so give as many rows. */
 const POINT_LIST_BATCH_SIZE = 20;
 
