@@ -12,6 +12,8 @@ export const ProjectSchema = v.object({
   emergencyContactPhone: v.string(),
   role: v.picklist(ROLES),
   changeSequence: v.number(),
+  /** An opaque value per sync list. While it is unchanged, the list has nothing new for the caller. */
+  listVersions: v.record(v.string(), v.string()),
 });
 export type Project = v.InferOutput<typeof ProjectSchema>;
 

@@ -1,10 +1,11 @@
 import type { Project } from '@field-reporting/domain/projects';
+import { SYNC_LIST_NAMES, type SyncListName } from '@field-reporting/domain/sync';
 import { compareNames } from '@field-reporting/domain/text';
 import { sql } from 'kysely';
 import { parseJson } from './json-column';
 import type { Database } from './user-database';
 
-export interface LocalProject extends Omit<Project, 'changeSequence'> {
+export interface LocalProject extends Omit<Project, 'changeSequence' | 'listVersions'> {
   /** False once the user has lost the project, which then stays only for its unsent work. */
   isMember: boolean;
   isCurrent: boolean;
@@ -22,7 +23,7 @@ export async function listSelectableProjects(database: Database): Promise<LocalP
     .where((eb) => eb.or([eb('isMember', '=', 1), HAS_UNSENT_WORK]))
     .execute();
   const projects = rows.map((row) => {
-    const { changeSequence, ...project } = parseJson(row.data);
+    const { changeSequence, listVersions, ...project } = parseJson(row.data);
     return { ...project, isMember: row.isMember === 1, isCurrent: row.isCurrent === 1 };
   });
   return projects.sort((first, second) => compareNames(first.name, second.name));
@@ -58,6 +59,17 @@ export async function upsertProject(database: Database, project: Project): Promi
   return syncedSequence;
 }
 
+/** Returns the lists that changed since the project's last complete sync. */
+export async function listChangedListNames(database: Database, project: Project): Promise<SyncListName[]> {
+  const { syncedListVersions } = await database
+    .selectFrom('projects')
+    .select('syncedListVersions')
+    .where('id', '=', project.id)
+    .executeTakeFirstOrThrow();
+  const syncedVersions = parseJson(syncedListVersions);
+  return SYNC_LIST_NAMES.filter((listName) => project.listVersions[listName] !== syncedVersions[listName]);
+}
+
 /** Returns the projects that the phone holds as the user's, other than `memberProjectIds`. */
 export async function listNewlyLostProjectIds(database: Database, memberProjectIds: string[]): Promise<string[]> {
   const rows = await database
@@ -72,7 +84,7 @@ export async function listNewlyLostProjectIds(database: Database, memberProjectI
 export async function markProjectLost(database: Database, projectId: string): Promise<void> {
   await database
     .updateTable('projects')
-    .set({ isMember: 0, syncedSequence: null })
+    .set({ isMember: 0, syncedSequence: null, syncedListVersions: '{}' })
     .where('id', '=', projectId)
     .execute();
 }
@@ -80,7 +92,7 @@ export async function markProjectLost(database: Database, projectId: string): Pr
 export async function markProjectSynced(database: Database, project: Project, syncedAt: string): Promise<void> {
   await database
     .updateTable('projects')
-    .set({ syncedSequence: project.changeSequence, syncedAt })
+    .set({ syncedSequence: project.changeSequence, syncedListVersions: JSON.stringify(project.listVersions), syncedAt })
     .where('id', '=', project.id)
     .execute();
 }

@@ -114,6 +114,7 @@ export interface UserTables {
     isMember: number;
     isCurrent: Generated<number>;
     syncedSequence: number | null;
+    syncedListVersions: Generated<Json<Project['listVersions']>>;
     syncedAt: string | null;
     data: Json<Project>;
   };
@@ -148,6 +149,7 @@ export interface UserTables {
     type: GeneratedAlways<ReportType>;
     date: GeneratedAlways<string>;
     submittedAt: GeneratedAlways<string>;
+    revision: GeneratedAlways<string>;
     authorId: GeneratedAlways<string>;
     locationId: GeneratedAlways<string | null>;
     status: GeneratedAlways<ReportStatus>;

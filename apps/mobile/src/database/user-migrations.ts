@@ -81,6 +81,7 @@ const SYNCED_DATA: Migration = [
     is_member integer not null,
     is_current integer not null default 0,
     synced_sequence integer,
+    synced_list_versions text not null default '{}',
     synced_at text,
     data text not null
   )`,
@@ -111,6 +112,7 @@ const SYNCED_DATA: Migration = [
     type: 'type',
     date: 'date',
     submitted_at: 'submittedAt',
+    revision: 'revision',
     author_id: 'authorId',
     location_id: 'locationId',
     status: 'status',

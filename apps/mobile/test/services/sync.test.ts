@@ -6,11 +6,13 @@ import { insertInspection } from '../../../server/dev/factories/plans';
 import { setArchived } from '../../../server/src/modules/admin/archive-records';
 import { editProject } from '../../../server/src/modules/admin/transactions';
 import { findSyncedAt, saveCurrentProjectId } from '../../src/database/projects';
-import { serverDatabase } from '../support/server';
+import { createMember, serverDatabase } from '../support/server';
 import { createCrew, getPastDate } from './support/crew';
 import { MINUTE_MS } from './support/headless-phone';
 import { dropRequest, PROJECT_LIST, respondWithError, stallRequest, SYNC_PAGE } from './support/network-faults';
-import { launchSignedInPhone, setUpMember } from './support/phones';
+import { launchSignedInPhone, setUpMember, sharedServer } from './support/phones';
+import { buildEvent } from './support/report-inputs';
+import { setProjectRole } from './support/server-data';
 
 const LOCATION_PAGE = /^GET .*\/locations/;
 const LOCALE_UPDATE = /^PATCH \/me$/;
@@ -35,8 +37,20 @@ describe('requests', () => {
     expect(phone.requests).toMatchObject([{ line: 'GET /me/projects' }]);
   });
 
+  test("a colleague's report costs one list request", async () => {
+    const { project, phone: colleaguePhone } = await setUpMember();
+    const phone = await launchSignedInPhone(await createMember(project, 'technician'));
+    await colleaguePhone.submitReport(buildEvent(project));
+
+    await phone.runSync();
+
+    expect(phone.listRequests(SYNC_PAGE)).toMatchObject([{ line: expect.stringContaining('/reports?') }]);
+  });
+
   async function stallEveryList() {
-    const { project, phone } = await setUpMember('supervisor');
+    const { project, user, phone } = await setUpMember();
+    // A new role changes the version of every list.
+    await setProjectRole(sharedServer, project, user, 'supervisor');
     await addLocation(project);
     phone.injectFault(SYNC_PAGE, stallRequest, SYNC_LIST_NAMES.length);
     void phone.session.sync.run();

@@ -27,7 +27,7 @@ export const ProjectInputSchema = v.object({
 export type ProjectInput = v.InferOutput<typeof ProjectInputSchema>;
 
 /** A project as an admin sees it, member or not. */
-export const AdminProjectSchema = v.omit(ProjectSchema, ['role', 'changeSequence']);
+export const AdminProjectSchema = v.omit(ProjectSchema, ['role', 'changeSequence', 'listVersions']);
 export type AdminProject = v.InferOutput<typeof AdminProjectSchema>;
 
 /** How many current records of each kind a project has. `weather` counts the days from today onward. */

@@ -1,10 +1,11 @@
 import { hasPermission } from '@field-reporting/domain/permissions';
 import { type Project, ProjectListSchema } from '@field-reporting/domain/projects';
-import { createSyncPageSchema, SYNC_LIST_NAMES, type SyncListName, type SyncPage } from '@field-reporting/domain/sync';
+import { createSyncPageSchema, type SyncListName, type SyncPage } from '@field-reporting/domain/sync';
 import { NetworkError } from '../../api/errors';
 import { listEntriesAwaitingSync, markEntriesSynced } from '../../database/local-entries';
 import {
   findCurrentProjectId,
+  listChangedListNames,
   listNewlyLostProjectIds,
   markProjectLost,
   markProjectSynced,
@@ -102,11 +103,12 @@ async function syncList(
   while (hasMore) hasMore = await syncPage(context, key, signal);
 }
 
-/** Requests all lists at once, so that a project costs one round trip and not one per list. */
+/** Requests the changed lists at once, so that a project costs one round trip and not one per list. */
 async function syncProject(context: UserContext, project: Project, signal: AbortSignal): Promise<void> {
+  const listNames = await listChangedListNames(context.database, project);
   const errorByList = new Map<SyncListName, unknown>();
   await Promise.all(
-    SYNC_LIST_NAMES.map((listName) =>
+    listNames.map((listName) =>
       syncList(context, project, listName, signal).catch((error: unknown) => errorByList.set(listName, error)),
     ),
   );

@@ -1,5 +1,6 @@
 import type { Project } from '@field-reporting/domain/projects';
 import type { Database } from '../../database/database';
+import { LIST_VERSIONS } from '../sync/list-versions';
 
 export function listUserProjects(database: Database, userId: string): Promise<Project[]> {
   return database
@@ -16,6 +17,7 @@ export function listUserProjects(database: Database, userId: string): Promise<Pr
       'emergencyContactPhone',
       'role',
       'projectCounters.changeSequence',
+      LIST_VERSIONS.as('listVersions'),
     ])
     .where('userId', '=', userId)
     .where('isActive', '=', true)
