@@ -43,7 +43,7 @@ export interface ReportFilter {
   searchText?: string;
 }
 
-const EXACT_FILTER_FIELDS = ['id', 'authorId', 'type', 'locationId'] as const;
+const EXACT_FILTER_FIELDS = ['id', 'type', 'locationId'] as const;
 
 const REPORT_STATE_BY_QUEUE_STATE: Record<QueueState, ReportState> = {
   pending: 'queued',
@@ -55,19 +55,39 @@ const REPORT_STATE_BY_QUEUE_STATE: Record<QueueState, ReportState> = {
 const IS_SUPERSEDED_BY_SYNC = sql<boolean>`(queue_items.state is 'sent' and exists (
   select 1 from reports
   where reports.project_id = local_reports.project_id and reports.id = local_reports.id
-    and reports.data ->> 'revision' >= local_reports.revision))`;
+    and cast(reports.revision as integer) >= local_reports.revision))`;
 
-/** Returns drafts, unsent reports, and sent ones that sync has not brought back yet. They are few. */
-async function listLocalVersions({ database, user }: ReportStore, projectId: string): Promise<StoredReport[]> {
-  const rows = await database
+const HAS_LOCAL_VERSION = sql<boolean>`exists (
+  select 1 from local_reports left join queue_items using (id)
+  where local_reports.id = reports.id and not ${IS_SUPERSEDED_BY_SYNC})`;
+
+/** Returns drafts, unsent reports, and sent ones that sync has not brought back yet. */
+async function listLocalVersions(
+  { database, user }: ReportStore,
+  projectId: string,
+  filter: ReportFilter,
+  limit: number | undefined,
+): Promise<StoredReport[]> {
+  if (filter.authorId !== undefined && filter.authorId !== user.id) return [];
+  let query = database
     .selectFrom('localReports')
     .leftJoin('queueItems', 'queueItems.id', 'localReports.id')
     .selectAll('localReports')
     .select('queueItems.state')
     .where('localReports.projectId', '=', projectId)
     .where((eb) => eb.not(IS_SUPERSEDED_BY_SYNC))
-    .execute();
-  return rows.map(
+    .orderBy('date', 'desc')
+    .orderBy('updatedAt', 'desc');
+  for (const field of EXACT_FILTER_FIELDS) {
+    if (filter[field] !== undefined) query = query.where(`localReports.${field}`, '=', filter[field]);
+  }
+  if (filter.fromDate) query = query.where('date', '>=', filter.fromDate);
+  if (filter.toDate) query = query.where('date', '<=', filter.toDate);
+  // Local rows store no search text, so a search reads them all.
+  const searchWords = listSearchWords(filter.searchText ?? '');
+  if (limit !== undefined && searchWords.length === 0) query = query.limit(limit);
+
+  const reports = (await query.execute()).map(
     (row) =>
       ({
         ...row,
@@ -80,34 +100,26 @@ async function listLocalVersions({ database, user }: ReportStore, projectId: str
         synced: null,
       }) as StoredReport,
   );
-}
-
-function matchesFilter(report: StoredReport, filter: ReportFilter): boolean {
-  const { fromDate = report.date, toDate = report.date, searchText = '' } = filter;
-  return (
-    EXACT_FILTER_FIELDS.every((field) => filter[field] === undefined || filter[field] === report[field]) &&
-    report.date >= fromDate &&
-    report.date <= toDate &&
-    listSearchWords(searchText).every((word) => buildSearchText(report).includes(word))
-  );
+  return reports.filter((report) => searchWords.every((word) => buildSearchText(report).includes(word)));
 }
 
 async function listSyncedVersions(
   database: Database,
   projectId: string,
   filter: ReportFilter,
-  { excludedIds, limit }: { excludedIds: string[]; limit: number | undefined },
+  limit: number | undefined,
 ): Promise<StoredReport[]> {
   let query = database
     .selectFrom('reports')
     .select('data')
     .where('projectId', '=', projectId)
-    .where('id', 'not in', excludedIds)
+    .where((eb) => eb.not(HAS_LOCAL_VERSION))
     .orderBy('date', 'desc')
     .orderBy('submittedAt', 'desc');
   for (const field of EXACT_FILTER_FIELDS) {
     if (filter[field] !== undefined) query = query.where(field, '=', filter[field]);
   }
+  if (filter.authorId !== undefined) query = query.where('authorId', '=', filter.authorId);
   if (filter.fromDate) query = query.where('date', '>=', filter.fromDate);
   if (filter.toDate) query = query.where('date', '<=', filter.toDate);
   for (const word of listSearchWords(filter.searchText ?? ''))
@@ -135,12 +147,11 @@ export async function listStoredReports(
   filter: ReportFilter,
   limit?: number,
 ): Promise<StoredReport[]> {
-  const localVersions = await listLocalVersions(store, projectId);
-  const excludedIds = localVersions.map(({ id }) => id);
-  const syncedVersions = await listSyncedVersions(store.database, projectId, filter, { excludedIds, limit });
-  return [...localVersions.filter((report) => matchesFilter(report, filter)), ...syncedVersions]
-    .sort(compareNewestFirst)
-    .slice(0, limit);
+  const localVersions = await listLocalVersions(store, projectId, filter, limit);
+  const syncedVersions = await listSyncedVersions(store.database, projectId, filter, limit);
+  // A sync between the two queries can put a report into both results.
+  const reportById = new Map([...localVersions, ...syncedVersions].map((report) => [report.id, report]));
+  return [...reportById.values()].sort(compareNewestFirst).slice(0, limit);
 }
 
 export async function findStoredReport(

@@ -37,6 +37,21 @@ test.each(['draft', 'failed', 'sent'])('prefers a local %s version to an earlier
   expect(await listStoredReports(store, PROJECT.id, {})).toMatchObject([{ state, revision: 2 }]);
 });
 
+test('fills a page with the newest of more local reports than it holds', async () => {
+  await insertLocalReport(store, 'pending', { date: '2026-12-01' });
+  const newest = await insertLocalReport(store, 'pending', { date: '2026-12-03' });
+  await insertLocalReport(store, 'pending', { date: '2026-12-02' });
+
+  expect(await listIds({}, 1)).toEqual([newest.id]);
+});
+
+test('hides a synced revision whose newer local version does not match the filter', async () => {
+  const { id } = await insertSyncedReport(store, { locationId: 't4' });
+  await insertLocalReport(store, 'draft', { id, revision: 2, locationId: 't5' });
+
+  expect(await listIds({ locationId: 't4' })).toEqual([]);
+});
+
 describe.each([
   ['local', (values) => insertLocalReport(store, 'draft', values)],
   ['synced', (values) => insertSyncedReport(store, values)],
