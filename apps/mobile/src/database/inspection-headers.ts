@@ -1,5 +1,5 @@
 import type { Inspection } from '@field-reporting/domain/plans';
-import { sortByName } from '@field-reporting/domain/text';
+import { normalizeText, sortByName } from '@field-reporting/domain/text';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, UserTables } from './user-database';
 
@@ -12,14 +12,19 @@ export interface HeaderFilter {
   view: InspectionView;
   /** Null matches every assignee. */
   assigneeId: string | null;
+  searchWords: string[];
   excludedIds: string[];
   /** The points that have an NCR which their `ncrCount` lacks. */
   localNcrPointIds: string[];
 }
 
+export function buildInspectionSearchText({ locationName, title }: InspectionHeader): string {
+  return normalizeText(`${locationName} ${title}`);
+}
+
 function selectHeaders(
   database: Database,
-  { projectId, view, assigneeId, excludedIds, localNcrPointIds }: HeaderFilter,
+  { projectId, view, assigneeId, searchWords, excludedIds, localNcrPointIds }: HeaderFilter,
 ): SelectQueryBuilder<UserTables, 'inspections', InspectionHeader> {
   let query = database
     .selectFrom('inspections')
@@ -27,6 +32,7 @@ function selectHeaders(
     .where('projectId', '=', projectId)
     .where('id', 'not in', excludedIds);
   if (assigneeId) query = query.where(sql<boolean>`instr(assignee_ids, ${assigneeId}) > 0`);
+  for (const word of searchWords) query = query.where(sql<boolean>`instr(search_text, ${word}) > 0`);
   if (view !== 'missingNcr') return query.where('state', '=', view);
   return query.where(
     'id',
@@ -39,10 +45,6 @@ function selectHeaders(
       .where('ncrCount', '=', 0)
       .where('id', 'not in', localNcrPointIds),
   );
-}
-
-export function listAllHeaders(database: Database, filter: HeaderFilter): Promise<InspectionHeader[]> {
-  return selectHeaders(database, filter).execute();
 }
 
 /** Returns the first `minCount` matches by date and the rest of their last day, since SQLite cannot sort a day naturally. */

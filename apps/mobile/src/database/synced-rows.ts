@@ -1,3 +1,4 @@
+import type { Inspection } from '@field-reporting/domain/plans';
 import type { Report } from '@field-reporting/domain/reports/report';
 import { buildSearchText } from '@field-reporting/domain/reports/search-text';
 import {
@@ -8,6 +9,7 @@ import {
   type SyncPage,
 } from '@field-reporting/domain/sync';
 import * as v from 'valibot';
+import { buildInspectionSearchText } from './inspection-headers';
 import type { Database } from './user-database';
 
 const TABLE_BY_LIST = {
@@ -68,6 +70,7 @@ async function saveItems(
     isStale: 0,
     data: JSON.stringify(item),
     ...(listName === 'reports' && { searchText: buildSearchText(item as Report) }),
+    ...(listName === 'inspections' && { searchText: buildInspectionSearchText(item as Inspection) }),
   }));
   if (rows.length > 0) await transaction.replaceInto(TABLE_BY_LIST[listName]).values(rows).execute();
 }

@@ -138,6 +138,7 @@ export interface UserTables {
     locationName: GeneratedAlways<string>;
     assigneeIds: GeneratedAlways<string>;
     state: GeneratedAlways<Inspection['state']>;
+    searchText: Generated<string>;
   };
   inspectionPoints: { projectId: string; inspectionId: string; id: string; result: PointResult; ncrCount: number };
   actions: SyncedColumns<CorrectiveAction> & {

@@ -118,10 +118,11 @@ const SYNCED_DATA: Migration = [
     status: 'status',
   }),
   `alter table reports add column search_text text not null default ''`,
+  `alter table inspections add column search_text text not null default ''`,
   // Covers every filter of the report list, so that a search reads no row's JSON.
   `create index reports_by_date on reports (project_id, date, submitted_at, type, author_id, location_id, search_text)`,
   `create index reports_by_status on reports (project_id, status, type, id)`,
-  `create index inspections_by_state on inspections (project_id, state, date, assignee_ids, id)`,
+  `create index inspections_by_state on inspections (project_id, state, date, assignee_ids, id, search_text)`,
   `create index inspections_by_location on inspections (project_id, location_id, location_name)`,
   `create index event_summaries_by_time on event_summaries (project_id, occurred_at)`,
   // An index of the points inside each inspection's JSON. Replacing or deleting an inspection cascades to it.

@@ -1,12 +1,12 @@
 import { calculateProgress, type ChecklistProgress } from '@field-reporting/domain/reports/checklist';
 import { listSearchWords } from '@field-reporting/domain/reports/search-text';
-import { compareNames, normalizeText } from '@field-reporting/domain/text';
+import { compareNames } from '@field-reporting/domain/text';
 import {
+  buildInspectionSearchText,
   countHeaders,
   type HeaderFilter,
   type InspectionHeader,
   type InspectionView,
-  listAllHeaders,
   listFirstHeaders,
 } from '../../database/inspection-headers';
 import type { QueueState } from '../../database/user-database';
@@ -52,8 +52,8 @@ function isInView(summary: InspectionSummary, view: InspectionView): boolean {
   return view === 'missingNcr' ? summary.missingNcrCount > 0 : summary.isOpen === (view === 'open');
 }
 
-function matchesSearch({ title, locationName }: InspectionHeader, searchWords: string[]): boolean {
-  return searchWords.every((word) => normalizeText(`${locationName} ${title}`).includes(word));
+function matchesSearch(header: InspectionHeader, searchWords: string[]): boolean {
+  return searchWords.every((word) => buildInspectionSearchText(header).includes(word));
 }
 
 function compareHeaders(first: InspectionHeader, second: InspectionHeader, dateOrder: 'asc' | 'desc'): number {
@@ -81,19 +81,17 @@ export async function loadInspectionPage(
   const localIds = [...new Set(localWork.reports.map(({ content }) => content.inspectionId))];
   const localSummaries = await loadSummaries(localIds);
 
+  const searchWords = listSearchWords(searchText);
   const filter: HeaderFilter = {
     projectId,
     view,
     assigneeId: scope === 'mine' ? user.id : null,
+    searchWords,
     excludedIds: localIds,
     localNcrPointIds: listNcrPointIds(localWork.ncrs),
   };
   const dateOrder = view === 'open' ? 'asc' : 'desc';
-  const searchWords = listSearchWords(searchText);
-  const syncedHeaders =
-    searchWords.length > 0
-      ? await listAllHeaders(database, filter)
-      : await listFirstHeaders(database, filter, dateOrder, limit + 1);
+  const syncedHeaders = await listFirstHeaders(database, filter, dateOrder, limit + 1);
 
   const headers = [...localSummaries.filter((summary) => isInView(summary, view)), ...syncedHeaders]
     .filter((header) => matchesSearch(header, searchWords))
@@ -103,6 +101,6 @@ export async function loadInspectionPage(
     hasMore: headers.length > limit,
     missingNcrCount:
       localSummaries.filter((summary) => isInView(summary, 'missingNcr')).length +
-      (await countHeaders(database, { ...filter, view: 'missingNcr', assigneeId: null })),
+      (await countHeaders(database, { ...filter, view: 'missingNcr', assigneeId: null, searchWords: [] })),
   };
 }
