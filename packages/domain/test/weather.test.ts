@@ -3,11 +3,11 @@ import { translateConditions } from '../src/weather/conditions';
 import { getCompassPoint } from '../src/weather/wind';
 
 test('translates each phrase of the conditions, whatever its letter case', () => {
-  expect(translateConditions('Light Rain, Partially cloudy', 'es')).toBe('Lluvia débil, Parcialmente nublado');
+  expect(translateConditions('Light Rain, Partially cloudy', 'es')).toBe('Lluvia débil, parcialmente nublado');
 });
 
 test('keeps a condition that has no translation', () => {
-  expect(translateConditions('Mar de fondo', 'es')).toBe('Mar de fondo');
+  expect(translateConditions('Mar de fondo de 1,5 m', 'es')).toBe('Mar de fondo de 1,5 m');
 });
 
 test.each([

@@ -22,7 +22,7 @@ export function SignOutButton(): ReactElement {
       .slice(0, MAX_LISTED_ITEM_COUNT)
       .map((item) => `• ${[getItemLabel(item), item.title].filter(Boolean).join(': ')}`);
     if (unsentItems.length > lines.length)
-      lines.push(t('settings.moreItems', { count: unsentItems.length - lines.length }));
+      lines.push(t('common.andMore', { count: unsentItems.length - lines.length }));
     return {
       title: t('settings.unsentTitle', { count: unsentItems.length }),
       message: `${lines.join('\n')}\n\n${t('settings.unsentMessage')}`,

@@ -27,7 +27,9 @@ function getMainText({ type, content }: DraftContent, labels: Labels): string | 
 
 /** Makes one line of `text`, short enough for a list. */
 export function shortenTitle(text: string): string {
-  return Array.from(text.replace(/\s+/g, ' ').trim()).slice(0, MAX_TITLE_LENGTH).join('');
+  const line = text.replace(/\s+/g, ' ').trim();
+  const characters = Array.from(line);
+  return characters.length > MAX_TITLE_LENGTH ? `${characters.slice(0, MAX_TITLE_LENGTH - 1).join('')}…` : line;
 }
 
 /** Returns one line in the author's own words. It is empty when the report has no such text. */

@@ -1,4 +1,5 @@
 import type { Locale } from '../locale';
+import { capitalizeFirstLetter } from '../text';
 
 /** The phrases that weather records use in `conditions`, comma-separated, with their Spanish. */
 export const SPANISH_BY_CONDITION = {
@@ -47,13 +48,18 @@ export const SPANISH_BY_CONDITION = {
   'Funnel cloud/tornado': 'Tuba o tornado',
 };
 
-/** A phrase that is not in the table stays as the organisation wrote it. */
+/** Returns a phrase of the table in lower case, and any other as the organisation wrote it. */
+function translatePhrase(phrase: string, locale: Locale): string {
+  const entry = Object.entries(SPANISH_BY_CONDITION).find(
+    ([english]) => english.toLowerCase() === phrase.toLowerCase(),
+  );
+  if (!entry) return phrase;
+  const [english, spanish] = entry;
+  return (locale === 'es' ? spanish : english).toLowerCase();
+}
+
 export function translateConditions(conditions: string, locale: Locale): string {
-  if (locale === 'en') return conditions;
-  const translations = Object.entries(SPANISH_BY_CONDITION);
-  return conditions
-    .split(',')
-    .map((phrase) => phrase.trim())
-    .map((phrase) => translations.find(([english]) => english.toLowerCase() === phrase.toLowerCase())?.[1] ?? phrase)
-    .join(', ');
+  // A comma before a digit is a decimal comma.
+  const phrases = conditions.split(/,(?!\d)/).map((phrase) => translatePhrase(phrase.trim(), locale));
+  return capitalizeFirstLetter(phrases.join(', '));
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getReportDate, getReportTitle, isSubmittedAfterReceipt } from '../../src/reports/report-summary';
+import { getReportDate, getReportTitle, isSubmittedAfterReceipt, shortenTitle } from '../../src/reports/report-summary';
 import { buildEvent, buildWorkLog, CONTEXT } from './builders';
 
 test('dates an event by the day on which it occurred on site', () => {
@@ -26,4 +26,8 @@ test.each([
   ['2026-12-10T12:01:00Z', true],
 ])('isSubmittedAfterReceipt at 12:00 with submittedAt %s is %s', (submittedAt, expected) => {
   expect(isSubmittedAfterReceipt({ submittedAt, receivedAt: '2026-12-10T12:00:00Z' })).toBe(expected);
+});
+
+test('a shortened title ends with an ellipsis', () => {
+  expect(shortenTitle('a'.repeat(121))).toBe(`${'a'.repeat(119)}…`);
 });

@@ -4,6 +4,7 @@ export const home = defineTranslations({
   en: {
     reportEvent: 'Report an event',
     unsent: '{{count}} unsent',
+    queued: '{{count}} queued',
     failed: '{{count}} failed',
     allSent: 'All sent',
     lastUpdated: 'Last updated {{time}}',
@@ -34,6 +35,7 @@ export const home = defineTranslations({
   es: {
     reportEvent: 'Notificar un suceso',
     unsent: '{{count}} sin enviar',
+    queued: '{{count}} en cola',
     failed: '{{count}} con error',
     allSent: 'Todo enviado',
     lastUpdated: 'Actualizado a las {{time}}',

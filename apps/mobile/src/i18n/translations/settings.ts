@@ -13,7 +13,6 @@ export const settings = defineTranslations({
     signOutMessage: 'You will need coverage to sign in again.',
     unsentTitle_one: 'You have 1 unsent item',
     unsentTitle_other: 'You have {{count}} unsent items',
-    moreItems: 'and {{count}} more',
     unsentMessage: 'Unsent work stays on this phone, but is not sent until you sign in again.',
   },
   es: {
@@ -28,7 +27,6 @@ export const settings = defineTranslations({
     signOutMessage: 'Necesitarás cobertura para volver a entrar.',
     unsentTitle_one: 'Tienes 1 elemento sin enviar',
     unsentTitle_other: 'Tienes {{count}} elementos sin enviar',
-    moreItems: 'y {{count}} más',
     unsentMessage: 'Lo pendiente se queda en este móvil, pero no se enviará hasta que vuelvas a iniciar sesión.',
   },
 });

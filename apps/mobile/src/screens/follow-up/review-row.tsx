@@ -63,7 +63,7 @@ export function ReviewRow({ log, isSelected, onToggle }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', marginBottom: SPACING.sm },
+  card: { flexDirection: 'row', marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
   checkbox: { alignItems: 'center', width: PRIMARY_TOUCH_SIZE },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: SPACING.md, paddingLeft: 0 },
 });

@@ -2,7 +2,7 @@ import type { Report } from '@field-reporting/domain/reports/report';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useDayFormatter } from '../../components/use-day-formatter';
+import { DayHeading } from '../../components/day-heading';
 import { listUnreviewedLogs } from '../../database/follow-up-lists';
 import { submitEntries } from '../../services/follow-up/entries';
 import { buildReportEntry } from '../../services/follow-up/entry-inputs';
@@ -30,7 +30,6 @@ export function WorkLogReviewScreen(): ReactElement | null {
   const { t } = useTranslation();
   const session = useSession();
   const { createUuid, playHaptic } = useAdapters();
-  const formatDay = useDayFormatter();
   const refreshControl = useRefreshControl(session.sendAndSync);
   const { isRunning, runAction } = useExclusiveAction();
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
@@ -55,7 +54,7 @@ export function WorkLogReviewScreen(): ReactElement | null {
   }
 
   const header = (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.header}>
       <Text role="heading" variant="screen">
         {t('followUp.review')}
       </Text>
@@ -69,11 +68,7 @@ export function WorkLogReviewScreen(): ReactElement | null {
         data={logs}
         renderItem={({ item, index }) => (
           <>
-            {item.date !== logs[index - 1]?.date && (
-              <Text role="heading" variant="strong" color="textSecondary" style={styles.day}>
-                {formatDay(item.date)}
-              </Text>
-            )}
+            {item.date !== logs[index - 1]?.date && <DayHeading date={item.date} />}
             <ReviewRow log={item} isSelected={selectedLogs.includes(item)} onToggle={() => toggleLog(item)} />
           </>
         )}
@@ -107,7 +102,7 @@ export function WorkLogReviewScreen(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: SPACING.lg },
-  day: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+  content: { paddingVertical: SPACING.lg },
+  header: { paddingHorizontal: SPACING.lg },
   button: { flexGrow: 1, minHeight: PRIMARY_TOUCH_SIZE, paddingHorizontal: SPACING.sm },
 });

@@ -1,14 +1,15 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { DateTime } from 'luxon';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { UnfinishedEntries } from '../../components/follow-up/unfinished-entries';
 import { UnfinishedForms } from '../../components/unfinished-forms';
+import { useMissingDataNotice } from '../../components/use-missing-data-notice';
 import { useMomentFormatter } from '../../components/use-moment-formatter';
 import { findSyncedAt } from '../../database/projects';
 import { useLocale } from '../../i18n/use-locale';
-import { refreshOutdatedWeather, refreshWeather } from '../../services/weather';
+import { refreshWeather } from '../../services/weather';
 import { useAdapters, useProject, useSession } from '../../state/contexts';
 import { useToday } from '../../state/use-now';
 import { useProjectQuery } from '../../state/use-project-query';
@@ -19,26 +20,10 @@ import { useRefreshControl } from '../../ui/use-refresh-control';
 import { ActionSection } from './action-section';
 import { ActivitySection } from './activity-section';
 import { ManifestSection } from './manifest-section';
+import { NoticeCard } from './notice-card';
 import { ReturnedSection } from './returned-section';
 import { UploadBadge } from './upload-badge';
 import { WeatherCard } from './weather-card';
-
-/** Checks the weather's age when Home opens, and on each reconnect or return to the app while it is open. */
-function useWeatherRefresh(): void {
-  const session = useSession();
-  const { id: projectId } = useProject();
-  useFocusEffect(
-    useCallback(() => {
-      const { network, lifecycle, logError } = session.adapters;
-      function checkWeather(isAvailable: boolean): void {
-        if (isAvailable) refreshOutdatedWeather(session, projectId).catch(logError);
-      }
-      checkWeather(true);
-      const subscriptions = [network.subscribe(checkWeather), lifecycle.subscribe(checkWeather)];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    }, [session, projectId]),
-  );
-}
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +38,7 @@ export function HomeScreen(): ReactElement {
   const refreshControl = useRefreshControl(() =>
     Promise.all([session.sync.run(), refreshWeather(session, project.id).catch(logError)]),
   );
-  useWeatherRefresh();
+  const missingDataNotice = useMissingDataNotice();
 
   return (
     <ScrollScreen testID="home" refreshControl={refreshControl}>
@@ -69,21 +54,24 @@ export function HomeScreen(): ReactElement {
           </Column>
           <UploadBadge />
         </Row>
-        <Button
-          variant="filled"
-          icon="alert-outline"
-          label={t('home.reportEvent')}
-          onPress={() => navigation.navigate('EventForm', { reportId: createUuid() })}
-          style={styles.reportButton}
-        />
+        {project.isMember && (
+          <Button
+            variant="filled"
+            icon="alert-outline"
+            label={t('home.reportEvent')}
+            onPress={() => navigation.navigate('EventForm', { reportId: createUuid() })}
+            style={styles.reportButton}
+          />
+        )}
         <UnfinishedForms />
         <UnfinishedEntries />
-        <WeatherCard />
+        {missingDataNotice && <NoticeCard {...missingDataNotice} />}
+        {project.isMember && <WeatherCard />}
       </Column>
       <ReturnedSection />
       <ActionSection />
-      <ActivitySection />
-      <ManifestSection />
+      {!missingDataNotice && <ActivitySection />}
+      {!missingDataNotice && <ManifestSection />}
     </ScrollScreen>
   );
 }

@@ -13,15 +13,15 @@ export function UploadBadge(): ReactElement {
   const totalCount = useAtomValue(unsentItemsAtom).length;
 
   function describeQueue(): ChipAppearance & { label: string } {
-    const unsentText = t('home.unsent', { count: items.length });
     const failedCount = items.filter((item) => item.state === 'failed').length;
-    if (failedCount > 0)
-      return {
-        tone: 'danger',
-        icon: 'alert-circle-outline',
-        label: `${unsentText}, ${t('home.failed', { count: failedCount })}`,
-      };
-    if (items.length > 0) return { tone: 'warning', icon: 'cloud-upload-outline', label: unsentText };
+    const queuedCount = items.length - failedCount;
+    if (failedCount > 0) {
+      const failedText = t('home.failed', { count: failedCount });
+      const label = queuedCount > 0 ? `${t('home.queued', { count: queuedCount })}, ${failedText}` : failedText;
+      return { tone: 'danger', icon: 'alert-circle', label };
+    }
+    if (queuedCount > 0)
+      return { tone: 'warning', icon: 'cloud-upload-outline', label: t('home.unsent', { count: queuedCount }) };
     if (totalCount > 0)
       return {
         tone: 'textSecondary',

@@ -2,12 +2,14 @@ import { getProjectDate } from '@field-reporting/domain/time';
 import { translateConditions } from '@field-reporting/domain/weather/conditions';
 import type { WeatherDay } from '@field-reporting/domain/weather/weather';
 import { getCompassPoint } from '@field-reporting/domain/weather/wind';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMomentFormatter } from '../../components/use-moment-formatter';
 import { findWeatherCache } from '../../database/weather-cache';
 import { useLocale } from '../../i18n/use-locale';
+import { isConnectedAtom } from '../../state/atoms';
 import { useProject } from '../../state/contexts';
 import { useToday } from '../../state/use-now';
 import { useProjectQuery } from '../../state/use-project-query';
@@ -17,6 +19,7 @@ import { Text } from '../../ui/text';
 import { ForecastTable } from './forecast-table';
 import { NoticeCard } from './notice-card';
 import { useWeatherFormatter } from './use-weather-formatter';
+import { useWeatherRefresh } from './use-weather-refresh';
 import { WindArrow } from './wind-arrow';
 
 const NEXT_DAY_COUNT = 4;
@@ -84,8 +87,12 @@ export function WeatherCard(): ReactElement | null {
   const today = useToday();
   const formatMoment = useMomentFormatter();
   const cache = useProjectQuery(['weather'], findWeatherCache);
+  const isConnected = useAtomValue(isConnectedAtom);
+  const { isFirstCheckRunning } = useWeatherRefresh();
   if (cache === undefined) return null;
   if (!cache?.weather.days.some((day) => day.date >= today)) {
+    if (isConnected && isFirstCheckRunning)
+      return <NoticeCard icon="weather-cloudy-clock" title={t('home.weatherLoading')} />;
     return (
       <NoticeCard icon="weather-cloudy-alert" title={t('home.weatherUnavailable')} message={t('home.weatherAdvice')} />
     );

@@ -3,8 +3,9 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { DayHeading } from '../../components/day-heading';
 import { UnfinishedForms } from '../../components/unfinished-forms';
-import { useDayFormatter } from '../../components/use-day-formatter';
+import { useMissingDataNotice } from '../../components/use-missing-data-notice';
 import type { ReportFilter, StoredReport } from '../../database/stored-reports';
 import { useProject, useSession } from '../../state/contexts';
 import { Button } from '../../ui/button';
@@ -23,6 +24,8 @@ import { useReportPages } from './use-report-pages';
 
 function EmptyList({ isFiltered, onClear }: { isFiltered: boolean; onClear: () => void }): ReactElement {
   const { t } = useTranslation();
+  const missingDataNotice = useMissingDataNotice();
+  if (!isFiltered && missingDataNotice) return <EmptyState {...missingDataNotice} />;
   if (!isFiltered)
     return (
       <EmptyState icon="file-document-outline" title={t('reports.emptyTitle')} message={t('reports.emptyMessage')} />
@@ -38,7 +41,6 @@ export function ReportListScreen(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const { role, isMember } = useProject();
-  const formatDay = useDayFormatter();
   const refreshControl = useRefreshControl(session.sendAndSync);
   const listRef = useRef<FlatList<StoredReport>>(null);
   const [isSearchFocused, setIsSearchFocused] = useState(false);
@@ -105,11 +107,7 @@ export function ReportListScreen(): ReactElement {
       data={reports}
       renderItem={({ item, index }) => (
         <>
-          {item.date !== reports?.[index - 1]?.date && (
-            <Text role="heading" variant="strong" color="textSecondary" style={styles.day}>
-              {formatDay(item.date)}
-            </Text>
-          )}
+          {item.date !== reports?.[index - 1]?.date && <DayHeading date={item.date} />}
           <ReportListRow report={item} isProjectList={scope === 'project'} />
         </>
       )}
@@ -131,5 +129,4 @@ const styles = StyleSheet.create({
   content: { paddingVertical: SPACING.lg },
   header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   controls: { paddingTop: SPACING.sm },
-  day: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
 });

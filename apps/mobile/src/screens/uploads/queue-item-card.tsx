@@ -36,11 +36,11 @@ function useItemStatus({ state }: QueueItem): ChipAppearance & { label: string }
   const { t } = useTranslation();
   const isConnected = useAtomValue(isConnectedAtom);
   const needsSignIn = useObservable(useSession().needsSignIn);
-  if (state === 'failed') return { tone: 'danger', icon: 'alert-circle-outline', label: t('uploads.notSent') };
+  if (state === 'failed') return { tone: 'danger', icon: 'alert-circle', label: t('reports.state.failed') };
   if (state === 'uploading') return { tone: 'primary', icon: 'cloud-upload-outline', label: t('uploads.sending') };
   if (needsSignIn) return { tone: 'warning', icon: 'account-lock-outline', label: t('uploads.waitingForSignIn') };
   if (!isConnected) return { tone: 'warning', icon: 'cloud-off-outline', label: t('uploads.waitingForCoverage') };
-  return { tone: 'warning', icon: 'clock-outline', label: t('uploads.waiting') };
+  return { tone: 'warning', icon: 'clock-outline', label: t('reports.state.queued') };
 }
 
 export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
