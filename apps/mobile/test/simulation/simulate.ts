@@ -61,6 +61,8 @@ async function runStep(world, { phoneIndex, fault, action, pauseMs }) {
 async function drainQueue(world, phone, user) {
   if (phone.user !== user) await phone.signInAs(user);
   await phone.advanceTime(30 * MINUTE_MS);
+  // A clock that was set back during the longest retry delay can double that delay.
+  await phone.advanceTime(30 * MINUTE_MS);
   if (phone.session.needsSignIn.getValue()) await phone.signInAs(user);
   for (const item of [...world.listReports(phone, 'submitted'), ...world.listEntries(phone)]) {
     if (item.hasAbandonedEdit || phone.readDelivery(item)?.errorCode === 'not_a_member') await phone.retryReport(item);
