@@ -60,6 +60,15 @@ function parseResponse<Output>(response: HttpResponse, schema: v.GenericSchema<u
   throw createResponseError(response);
 }
 
+/** On Android, Expo's fetch returns the bytes received so far when the connection drops. */
+async function readWholeBody(response: Response): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const expectedBytes = Number(response.headers.get('Content-Length'));
+  if (bytes.length < expectedBytes)
+    throw new Error(`The body ended after ${bytes.length} bytes of Content-Length ${expectedBytes}`);
+  return bytes;
+}
+
 export function createHttpClient(
   adapters: ServiceAdapters,
   { getLocale, onServerTime }: HttpClientOptions,
@@ -80,7 +89,10 @@ export function createHttpClient(
     if (callerSignal?.aborted) abortRequest();
     callerSignal?.addEventListener('abort', abortRequest);
     try {
-      return await sendRequest(controller.signal, restartTimeout);
+      const result = await sendRequest(controller.signal, restartTimeout);
+      // On Android, Expo's fetch ends an aborted body without an error.
+      if (controller.signal.aborted) throw new Error('The request was aborted during its response');
+      return result;
     } catch (error) {
       throw new NetworkError(controller.signal.aborted ? 'timeout' : 'network', { cause: error });
     } finally {
@@ -117,9 +129,7 @@ export function createHttpClient(
       const result = await sendWithTimeout(calculateTimeoutMs(sizeBytes), signal, async (requestSignal) => {
         const fetched = await adapters.fetch(adapters.apiUrl + path, { method: 'GET', headers, signal: requestSignal });
         const isFile = fetched.status === 200 && (fetched.headers.get('Content-Type') ?? '') in EXTENSION_BY_MIME;
-        return isFile
-          ? new Uint8Array(await fetched.arrayBuffer())
-          : { status: fetched.status, body: await fetched.text() };
+        return isFile ? readWholeBody(fetched) : { status: fetched.status, body: await fetched.text() };
       });
       if (result instanceof Uint8Array) return result;
       throw createResponseError(result);

@@ -45,6 +45,20 @@ test('downloads a smaller file for a thumbnail', async () => {
   expect(thumbnail.length).toBeLessThan(bytes.length);
 });
 
+test.each([
+  ['thumbnail', ['Content-Type', 'Content-Length']],
+  ['original', ['Content-Type']],
+])('rejects a truncated %s whose response has the headers %j', async (size, headerNames) => {
+  const { phone, loadPhoto } = await setUpSentPhoto();
+  phone.injectFault(DOWNLOAD, async (url, init, sendRequest) => {
+    const response = await sendRequest(url, init);
+    const headers = headerNames.map((name) => [name, response.headers.get(name)]);
+    return new Response((await response.arrayBuffer()).slice(0, 100), { headers });
+  });
+
+  await expect(loadPhoto(phone, size)).rejects.toMatchObject({ code: 'network' });
+});
+
 test('keeps a downloaded photo for an offline restart', async () => {
   const { phone, bytes, loadPhoto } = await setUpSentPhoto();
   await loadPhoto(phone);

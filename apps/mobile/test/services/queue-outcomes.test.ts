@@ -181,9 +181,9 @@ describe('temporary failure', () => {
     expect(await phone.getQueueItem(report)).toMatchObject({ state: 'pending', attempts: 1, lastError: { code } });
   });
 
-  async function stallReport(content) {
+  async function stallReport(content, fault = stallRequest) {
     const { project, phone } = await setUpMember();
-    phone.injectFault(REPORT_PUT, stallRequest);
+    phone.injectFault(REPORT_PUT, fault);
     const report = await phone.queueReport(buildEvent(project, content));
     await expect.poll(() => phone.listRequests(REPORT_PUT)).toHaveLength(1);
     return { phone, report };
@@ -195,6 +195,15 @@ describe('temporary failure', () => {
     await phone.advanceTime(15_100);
 
     expect(await phone.getQueueItem(report)).toMatchObject({ attempts: 1, lastError: { code: 'timeout' } });
+  });
+
+  test('a timeout that truncates the body without an error, as on Android, is still a timeout', async () => {
+    const truncateOnAbort = (url, init) => stallRequest(url, init).catch(() => new Response('{"id":'));
+    const { phone, report } = await stallReport({}, truncateOnAbort);
+
+    await phone.advanceTime(15_100);
+
+    expect(await phone.getQueueItem(report)).toMatchObject({ lastError: { code: 'timeout' } });
   });
 
   test('a large body gets the extra time that it needs at 64 kbit/s', async () => {

@@ -1,4 +1,5 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
+import { NetworkError } from '../../api/errors';
 import { listAttachments } from '../../database/attachments';
 import type { FileStore } from '../../platform/service-adapters';
 import type { UserContext } from '../user-context';
@@ -43,7 +44,11 @@ export async function loadAttachmentPath(
     sizeBytes: attachment.sizeBytes,
     signal,
   });
-  if (size === 'original') await limitDownloadedOriginals(files, directory);
+  if (size === 'original') {
+    // A proxy can remove the Content-Length by which the client detects an interrupted body.
+    if (bytes.length !== attachment.sizeBytes) throw new NetworkError('network');
+    await limitDownloadedOriginals(files, directory);
+  }
   await files.moveFromCache(files.writeCacheFile(bytes), downloadPath);
   return downloadPath;
 }
