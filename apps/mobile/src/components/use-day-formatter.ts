@@ -1,5 +1,4 @@
-import { addDays } from '@field-reporting/domain/time';
-import { DateTime } from 'luxon';
+import { addDays, formatDate, formatDayAndMonth, formatShortWeekday } from '@field-reporting/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../i18n/use-locale';
 import { useToday } from '../state/use-now';
@@ -13,7 +12,8 @@ export function useDayFormatter(): (date: string) => string {
     if (date === today) return t('common.today');
     if (date === addDays(today, -1)) return t('common.yesterday');
     if (date === addDays(today, 1)) return t('common.tomorrow');
-    const day = DateTime.fromISO(date, { zone: 'utc', locale });
-    return day.toFormat(today.startsWith(String(day.year)) ? 'ccc d LLL' : 'ccc d LLL yyyy');
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    const dateText = isCurrentYear ? formatDayAndMonth(date, locale) : formatDate(date, locale);
+    return `${formatShortWeekday(date, locale)} ${dateText}`;
   };
 }

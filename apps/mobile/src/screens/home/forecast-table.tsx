@@ -1,5 +1,5 @@
+import { formatShortWeekday, formatWeekday } from '@field-reporting/domain/time';
 import type { WeatherDay } from '@field-reporting/domain/weather/weather';
-import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -24,13 +24,13 @@ export function ForecastTable({ days }: { days: WeatherDay[] }): ReactElement {
     rows.push({ label: t('home.waves'), formatValue: (day) => formatNumber(day.waveHeightM, 1) });
 
   function renderDay(day: WeatherDay): ReactElement {
-    const date = DateTime.fromISO(day.date, { locale });
-    const spokenText = [date.toFormat('cccc'), ...rows.map((row) => `${row.label} ${row.formatValue(day)}`)].join(', ');
+    const readings = rows.map((row) => `${row.label} ${row.formatValue(day)}`);
+    const spokenText = [formatWeekday(day.date, locale), ...readings].join(', ');
     return (
       <Column key={day.date} gap="xs" accessible aria-label={spokenText} style={styles.day}>
         <Row gap="xs">
           {day.windDirDeg !== null && <WindArrow directionDeg={day.windDirDeg} size={14} />}
-          <Text variant="captionStrong">{date.toFormat('ccc')}</Text>
+          <Text variant="captionStrong">{formatShortWeekday(day.date, locale)}</Text>
         </Row>
         {rows.map((row) => (
           <Text key={row.label} variant="caption">
