@@ -29,6 +29,12 @@ function createDialect(sqlite: SqliteConnection): Dialect {
   async function runCommand(command: string): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw(command));
   }
+  async function rollbackTransaction(): Promise<void> {
+    // On a full disk SQLite rolls back by itself. A second rollback would then throw and hide that error,
+    // so the savepoint starts a transaction if there is none.
+    await runCommand('savepoint before_rollback');
+    await runCommand('rollback');
+  }
   return {
     createAdapter: () => new SqliteAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
@@ -39,7 +45,7 @@ function createDialect(sqlite: SqliteConnection): Dialect {
       releaseConnection: () => Promise.resolve(),
       beginTransaction: () => runCommand('begin immediate'),
       commitTransaction: () => runCommand('commit'),
-      rollbackTransaction: () => runCommand('rollback'),
+      rollbackTransaction,
       destroy: () => sqlite.close(),
     }),
   };

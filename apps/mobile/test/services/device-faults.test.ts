@@ -133,6 +133,18 @@ describe('the database', () => {
     expect(await sql`pragma user_version`.execute(database)).toMatchObject({ rows: [{ userVersion: 1 }] });
   });
 
+  test('reports a full disk after SQLite has rolled back by itself', async () => {
+    const database = await openNotes(new FakeDevice(sharedServer.url, fetch));
+    await sql`pragma max_page_count = 10`.execute(database);
+    const note = { text: 'x'.repeat(100_000) };
+
+    const write = database
+      .transaction()
+      .execute((transaction) => transaction.insertInto('notes').values(note).execute());
+
+    await expect(write).rejects.toThrow('database or disk is full');
+  });
+
   test('keeps an insert that is concurrent with a rollback', async () => {
     const database = await openNotes(new FakeDevice(sharedServer.url, fetch));
 

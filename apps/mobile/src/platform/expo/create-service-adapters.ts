@@ -35,7 +35,8 @@ const lifecycle: AppLifecycle = {
 };
 
 async function openSqlite(fileName: string): Promise<SqliteConnection> {
-  const database = await openDatabaseAsync(fileName);
+  // A retry after a failed start would share the first handle's connection, which Android closes when it collects that.
+  const database = await openDatabaseAsync(fileName, { useNewConnection: true });
   return {
     runStatement: (sql, parameters) => database.getAllAsync(sql, parameters as SQLiteBindValue[]),
     close: () => database.closeAsync(),
