@@ -71,6 +71,10 @@ export async function createAppState(adapters: Adapters, services: AppServices):
     void i18n.changeLanguage(services.getLocale());
   }
 
+  function readConnection(): void {
+    adapters.network.isConnected().then((isConnected) => store.set(isConnectedAtom, isConnected), adapters.logError);
+  }
+
   subscribeToChanges();
   applyPreferences();
   await loadUserState();
@@ -78,8 +82,10 @@ export async function createAppState(adapters: Adapters, services: AppServices):
     services.auth.session.subscribe(followSession),
     services.preferences.subscribe(applyPreferences),
     adapters.network.subscribe((isConnected) => store.set(isConnectedAtom, isConnected)),
+    // Android reports no network to a background app whose data it blocks, and no event follows the unblocking.
+    adapters.lifecycle.subscribe(readConnection),
   ];
-  void adapters.network.isConnected().then((isConnected) => store.set(isConnectedAtom, isConnected), adapters.logError);
+  readConnection();
 
   function disconnectState(): void {
     for (const unsubscribe of [...subscriptions, unsubscribeFromChanges]) unsubscribe?.();

@@ -1,5 +1,5 @@
 import { addDays, buildTimestamp, getProjectDate } from '@field-reporting/domain/time';
-import { screen } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { insertActivity, insertManifest } from '../../../server/dev/factories/plans';
 import { pressButton } from '../page-objects/controls';
 import { launchSignedInPhone } from '../page-objects/phone';
@@ -117,4 +117,16 @@ test.each([-24, 24])('warns when the clock is %i hours off', async (offsetHours)
   await phone.restartApp();
 
   expect(await screen.findByText(/clock is wrong/)).toBeOnTheScreen();
+});
+
+test('stops showing Offline on return to the foreground when no network event came', async () => {
+  const { device } = await launchSignedInPhone(await createTechnician());
+  device.network.isMonitorStuckOffline = true;
+  device.isForeground.setValue(false);
+  await screen.findByText(/^Offline/);
+
+  device.network.isMonitorStuckOffline = false;
+  device.isForeground.setValue(true);
+
+  await waitForElementToBeRemoved(() => screen.queryByText(/^Offline/));
 });
