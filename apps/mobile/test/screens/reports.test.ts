@@ -1,5 +1,5 @@
 import { addDays, getProjectDate } from '@field-reporting/domain/time';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { insertActivity } from '../../../server/dev/factories/plans';
 import { takePhotos } from '../page-objects/attachments';
 import {
@@ -123,10 +123,7 @@ describe('the daily HSE form', () => {
   });
 
   test('records the work logs whose figures it used', async () => {
-    await launchAs('supervisor');
-    await fillInWorkLog('08:00', '15:30');
-    await submitAndWaitUntilSent();
-    const [workLog] = await listServerReports(project);
+    const workLog = await sendWorkLog();
 
     await startReport('Daily HSE report');
     await pressButton('Use these figures');
@@ -139,10 +136,54 @@ describe('the daily HSE form', () => {
     });
   });
 
-  test('drops the figures of one day’s work logs when the date changes', async () => {
+  async function sendWorkLog() {
     await launchAs('supervisor');
     await fillInWorkLog('08:00', '15:30');
     await submitAndWaitUntilSent();
+    return (await listServerReports(project))[0];
+  }
+
+  async function typeFigures() {
+    await screen.findByRole('button', { name: 'Use these figures' });
+    await typeText('Headcount', '2');
+    await typeText('Hours worked', '16');
+  }
+
+  test('covers the offered work logs with typed hours', async () => {
+    const workLog = await sendWorkLog();
+    await startReport('Daily HSE report');
+
+    await typeFigures();
+    await submitAndWaitUntilSent();
+
+    expect(await getServerContent(project, 'daily_hse')).toMatchObject({ hoursWorked: 16, workLogIds: [workLog.id] });
+  });
+
+  test('covers no work log once the user has switched that off', async () => {
+    await sendWorkLog();
+    await startReport('Daily HSE report');
+    await typeFigures();
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'My report includes these hours', checked: true }));
+    await typeText('Hours worked', '17');
+    await submitAndWaitUntilSent();
+
+    expect(await getServerContent(project, 'daily_hse')).toMatchObject({ hoursWorked: 17, workLogIds: [] });
+  });
+
+  test('moves typed hours to another date without the first date’s work logs', async () => {
+    await sendWorkLog();
+    await startReport('Daily HSE report');
+    await typeFigures();
+
+    await pickDateOrTime('Date', addDays(today, -1));
+    await submitAndWaitUntilSent();
+
+    expect(await getServerContent(project, 'daily_hse')).toMatchObject({ hoursWorked: 16, workLogIds: [] });
+  });
+
+  test('drops the figures of one day’s work logs when the date changes', async () => {
+    await sendWorkLog();
     await startReport('Daily HSE report');
     await pressButton('Use these figures');
     await screen.findByDisplayValue('7.5');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
@@ -8,6 +8,7 @@ import { useProjectQuery } from '../../state/use-project-query';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Card, Column, Row } from '../../ui/layout';
+import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { TOUCH_SIZE } from '../../ui/theme';
 import type { DailyHseFieldProps } from './daily-hse-field-props';
@@ -24,22 +25,45 @@ function Figure({ label, value }: { label: string; value: number }): ReactElemen
   );
 }
 
-/** Offers the headcount and hours of the day's work logs. Using them records which logs the report covers. */
+/**
+ * Offers the headcount and hours of the day's work logs. Hours cover those logs whether they are taken from the offer
+ * or typed, unless the user says otherwise, so that the next supervisor is not offered them again.
+ */
 export function CrewHoursOfferCard({ controller: { form, reportId } }: DailyHseFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const session = useSession();
   const project = useProject();
-  const [date, coveredIds] = useWatch({ control: form.control, name: ['content.date', 'content.workLogIds'] });
+  const [date, headcount, hoursWorked, coveredIds] = useWatch({
+    control: form.control,
+    name: ['content.date', 'content.headcount', 'content.hoursWorked', 'content.workLogIds'],
+  });
+  const [hasDeclinedCoverage, setHasDeclinedCoverage] = useState(false);
   const offer = useProjectQuery(['crew-hours-offer', reportId, date], () =>
     findCrewHoursOffer(session, project, { reportId, date }),
   );
-  if (!offer) return null;
 
-  function applyOffer({ workLogIds, headcount, hoursWorked }: CrewHoursOffer): void {
-    form.setValue('content.workLogIds', workLogIds);
-    form.setValue('content.headcount', headcount, { shouldValidate: true });
-    form.setValue('content.hoursWorked', hoursWorked, { shouldValidate: true });
+  function setCoverage(isCovered: boolean): void {
+    if (offer) form.setValue('content.workLogIds', isCovered ? offer.workLogIds : []);
   }
+
+  function chooseCoverage(isCovered: boolean): void {
+    setHasDeclinedCoverage(!isCovered);
+    setCoverage(isCovered);
+  }
+
+  function applyOffer(figures: CrewHoursOffer): void {
+    form.setValue('content.headcount', figures.headcount, { shouldValidate: true });
+    form.setValue('content.hoursWorked', figures.hoursWorked, { shouldValidate: true });
+    chooseCoverage(true);
+  }
+
+  const previousHoursRef = useRef(hoursWorked);
+  const followHours = useEffectEvent(() => {
+    if (hoursWorked !== previousHoursRef.current && !hasDeclinedCoverage) setCoverage(Boolean(hoursWorked));
+    previousHoursRef.current = hoursWorked;
+  });
+  useEffect(() => followHours(), [hoursWorked]);
+  if (!offer) return null;
 
   return (
     <Card gap="md">
@@ -54,16 +78,21 @@ export function CrewHoursOfferCard({ controller: { form, reportId } }: DailyHseF
         <Figure label={t('forms.daily.hours')} value={offer.hoursWorked} />
         <Figure label={t('forms.daily.workLogs')} value={offer.workLogIds.length} />
       </Row>
-      {offer.workLogIds.every((id) => coveredIds?.includes(id)) ? (
+      {headcount !== offer.headcount || hoursWorked !== offer.hoursWorked ? (
+        <Button icon="arrow-down" label={t('forms.daily.useOffer')} onPress={() => applyOffer(offer)} />
+      ) : (
         <Row aria-live="polite" style={{ minHeight: TOUCH_SIZE }}>
           <Icon name="check-circle" color="success" />
           <Text variant="strong" color="success">
             {t('forms.daily.offerUsed')}
           </Text>
         </Row>
-      ) : (
-        <Button icon="arrow-down" label={t('forms.daily.useOffer')} onPress={() => applyOffer(offer)} />
       )}
+      <SwitchRow
+        label={t('forms.daily.coversLogs')}
+        isOn={offer.workLogIds.every((id) => coveredIds?.includes(id))}
+        onChange={chooseCoverage}
+      />
     </Card>
   );
 }

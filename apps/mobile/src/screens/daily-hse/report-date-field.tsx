@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AnotherDayButton } from '../../components/another-day-button';
 import { DateField } from '../../components/form/date-field';
 import { useReportActions } from '../../components/use-report-actions';
-import { countEventsOnDate, listDailyReports } from '../../services/reports/daily-reports';
+import { countEventsOnDate, findCrewHoursOffer, listDailyReports } from '../../services/reports/daily-reports';
 import { useProject, useSession } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';
 import { useToday } from '../../state/use-now';
@@ -28,13 +28,17 @@ export function ReportDateField({ controller: { form, reportId } }: DailyHseFiel
   // Changing the date of today's saved draft would move it, and the Report tab opens no other.
   const isTodaysDraft = date === today && reports?.some(({ id }) => id === reportId);
 
-  /** Figures that were worked out for the previous date must not be reported for the new one. */
+  /** Figures that were worked out for the previous date must not be reported for the new one. Typed ones stay. */
   async function resetDerivedFigures(newDate: string): Promise<void> {
-    if (form.getValues('content.workLogIds')?.length) {
-      form.setValue('content.workLogIds', []);
+    const { hoursWorked, workLogIds } = form.getValues('content');
+    const previousOffer = await findCrewHoursOffer(session, project, { reportId, date });
+    const newOffer = await findCrewHoursOffer(session, project, { reportId, date: newDate });
+    const isDerived = Boolean(workLogIds?.length) && hoursWorked === previousOffer?.hoursWorked;
+    if (isDerived) {
       form.setValue('content.headcount', null);
       form.setValue('content.hoursWorked', null);
     }
+    form.setValue('content.workLogIds', newOffer && hoursWorked && !isDerived ? newOffer.workLogIds : []);
     form.setValue('content.eventsCount', await countEventsOnDate(session, project, newDate));
     await form.trigger('content.date');
   }
