@@ -86,7 +86,10 @@ export const PointCard = memo(function PointCard({
   const { colors, tints } = useTheme();
   const { playHaptic } = useAdapters();
   const { user } = useSession();
-  const [wasExpanded, setWasExpanded] = useState(() => hasEvidence(getAnswer(editor.answers.getValue(), point.id)));
+  // The attachment editor of an expanded card takes the photos of an interrupted picker.
+  const [wasExpanded, setWasExpanded] = useState(
+    () => point.id === editor.interruptedPointId || hasEvidence(getAnswer(editor.answers.getValue(), point.id)),
+  );
   const result = useAnswers(editor, (answers) => getAnswer(answers, point.id).result);
   const isPending = useAnswers(editor, (answers) => isPointPending(point, answers));
   const needsNcr = useAnswers(editor, (answers) => isNcrMissing(point, answers));

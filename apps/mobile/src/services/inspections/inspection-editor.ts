@@ -11,6 +11,7 @@ import type { PointAnswer } from '@field-reporting/domain/reports/inspection-rep
 import { findSnapshot, listSnapshots } from '../../database/form-snapshots';
 import { listUnsyncedInspectionReports } from '../../database/local-inspection-work';
 import { findLocalReport } from '../../database/local-reports';
+import { findOpenPickerTarget } from '../../database/open-pickers';
 import type { LocalProject } from '../../database/projects';
 import { findQueueItem } from '../../database/queue-items';
 import type { Database, ReportInput } from '../../database/user-database';
@@ -32,6 +33,8 @@ type CompletionOutcome = 'queued' | 'pending' | 'unanswered' | 'attachmentFailed
 /** One user's draft of one inspection. Answers live in memory, and each save writes all of them, so a failed save loses none. */
 export interface InspectionEditor {
   reportId: string;
+  /** The point, perhaps of another inspection, whose photo picker was open when Android ended the app. */
+  interruptedPointId: string | null;
   answers: Observable<Answers>;
   hasSaveFailed: Observable<boolean>;
   attachmentTaskCount: Observable<number>;
@@ -53,12 +56,13 @@ interface StoredDraft {
   inspectionId: string;
   replacesReportId: string | null;
   storedAnswers: PointAnswer[];
+  interruptedPointId: string | null;
 }
 
 function createInspectionEditor(
   session: UserSession,
   { id: projectId, timezone }: Project,
-  { reportId, inspectionId, replacesReportId, storedAnswers }: StoredDraft,
+  { reportId, inspectionId, replacesReportId, storedAnswers, interruptedPointId }: StoredDraft,
 ): InspectionEditor {
   const answers = createObservable(indexAnswers(storedAnswers));
   const hasSaveFailed = createObservable(false);
@@ -169,6 +173,7 @@ function createInspectionEditor(
 
   return {
     reportId,
+    interruptedPointId,
     answers,
     hasSaveFailed,
     attachmentTaskCount,
@@ -199,12 +204,13 @@ export async function openInspectionEditor(
   const { database, adapters } = session;
   const reportId = (inspectionId && (await findDraftId(database, project.id, inspectionId))) ?? requestedId;
   const stored = (await findSnapshot(database, reportId)) ?? (await findLocalReport(database, reportId));
-  const emptyDraft = { reportId, replacesReportId: null, storedAnswers: [] };
+  const interruptedPointId = await findOpenPickerTarget(database);
+  const emptyDraft = { reportId, replacesReportId: null, storedAnswers: [], interruptedPointId };
   if (stored?.type !== 'inspection')
     return inspectionId ? createInspectionEditor(session, project, { ...emptyDraft, inspectionId }) : null;
 
   const draft = (await findQueueItem(database, reportId))
     ? { ...emptyDraft, reportId: adapters.createUuid() }
-    : { reportId, replacesReportId: stored.replacesReportId, storedAnswers: stored.content.points };
+    : { ...emptyDraft, replacesReportId: stored.replacesReportId, storedAnswers: stored.content.points };
   return createInspectionEditor(session, project, { ...draft, inspectionId: stored.content.inspectionId });
 }
