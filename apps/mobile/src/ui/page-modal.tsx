@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Row } from './layout';
@@ -17,6 +17,11 @@ interface Props {
 /** A page over the current screen: a sheet on iOS, and full screen on Android. */
 export function PageModal({ title, closeLabel, isOpen, onClose, children }: Props): ReactElement {
   const { colors } = useTheme();
+  // A field that kept the focus would bring back the keyboard, and scroll the form to itself, when the page closes.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   return (
     <Modal
       visible={isOpen}

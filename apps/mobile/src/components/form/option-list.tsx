@@ -5,6 +5,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { Column, Divider } from '../../ui/layout';
+import { renderKeyboardAwareScrollView } from '../../ui/render-keyboard-aware-scroll-view';
 import { SearchInput } from '../../ui/search-input';
 import { Text } from '../../ui/text';
 import { PRIMARY_TOUCH_SIZE, SPACING, useTheme } from '../../ui/theme';
@@ -105,7 +106,7 @@ export function OptionList({
           />
         }
         initialNumToRender={20}
-        automaticallyAdjustKeyboardInsets
+        renderScrollComponent={renderKeyboardAwareScrollView}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

@@ -1,8 +1,8 @@
 import { type ChecklistPoint, isPointPending } from '@field-reporting/domain/reports/checklist';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import type { InspectionEditor } from '../../services/inspections/inspection-editor';
 import { useAdapters } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';
@@ -29,6 +29,11 @@ export function CompleteBar({ editor, points, wasBlocked, onBlocked, onHeightCha
   const blockingCount = useAnswers(editor, (answers) =>
     wasBlocked ? points.filter((point) => isPointPending(point, answers)).length : 0,
   );
+  const blockingText = blockingCount > 0 ? t('inspections.pendingCount', { count: blockingCount }) : null;
+  // iOS has no live regions.
+  useEffect(() => {
+    if (blockingText) AccessibilityInfo.announceForAccessibility(blockingText);
+  }, [blockingText]);
 
   async function completeInspection(): Promise<void> {
     Keyboard.dismiss();
@@ -43,9 +48,9 @@ export function CompleteBar({ editor, points, wasBlocked, onBlocked, onHeightCha
   return (
     <ActionBar onHeightChange={onHeightChange}>
       <Column gap="sm" isFlexible>
-        {blockingCount > 0 && (
-          <Text role="alert" aria-live="polite" variant="captionStrong" color="danger" style={styles.message}>
-            {t('inspections.pendingCount', { count: blockingCount })}
+        {blockingText !== null && (
+          <Text role="alert" variant="captionStrong" color="danger" style={styles.message}>
+            {blockingText}
           </Text>
         )}
         <Button

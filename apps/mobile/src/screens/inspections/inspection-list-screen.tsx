@@ -12,6 +12,7 @@ import { LOCAL_QUERY_KEY } from '../../state/local-query-key';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
+import { renderKeyboardAwareScrollView } from '../../ui/render-keyboard-aware-scroll-view';
 import { Text } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useRefreshControl } from '../../ui/use-refresh-control';
@@ -98,7 +99,7 @@ export function InspectionListScreen(): ReactElement {
       ListEmptyComponent={page && <EmptyList query={query} />}
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={renderKeyboardAwareScrollView}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />

@@ -5,7 +5,7 @@ import { IconButton } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { PageModal } from '../../ui/page-modal';
 import { Text } from '../../ui/text';
-import { CORNER_RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { CORNER_RADIUS, SPACING, TOUCH_SIZE, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 interface Props {
@@ -40,7 +40,11 @@ export function FilterButton({ label, valueText, onClear, renderChoices }: Props
         </Text>
         {!isActive && <Icon name="chevron-down" size={20} />}
       </Touchable>
-      {isActive && <IconButton icon="close" label={t('reports.clearFilter', { label })} onPress={onClear} />}
+      {isActive && (
+        <View style={styles.clearButton}>
+          <IconButton icon="close" label={t('reports.clearFilter', { label })} onPress={onClear} />
+        </View>
+      )}
       <PageModal title={label} closeLabel={t('common.done')} isOpen={isOpen} onClose={closePage}>
         {renderChoices(closePage)}
       </PageModal>
@@ -49,14 +53,14 @@ export function FilterButton({ label, valueText, onClear, renderChoices }: Props
 }
 
 const styles = StyleSheet.create({
-  frame: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%', borderRadius: CORNER_RADIUS, borderWidth: 1 },
+  // Not a row: Yoga gives a row with a growing child all the available width, which puts each filter on its own line.
+  frame: { flexGrow: 1, maxWidth: '100%', borderRadius: CORNER_RADIUS, borderWidth: 1 },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    flexGrow: 1,
-    flexShrink: 1,
     paddingHorizontal: SPACING.md,
   },
-  buttonBesideClear: { paddingRight: 0 },
+  buttonBesideClear: { paddingRight: TOUCH_SIZE },
+  clearButton: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });
