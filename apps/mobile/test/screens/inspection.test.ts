@@ -1,12 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createSampleJpeg } from '../../dev/sample-files';
 import { listUnsyncedInspectionReports } from '../../src/database/local-inspection-work';
 import { saveDraft } from '../../src/services/reports/drafts';
+import { openAttachmentSheet, pressSheetButton } from '../page-objects/attachments';
 import { pressButton, pressDialogButton } from '../page-objects/controls';
 import {
   findPoint,
   launchPhoneOnInspection,
   openInspection,
   pressPointButton,
+  scrollToPoint,
   setResult,
   typeComment,
 } from '../page-objects/inspections';
@@ -63,6 +66,23 @@ test('keeps a comment when the app is killed after typing', async () => {
   await openInspection();
 
   expect(await screen.findByDisplayValue('Rung 12 is bent.')).toBeOnTheScreen();
+});
+
+test('attaches the photos of a distant point after Android ended the app behind the picker', async () => {
+  const { phone } = await launchPhoneOnInspection('technician', 12);
+  const { media } = phone.systemUi;
+  media.pickPhotos = jest.fn(() => new Promise(() => undefined));
+  await scrollToPoint(12);
+  await pressPointButton(12, 'Comment or photo');
+  await openAttachmentSheet();
+  await pressSheetButton('Choose from library');
+  await waitFor(() => expect(media.pickPhotos).toHaveBeenCalled());
+
+  media.undeliveredPhotos = [{ fileName: 'IMG.jpg', mime: 'image/jpeg', bytes: createSampleJpeg() }];
+  await phone.restartApp();
+  await pressButton('Continue');
+
+  expect(await (await findPoint(12)).findByRole('button', { name: 'Open Photo 1' })).toBeOnTheScreen();
 });
 
 test('saves a tap on Retry after a failed save', async () => {

@@ -34,7 +34,10 @@ export function InspectionChecklist({ editor, checklist }: Props): ReactElement 
   const insets = useSafeAreaInsets();
   const { role } = useProject();
   const { createUuid } = useAdapters();
-  const { listRef, listProps, startIndex, showAllPoints, jumpToPoint, revealPoint } = usePointScroller();
+  const interruptedIndex = checklist.points.findIndex(({ id }) => id === editor.interruptedPointId);
+  const { listRef, listProps, startIndex, showAllPoints, jumpToPoint, revealPoint } = usePointScroller(
+    Math.max(interruptedIndex, 0),
+  );
   const [wasBlocked, setWasBlocked] = useState(false);
   const [isAddingOwnResults, setIsAddingOwnResults] = useState(false);
   const [actionBarHeight, setActionBarHeight] = useState(0);

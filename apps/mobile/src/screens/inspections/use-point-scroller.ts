@@ -27,9 +27,9 @@ interface PointScroller {
  * A card has no position until it has been rendered, and rendering hundreds to reach one takes seconds.
  * So the list scrolls to a nearby point, and restarts at a distant one.
  */
-export function usePointScroller(): PointScroller {
+export function usePointScroller(initialIndex: number): PointScroller {
   const { clock } = useAdapters();
-  const [startIndex, setStartIndex] = useState(0);
+  const [startIndex, setStartIndex] = useState(initialIndex);
   const listRef = useRef<FlatList<ChecklistPoint>>(null);
   const visibleItemsRef = useRef<ViewToken[]>([]);
   const alignmentRef = useRef<keyof typeof ALIGNMENTS>('top');
