@@ -26,11 +26,11 @@ test("a refused report fails at once with the server's text", async () => {
   expect(screen.getByText(/is not in this project/)).toBeOnTheScreen();
 });
 
-test('Retry sends a refused report once the cause is gone', async () => {
+test.each(['Retry', 'Retry all'])('%s sends a refused report once the cause is gone', async (buttonName) => {
   const { project, location } = await submitRefusedEvent();
   await serverDatabase.insertInto('locations').values(location).execute();
 
-  await pressButton('Retry');
+  await pressButton(buttonName);
 
   await screen.findByText('Nothing to send');
   expect(await listServerReports(project)).toHaveLength(1);

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { insertMembership } from '../../../server/dev/factories/accounts';
 import { openTab, pressButton, pressDialogButton } from '../page-objects/controls';
 import { fillInNearMiss } from '../page-objects/event-form';
+import { reportNearMiss } from '../page-objects/home';
 import { launchSignedInPhone } from '../page-objects/phone';
 import { findReportRow, openListedReport, saveDraft, submitAndWaitUntilSent } from '../page-objects/report-tab';
 import { createMember, createProject, serverDatabase } from '../support/server';
@@ -11,7 +12,7 @@ async function launchInProjectA() {
   const projectB = await createProject({ name: 'Project B', orgId: projectA.orgId });
   const member = await createMember(projectA, 'technician');
   await insertMembership(serverDatabase, { projectId: projectB.id, userId: member.id, role: 'technician' });
-  await launchSignedInPhone(member);
+  return launchSignedInPhone(member);
 }
 
 async function chooseProject(name) {
@@ -59,4 +60,27 @@ test('offers to save an open form before switching', async () => {
   await switchProject('Project A');
 
   expect(await findReportRow(/Drafted in project A/)).toBeOnTheScreen();
+});
+
+describe('in project B, an unsent item of project A', () => {
+  beforeEach(async () => {
+    const phone = await launchInProjectA();
+    phone.device.network.setConnected(false);
+    await reportNearMiss('Queued in project A.');
+    await switchProject('Project B');
+  });
+
+  test('is one line on Uploads', async () => {
+    await openTab('Uploads');
+
+    expect(await screen.findByRole('button', { name: '1 unsent in other projects' })).toBeOnTheScreen();
+    expect(screen.queryByText('Queued in project A.')).not.toBeOnTheScreen();
+  });
+
+  test('counts in the sign-out warning', async () => {
+    await openTab('Settings');
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('You have 1 unsent item')).toBeOnTheScreen();
+  });
 });

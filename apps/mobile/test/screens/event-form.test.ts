@@ -227,6 +227,17 @@ describe('a restart while typing', () => {
   });
 });
 
+test('autosaves without its delay when the app leaves the foreground', async () => {
+  await pressButton('Report an event');
+  await screen.findByLabelText('Description');
+  jest.spyOn(phone.getSession().adapters.clock, 'setTimer').mockReturnValue(() => undefined);
+  await typeText('Description', 'The hatch was');
+
+  phone.device.isForeground.setValue(false);
+
+  await waitForSnapshotCount(1);
+});
+
 describe('a full phone', () => {
   /** Makes SQLite refuse a kind of write, such as `insert on queue_items`. Returns a function that undoes this. */
   function failWrites(write) {

@@ -83,14 +83,23 @@ describe('editing a failed report that the server has', () => {
 });
 
 describe('a submitted report', () => {
-  test.each([
+  const CHANGES = [
     ['saved as a draft', (phone, report) => saveDraft(phone.session, report, TIMEZONE)],
     ['submitted twice', (phone, report) => phone.submitReport(report)],
     ['returned to draft', (phone, report) => returnToDraft(phone.session, report.id)],
     ['deleted', (phone, report) => deleteReport(phone.session, report.id)],
-  ])('cannot be %s while it is pending', async (_name, changeReport) => {
+  ];
+
+  test.each(CHANGES)('cannot be %s while it is pending', async (_name, changeReport) => {
     const { project, phone } = await setUpMember();
     await phone.setConnected(false);
+    const report = await phone.submitReport(buildEvent(project));
+
+    await expect(changeReport(phone, report)).rejects.toThrow(ReportLockedError);
+  });
+
+  test.each(CHANGES)('cannot be %s once it is sent', async (_name, changeReport) => {
+    const { project, phone } = await setUpMember();
     const report = await phone.submitReport(buildEvent(project));
 
     await expect(changeReport(phone, report)).rejects.toThrow(ReportLockedError);
