@@ -27,6 +27,7 @@ function backdateSession(user, column, dayCount) {
 describe('an access token', () => {
   test('expires after 15 minutes', async () => {
     const { accessToken } = await createUser();
+    expect(await getAccessStatus(accessToken)).toBe(200);
 
     advanceClock(15 * 60_000);
 
@@ -35,6 +36,7 @@ describe('an access token', () => {
 
   test('stops working at sign-out', async () => {
     const { accessToken, refreshToken } = await createUser();
+    expect(await getAccessStatus(accessToken)).toBe(200);
 
     await postRefreshToken('/auth/sign-out', refreshToken);
 

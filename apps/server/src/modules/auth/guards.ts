@@ -6,7 +6,7 @@ import type { Dependencies } from '../dependencies';
 import { type Caller, type Member, requireMember } from './caller';
 import { UNAUTHENTICATED } from './errors';
 import { requireActiveSession } from './sessions';
-import { type SessionClaims, verifyToken } from './tokens';
+import { createAccessTokenVerifier, type SessionClaims } from './tokens';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -21,6 +21,7 @@ declare module 'fastify' {
 
 /** Makes every route in `scope` require the access token of an active session. */
 export function addSignInGuard(scope: App, { database, jwtSecret }: Dependencies): void {
+  const verifyAccessToken = createAccessTokenVerifier(jwtSecret);
   scope.decorateRequest('session');
   scope.decorateRequest('caller');
   scope.addHook('onRoute', (route) => {
@@ -29,7 +30,7 @@ export function addSignInGuard(scope: App, { database, jwtSecret }: Dependencies
   scope.addHook('onRequest', async (request) => {
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new ApiError(UNAUTHENTICATED, 'The Authorization header has no bearer token');
-    request.session = await verifyToken(jwtSecret, 'access', token);
+    request.session = await verifyAccessToken(token);
     request.caller = await requireActiveSession(database, request.session);
   });
 }

@@ -1,8 +1,10 @@
-import { type CryptoKey, errors, jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../../http/api-error';
 import { UNAUTHENTICATED } from './errors';
 
 const LIFETIME_BY_AUDIENCE = { access: '15 minutes', refresh: '180 days', upload: '15 minutes' };
+const MAX_CACHED_TOKEN_COUNT = 5000;
+
 type Audience = keyof typeof LIFETIME_BY_AUDIENCE;
 
 export interface SessionClaims {
@@ -23,31 +25,19 @@ interface TokenPayload {
   attachment_id?: string;
 }
 
-/** Given a secret, jose imports it for every token, which costs as much as the signature. */
-const keyBySecret = new Map<string, CryptoKey>();
-
-async function loadKey(jwtSecret: string): Promise<CryptoKey> {
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const key =
-    keyBySecret.get(jwtSecret) ??
-    (await crypto.subtle.importKey('raw', Buffer.from(jwtSecret), algorithm, false, ['sign', 'verify']));
-  keyBySecret.set(jwtSecret, key);
-  return key;
-}
-
-export async function signToken(jwtSecret: string, audience: Audience, claims: TokenClaims): Promise<string> {
+export function signToken(jwtSecret: string, audience: Audience, claims: TokenClaims): Promise<string> {
   return new SignJWT({ org_id: claims.orgId, sid: claims.sessionId, attachment_id: claims.attachmentId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(claims.userId)
     .setAudience(audience)
     .setIssuedAt()
     .setExpirationTime(LIFETIME_BY_AUDIENCE[audience])
-    .sign(await loadKey(jwtSecret));
+    .sign(Buffer.from(jwtSecret));
 }
 
 export async function verifyToken(jwtSecret: string, audience: Audience, token: string): Promise<TokenClaims> {
   try {
-    const { payload } = await jwtVerify<TokenPayload>(token, await loadKey(jwtSecret), {
+    const { payload } = await jwtVerify<TokenPayload>(token, Buffer.from(jwtSecret), {
       audience,
       algorithms: ['HS256'],
     });
@@ -56,4 +46,22 @@ export async function verifyToken(jwtSecret: string, audience: Audience, token: 
     if (!(error instanceof errors.JOSEError)) throw error;
     throw new ApiError(UNAUTHENTICATED, `The ${audience} token is invalid: ${error.code}`);
   }
+}
+
+/**
+ * Returns a function that verifies access tokens, and remembers each valid one until it expires. A
+ * signature check waits its turn in the thread pool, behind the disk writes of uploads.
+ */
+export function createAccessTokenVerifier(jwtSecret: string): (token: string) => Promise<SessionClaims> {
+  const cache = new Map<string, { claims: SessionClaims; expiresAtMs: number }>();
+  return async (token) => {
+    const cached = cache.get(token);
+    if (cached && Date.now() < cached.expiresAtMs) return cached.claims;
+
+    const claims = await verifyToken(jwtSecret, 'access', token);
+    const { exp = 0 } = decodeJwt(token);
+    if (cache.size >= MAX_CACHED_TOKEN_COUNT) cache.clear();
+    cache.set(token, { claims, expiresAtMs: exp * 1000 });
+    return claims;
+  };
 }
