@@ -101,7 +101,7 @@ export const inspections = defineTranslations({
       noMatchTitle: 'Ninguna inspección coincide',
       noMatchMessage: 'Busca por ubicación o título, o prueba con otro filtro.',
       showProject: 'Ver todo el proyecto',
-      overdue: 'Con retraso',
+      overdue: 'Vencida',
       ready: 'Lista para completar',
       missingNcr: '{{count}} sin NC',
     },

@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RecoveryButtons } from '../../components/recovery-buttons';
 import { useQueueErrorText } from '../../components/use-queue-error-text';
 import { useReportActions } from '../../components/use-report-actions';
 import type { StoredReport } from '../../database/stored-reports';
@@ -8,7 +9,6 @@ import { unsentItemsAtom } from '../../state/atoms';
 import { useSession } from '../../state/contexts';
 import { useObservable } from '../../state/use-observable';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 
@@ -22,7 +22,6 @@ export function DeliveryBanner({ report, onDeleted }: { report: StoredReport; on
   const getErrorText = useQueueErrorText();
   const { deleteReport, editReport, retryReport } = useReportActions();
   const reason = queueItem?.lastError ? getErrorText(queueItem.lastError) : undefined;
-  const retryButton = <Button label={t('common.retry')} onPress={() => retryReport(report)} style={{ flexGrow: 1 }} />;
 
   if (report.state === 'sent') {
     const title = t('reports.sentAs', { reportNumber: report.reportNumber });
@@ -31,13 +30,10 @@ export function DeliveryBanner({ report, onDeleted }: { report: StoredReport; on
   if (report.state !== 'queued') {
     return (
       <Banner tone="danger" icon="alert-circle" title={t('reports.notSent')} message={reason}>
-        {report.state === 'failed' && retryButton}
-        <Button label={t('common.edit')} onPress={() => editReport(report)} style={{ flexGrow: 1 }} />
-        <Button
-          tone="danger"
-          label={t('common.delete')}
-          onPress={() => deleteReport(report, onDeleted)}
-          style={{ flexGrow: 1 }}
+        <RecoveryButtons
+          onRetry={report.state === 'failed' ? () => retryReport(report) : null}
+          onEdit={() => editReport(report)}
+          onDelete={() => deleteReport(report, onDeleted)}
         />
       </Banner>
     );
@@ -60,7 +56,7 @@ export function DeliveryBanner({ report, onDeleted }: { report: StoredReport; on
       title={t(needsSignIn ? 'reports.savedUntilSignIn' : 'reports.savedOnPhone')}
       message={reason}
     >
-      {reason && !needsSignIn ? retryButton : null}
+      {reason && !needsSignIn ? <RecoveryButtons onRetry={() => retryReport(report)} /> : null}
     </Banner>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ENTRY_ICONS } from '../../components/follow-up/entry-icons';
+import { RecoveryButtons } from '../../components/recovery-buttons';
 import { REPORT_TYPE_ICONS } from '../../components/report-icons';
 import { useMomentFormatter } from '../../components/use-moment-formatter';
 import { useQueueErrorText } from '../../components/use-queue-error-text';
@@ -51,6 +52,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
   const getErrorText = useQueueErrorText();
   const formatMoment = useMomentFormatter();
   const isConnected = useAtomValue(isConnectedAtom);
+  const needsSignIn = useObservable(useSession().needsSignIn);
   const isBlocked = !useAtomValue(unblockedItemsAtom).some(({ id }) => id === item.id);
   const { type, state, lastError, nextTryAtMs } = item;
 
@@ -75,7 +77,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
         {state !== 'uploading' && lastError && (
           <Column gap="xs">
             <Text color={state === 'failed' ? 'danger' : 'text'}>{getErrorText(lastError)}</Text>
-            {isConnected && nextTryAtMs ? (
+            {isConnected && !needsSignIn && nextTryAtMs ? (
               <Text variant="caption" color="textSecondary">
                 {t('uploads.nextAttempt', { time: formatMoment(new Date(nextTryAtMs).toISOString()) })}
               </Text>
@@ -83,15 +85,10 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
           </Column>
         )}
         {isBlocked && <Text color="textSecondary">{t('followUp.waitingForEarlier')}</Text>}
-        {state !== 'uploading' && !isBlocked && (
+        {state === 'pending' && !isBlocked && !needsSignIn && <Button label={t('common.retry')} onPress={retryItem} />}
+        {state === 'failed' && !isBlocked && (
           <Row isWrapping>
-            <Button label={t('common.retry')} onPress={retryItem} style={styles.action} />
-            {state === 'failed' && editItem && (
-              <Button label={t('common.edit')} onPress={editItem} style={styles.action} />
-            )}
-            {state === 'failed' && (
-              <Button tone="danger" label={t('common.delete')} onPress={deleteItem} style={styles.action} />
-            )}
+            <RecoveryButtons onRetry={retryItem} onEdit={editItem} onDelete={deleteItem} />
           </Row>
         )}
       </Column>
@@ -101,5 +98,4 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
 
 const styles = StyleSheet.create({
   details: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  action: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });

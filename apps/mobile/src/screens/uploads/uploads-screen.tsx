@@ -7,6 +7,7 @@ import { OtherAccountsNotice } from '../../components/other-accounts-notice';
 import { projectQueueAtom, unsentItemsAtom } from '../../state/atoms';
 import { useSession } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';
+import { useObservable } from '../../state/use-observable';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Card, Column, Row } from '../../ui/layout';
@@ -18,7 +19,8 @@ import { QueueItemCard } from './queue-item-card';
 export function UploadsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { uploadQueue } = useSession();
+  const session = useSession();
+  const needsSignIn = useObservable(session.needsSignIn);
   const runAction = useActionRunner();
   const items = useAtomValue(projectQueueAtom);
   const otherProjectsCount = useAtomValue(unsentItemsAtom).length - items.length;
@@ -44,11 +46,11 @@ export function UploadsScreen(): ReactElement {
         <Text role="heading" variant="screen">
           {t('common.tabs.Uploads')}
         </Text>
-        {items.length > 0 && (
+        {items.length > 0 && !needsSignIn && (
           <Button
             icon="refresh"
             label={t('uploads.retryAll')}
-            onPress={() => runAction(() => uploadQueue.retryItems(items.map(({ id }) => id)))}
+            onPress={() => runAction(() => session.uploadQueue.retryItems(items.map(({ id }) => id)))}
           />
         )}
       </Row>
