@@ -1,3 +1,4 @@
+import { capitalizeFirstLetter } from '@field-reporting/domain/text';
 import { addDays, formatDate, formatDayAndMonth, formatShortWeekday } from '@field-reporting/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../i18n/use-locale';
@@ -14,6 +15,6 @@ export function useDayFormatter(): (date: string) => string {
     if (date === addDays(today, 1)) return t('common.tomorrow');
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     const dateText = isCurrentYear ? formatDayAndMonth(date, locale) : formatDate(date, locale);
-    return `${formatShortWeekday(date, locale)} ${dateText}`;
+    return `${capitalizeFirstLetter(formatShortWeekday(date, locale))} ${dateText}`;
   };
 }

@@ -1,3 +1,4 @@
+import { listSearchWords } from '@field-reporting/domain/reports/search-text';
 import { normalizeText } from '@field-reporting/domain/text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,8 +45,9 @@ export function OptionList({
   const [searchText, setSearchText] = useState('');
   const role = isMultiple ? 'checkbox' : 'radio';
 
-  const matches = options.filter((option) =>
-    normalizeText(`${option.label} ${option.detail ?? ''}`).includes(normalizeText(searchText.trim())),
+  const searchWords = listSearchWords(searchText);
+  const matches = options.filter(({ label, detail = '' }) =>
+    searchWords.every((word) => normalizeText(`${label} ${detail}`).includes(word)),
   );
   const sections = [
     { title: t('forms.suggested'), data: suggestedIds.flatMap((id) => matches.filter((option) => option.id === id)) },

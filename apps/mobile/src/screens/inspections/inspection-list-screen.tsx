@@ -3,18 +3,17 @@ import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
-import { useDayFormatter } from '../../components/use-day-formatter';
+import { SectionList } from 'react-native';
+import { DayHeading } from '../../components/day-heading';
+import { useMissingDataNotice } from '../../components/use-missing-data-notice';
 import { type InspectionQuery, loadInspectionPage } from '../../services/inspections/inspection-list';
 import { useProject, useSession } from '../../state/contexts';
 import { useToday } from '../../state/use-now';
 import { LOCAL_QUERY_KEY } from '../../state/local-query-key';
+import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
-import { Row } from '../../ui/layout';
 import { renderKeyboardAwareScrollView } from '../../ui/render-keyboard-aware-scroll-view';
-import { Text } from '../../ui/text';
-import { SPACING, useTheme } from '../../ui/theme';
 import { useRefreshControl } from '../../ui/use-refresh-control';
 import { type DayGroup, groupInspections, type LocationGroup } from './group-inspections';
 import { InspectionFilters } from './inspection-filters';
@@ -22,38 +21,45 @@ import { LocationCard } from './location-card';
 
 const PAGE_SIZE = 20;
 
-function DayHeader({ day }: { day: DayGroup }): ReactElement {
+function InspectionDayHeading({ day }: { day: DayGroup }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const formatDay = useDayFormatter();
   const isPast = day.key < useToday();
   const isOverdue = isPast && day.data.some(({ inspections }) => inspections.some(({ isOpen }) => isOpen));
   return (
-    <Row isWrapping style={[styles.dayHeader, { backgroundColor: colors.background }]}>
-      <Text role="heading" variant="section">
-        {formatDay(day.key)}
-      </Text>
-      {isOverdue && <Chip icon="clock-alert-outline" tone="danger" label={t('inspections.list.overdue')} />}
-    </Row>
+    <DayHeading date={day.key}>
+      {isOverdue && <Chip icon="calendar-alert" tone="danger" label={t('inspections.list.overdue')} />}
+    </DayHeading>
   );
 }
 
-function EmptyList({ query: { view, searchText } }: { query: InspectionQuery }): ReactElement {
+function EmptyList({ query, onShowProject }: { query: InspectionQuery; onShowProject: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { role } = useProject();
+  const missingDataNotice = useMissingDataNotice();
+  if (missingDataNotice) return <EmptyState {...missingDataNotice} />;
+
+  const { view, scope, searchText } = query;
+  const projectButton = scope === 'mine' && hasPermission(role, 'submitAnyInspection') && (
+    <Button label={t('inspections.list.showProject')} onPress={onShowProject} />
+  );
   if (searchText.trim())
     return (
       <EmptyState
         icon="magnify"
         title={t('inspections.list.noMatchTitle')}
         message={t('inspections.list.noMatchMessage')}
-      />
+      >
+        {projectButton}
+      </EmptyState>
     );
   return (
     <EmptyState
       icon="clipboard-check-outline"
       title={t(`inspections.list.emptyTitle.${view}`)}
       message={t(`inspections.list.emptyMessage.${view}`)}
-    />
+    >
+      {projectButton}
+    </EmptyState>
   );
 }
 
@@ -65,7 +71,7 @@ export function InspectionListScreen(): ReactElement {
   useScrollToTop(listRef);
   const [query, setQuery] = useState<InspectionQuery>({
     view: 'open',
-    scope: 'project',
+    scope: 'mine',
     searchText: '',
     limit: PAGE_SIZE,
   });
@@ -87,7 +93,7 @@ export function InspectionListScreen(): ReactElement {
       ref={listRef}
       sections={groupInspections(page?.items ?? [])}
       renderItem={({ item }) => <LocationCard group={item} canRaiseNcr={hasPermission(project.role, 'submitNcrs')} />}
-      renderSectionHeader={({ section }) => <DayHeader day={section} />}
+      renderSectionHeader={({ section }) => <InspectionDayHeading day={section} />}
       stickySectionHeadersEnabled
       ListHeaderComponent={
         <InspectionFilters
@@ -96,7 +102,9 @@ export function InspectionListScreen(): ReactElement {
           onChange={(changes) => setQuery({ ...query, ...changes, limit: PAGE_SIZE })}
         />
       }
-      ListEmptyComponent={page && <EmptyList query={query} />}
+      ListEmptyComponent={
+        page && <EmptyList query={query} onShowProject={() => setQuery({ ...query, scope: 'project' })} />
+      }
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
       renderScrollComponent={renderKeyboardAwareScrollView}
@@ -105,7 +113,3 @@ export function InspectionListScreen(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  dayHeader: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-});
