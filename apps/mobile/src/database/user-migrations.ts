@@ -122,6 +122,7 @@ const SYNCED_DATA: Migration = [
   // Covers every filter of the report list, so that a search reads no row's JSON.
   `create index reports_by_date on reports (project_id, date, submitted_at, type, author_id, location_id, search_text)`,
   `create index reports_by_status on reports (project_id, status, type, id)`,
+  `create index reports_by_author on reports (project_id, status, author_id, date)`,
   `create index inspections_by_state on inspections (project_id, state, date, assignee_ids, id, search_text)`,
   `create index inspections_by_location on inspections (project_id, location_id, location_name)`,
   `create index event_summaries_by_time on event_summaries (project_id, occurred_at)`,
