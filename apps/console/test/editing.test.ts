@@ -5,7 +5,7 @@ import { createSite, database, fetchPhoneList } from './support/server';
 
 async function openProjectPage(section) {
   const site = await createSite();
-  return { ...site, page: await openConsole(`${site.projectPath}/${section}`, site.admin) };
+  return { ...site, page: await openConsole(`${site.project.path}/${section}`, site.admin) };
 }
 
 describe('a form', () => {
@@ -71,7 +71,7 @@ test("a copied manifest has the typed times in the project's zone", async () => 
 
   await submitDialog(await openDialog(page, /^Copy to another day/), 'Copy');
 
-  const manifests = await fetchPhoneList(technician.email, 'manifests');
+  const manifests = await fetchPhoneList(technician, 'manifests');
   expect(manifests.map((manifest) => manifest.departAt).sort()).toEqual([
     '2099-01-15T06:00:00.000Z',
     '2099-01-16T06:00:00.000Z',
@@ -102,16 +102,16 @@ test('weather values that are left empty do not become 0', async () => {
 });
 
 test("an inspection's rearranged points reach the phone", async () => {
-  const { admin, project, location, technician, projectPath } = await createSite();
+  const { admin, project, technician } = await createSite();
   await insertInspection(database, {
     projectId: project.id,
-    locationId: location.id,
+    locationId: project.locationId,
     title: 'Tower',
     date: '2099-01-15',
     assigneeIds: [technician.id],
     pointLabels: ['Ladder', 'Bolts', 'Lights'],
   });
-  const page = await openConsole(`${projectPath}/inspections`, admin);
+  const page = await openConsole(`${project.path}/inspections`, admin);
   const dialog = await openDialog(page, 'Edit: T1, Tower');
 
   await getButton(dialog, 'Remove: Point 1').click();
@@ -120,6 +120,6 @@ test("an inspection's rearranged points reach the phone", async () => {
   await page.keyboard.type('Hoist');
   await submitDialog(dialog);
 
-  const [inspection] = await fetchPhoneList(technician.email, 'inspections');
+  const [inspection] = await fetchPhoneList(technician, 'inspections');
   expect(inspection.points.map((point) => point.label)).toEqual(['Lights', 'Bolts', 'Hoist']);
 });

@@ -1,21 +1,12 @@
 import { test } from 'vitest';
 import { expect, fillFields, getButton, openDialog, openSection, submitDialog } from './support/browser';
-import {
-  applyChange,
-  assignAction,
-  createStaffedSite,
-  dropNextEntryResponse,
-  getSection,
-  openReport,
-  PHOTO_BYTES,
-  readReport,
-  submitEvent,
-  submitReport,
-} from './support/reports';
+import { dropNextEntryResponse, getSection, openReport } from './support/report-pages';
+import { applyChange, assignAction, PHOTO_BYTES, readReport, submitEvent, submitReport } from './support/reports';
+import { createSite } from './support/server';
 
 /** A QHSSE adviser has opened a technician's event. */
 async function openEvent(content) {
-  const site = await createStaffedSite();
+  const site = await createSite();
   const event = await submitEvent(site.technician, content);
   return { ...site, event, page: await openReport(site.qhsse, event) };
 }
@@ -47,7 +38,7 @@ test('QHSSE staff follow an accident to closure', async () => {
 });
 
 test('Close says why it is unavailable', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   const event = await submitEvent(technician);
   await assignAction(qhsse, event, technician);
 
@@ -58,7 +49,7 @@ test('Close says why it is unavailable', async () => {
 });
 
 test("an event's author is offered only a comment", async () => {
-  const { technician } = await createStaffedSite();
+  const { technician } = await createSite();
 
   const page = await openReport(technician, await submitEvent(technician, { injury: true }));
 

@@ -1,16 +1,16 @@
 import { test } from 'vitest';
-import { expect, getButton, openConsole, openDialog, submitDialog } from './support/browser';
+import { downloadFile, expect, getButton, openConsole, openDialog, submitDialog } from './support/browser';
 import { createSite } from './support/server';
 
 async function openImportDialog(section) {
-  const { admin, projectPath } = await createSite();
-  return openDialog(await openConsole(`${projectPath}/${section}`, admin), 'Import');
+  const { admin, project } = await createSite();
+  return openDialog(await openConsole(`${project.path}/${section}`, admin), 'Import');
 }
 
-function chooseFile(dialog, content) {
+function chooseFile(dialog, content, name = 'table.csv') {
   return dialog
     .locator('input[type=file]')
-    .setInputFiles({ name: 'table.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+    .setInputFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
 test('previews weather in the units that the admin chooses', async () => {
@@ -35,12 +35,9 @@ test('imports a file that is corrected after an error', async () => {
 
 test('accepts the template that it downloads', async () => {
   const dialog = await openImportDialog('activities');
-  const [download] = await Promise.all([
-    dialog.page().waitForEvent('download'),
-    getButton(dialog, 'Download template').click(),
-  ]);
+  const template = await downloadFile(getButton(dialog, 'Download template'));
 
-  await dialog.locator('input[type=file]').setInputFiles(await download.path());
+  await chooseFile(dialog, template.bytes, template.name);
 
   await expect(getButton(dialog, 'Import 1 record')).toBeVisible();
 });

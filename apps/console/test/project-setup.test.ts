@@ -3,7 +3,7 @@ import { test } from 'vitest';
 import { expect, fillFields, openConsole, openDialog, submitDialog } from './support/browser';
 import { createAdmin, fetchPhoneList } from './support/server';
 
-/** Follows the page's own pointer to the next step, not the sidebar. */
+/** Follows the page's own link to the next step, not the sidebar. */
 async function followNextStep(page, name) {
   await page.getByRole('main').getByRole('link', { name }).click();
 }
@@ -56,7 +56,7 @@ test("a project set up in a new organisation reaches the technician's phone", as
   await planOnAllTurbines(page);
 
   await expect(page.getByRole('cell', { name: /^T\d+$/ })).toHaveText(['T1', 'T2', 'T10']);
-  expect(await fetchPhoneList('new.technician@example.com', 'inspections')).toMatchObject(
+  expect(await fetchPhoneList({ email: 'new.technician@example.com' }, 'inspections')).toMatchObject(
     Array(3).fill({ title: 'Tower', points: [{ label: 'Ladder' }, { label: 'Bolts' }] }),
   );
 });

@@ -2,21 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'vitest';
 import { expectNoViolations } from './support/axe';
 import { getButton, openConsole, openDialog } from './support/browser';
-import {
-  applyChange,
-  assignAction,
-  createStaffedSite,
-  getSection,
-  openReport,
-  openReportList,
-  submitAlert,
-  submitEvent,
-  submitWorkLog,
-  uploadPhoto,
-} from './support/reports';
+import { getSection, openReport, openReportList } from './support/report-pages';
+import { applyChange, assignAction, submitAlert, submitEvent, submitWorkLog, uploadPhoto } from './support/reports';
+import { createSite } from './support/server';
 
 test('the report list has no axe violations', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   await submitAlert(technician);
   await submitEvent(technician, { type: 'accident', injury: true });
   const workLog = await submitWorkLog(technician);
@@ -25,12 +16,12 @@ test('the report list has no axe violations', async () => {
   await page.getByLabel(`Select ${workLog.reportNumber}`).check();
   await expectNoViolations(page);
 
-  await (await openDialog(page, 'Approve')).waitFor();
+  await openDialog(page, 'Approve');
   await expectNoViolations(page);
 });
 
 test('a report has no axe violations', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   const id = randomUUID();
   const event = await submitEvent(
     technician,
@@ -45,23 +36,23 @@ test('a report has no axe violations', async () => {
   await expectNoViolations(page);
 
   for (const buttonName of ['Photo 1 of 1', 'Classify injuries', 'Correct type', 'Assign action', 'Complete action']) {
-    await (await openDialog(page, buttonName)).waitFor();
+    await openDialog(page, buttonName);
     await expectNoViolations(page);
     await page.keyboard.press('Escape');
   }
 });
 
 test("a member's overview has no axe violations", async () => {
-  const { technician, qhsse, projectPath } = await createStaffedSite();
+  const { technician, qhsse, project } = await createSite();
   const event = await submitEvent(technician);
-  const page = await openConsole(projectPath, qhsse);
+  const page = await openConsole(project.path, qhsse);
   await page.getByRole('link', { name: event.reportNumber }).waitFor();
 
   await expectNoViolations(page);
 });
 
 test('an alert has no axe violations', async () => {
-  const { technician, supervisor } = await createStaffedSite();
+  const { technician, supervisor } = await createSite();
   const page = await openReport(supervisor, { id: await submitAlert(technician) });
   await getSection(page, 'Alert').waitFor();
 

@@ -1,22 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { SEARCH_PAGE_SIZE } from '@field-reporting/domain/reports/report-filter';
 import { test } from 'vitest';
-import { expect, getButton, openConsole, openDialog, submitDialog } from './support/browser';
-import {
-  createStaffedSite,
-  dropNextEntryResponse,
-  getReportRows,
-  openReportList,
-  readReport,
-  submitAlert,
-  submitEvent,
-  submitReport,
-  submitWorkLog,
-} from './support/reports';
+import { downloadFile, expect, getButton, openConsole, openDialog, submitDialog } from './support/browser';
+import { dropNextEntryResponse, getReportRows, openReportList } from './support/report-pages';
+import { readReport, submitAlert, submitEvent, submitReport, submitWorkLog } from './support/reports';
 import { createSite } from './support/server';
 
-test('a search survives opening a report', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+test('a search is restored on returning from a report', async () => {
+  const { technician, qhsse } = await createSite();
   await submitEvent(technician, { description: 'A spanner fell from the nacelle.' });
   await submitEvent(technician, { description: 'Oil leaked from the gearbox.' });
   const page = await openReportList(qhsse);
@@ -31,7 +21,7 @@ test('a search survives opening a report', async () => {
 });
 
 test('a link with an invalid parameter keeps the rest of its filter', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   await submitEvent(technician);
   await submitWorkLog(technician);
 
@@ -42,8 +32,8 @@ test('a link with an invalid parameter keeps the rest of its filter', async () =
 });
 
 test('the list pages to its oldest report', async () => {
-  const { technician, qhsse } = await createStaffedSite();
-  await Promise.all(Array.from({ length: SEARCH_PAGE_SIZE + 1 }, () => submitEvent(technician)));
+  const { technician, qhsse } = await createSite();
+  for (let reportCount = 0; reportCount <= SEARCH_PAGE_SIZE; reportCount++) await submitEvent(technician);
   const page = await openReportList(qhsse);
 
   await getButton(page, 'Show older reports').click();
@@ -52,7 +42,7 @@ test('the list pages to its oldest report', async () => {
 });
 
 test("an alert is listed in the project's time zone before its report arrives", async () => {
-  const { technician, supervisor } = await createStaffedSite();
+  const { technician, supervisor } = await createSite();
   await submitAlert(technician);
 
   const page = await openReportList(supervisor);
@@ -62,7 +52,7 @@ test("an alert is listed in the project's time zone before its report arrives", 
 });
 
 test('an export holds only the filtered reports', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   const event = await submitEvent(technician);
   const workLog = await submitWorkLog(technician);
   const page = await openReportList(qhsse);
@@ -70,27 +60,24 @@ test('an export holds only the filtered reports', async () => {
   await page.getByLabel('Report type').selectOption('Work log');
 
   await getButton(page, 'Export').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('menuitem', { name: 'CSV' }).click(),
-  ]);
+  const { bytes } = await downloadFile(page.getByRole('menuitem', { name: 'CSV' }));
 
-  const csv = await readFile(await download.path(), 'utf8');
+  const csv = bytes.toString();
   expect(csv).toContain(workLog.reportNumber);
   expect(csv).not.toContain(event.reportNumber);
 });
 
 test('an admin who is not a member cannot open the list', async () => {
-  const { admin, projectPath } = await createSite();
+  const { admin, project } = await createSite();
 
-  const page = await openConsole(`${projectPath}/reports`, admin);
+  const page = await openConsole(`${project.path}/reports`, admin);
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Page not found');
 });
 
 /** A supervisor has selected two work logs, and is asked to confirm. */
 async function startBulkApproval() {
-  const { technician, supervisor } = await createStaffedSite();
+  const { technician, supervisor } = await createSite();
   const workLogs = [await submitWorkLog(technician), await submitWorkLog(technician)];
   const page = await openReportList(supervisor);
   await page.getByLabel('Select the 2 listed work logs').check();

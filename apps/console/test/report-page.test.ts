@@ -1,23 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { describe, test } from 'vitest';
-import { expect, fillFields, getButton, openDialog, submitDialog } from './support/browser';
-import {
-  applyChange,
-  assignAction,
-  createStaffedSite,
-  getReportRows,
-  getSection,
-  openReport,
-  openReportList,
-  submitAlert,
-  submitEvent,
-  submitReport,
-  uploadPhoto,
-} from './support/reports';
+import { describe, onTestFinished, test } from 'vitest';
+import { createPage, expect, fillFields, getButton, openConsole, openDialog, submitDialog } from './support/browser';
+import { getReportRows, getSection, openReport, openReportList } from './support/report-pages';
+import { applyChange, assignAction, submitAlert, submitEvent, submitReport, uploadPhoto } from './support/reports';
+import { createSite } from './support/server';
 
 test('formulas, markup and accents stay text', async () => {
   const text = '=1+1 <b>x</b> Łukasz, señal ≥ 5';
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   await applyChange(qhsse, await submitEvent(technician, { description: text }), { type: 'comment', text });
 
   const page = await openReportList(qhsse);
@@ -29,7 +19,7 @@ test('formulas, markup and accents stay text', async () => {
 });
 
 test('an earlier revision can be read', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   const event = await submitEvent(technician, { description: 'The first description.' });
   await submitReport(technician, {
     ...event,
@@ -44,7 +34,7 @@ test('an earlier revision can be read', async () => {
 });
 
 test('an arrow key shows the next photo at its full size', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   const id = randomUUID();
   const attachments = [await uploadPhoto(technician, id), await uploadPhoto(technician, id)];
   const page = await openReport(qhsse, await submitEvent(technician, {}, { id, attachments }));
@@ -57,7 +47,7 @@ test('an arrow key shows the next photo at its full size', async () => {
 });
 
 test('a report dated after its arrival is marked', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   const submittedAt = new Date(Date.now() + 3_600_000).toISOString();
 
   const page = await openReport(qhsse, await submitEvent(technician, {}, { submittedAt }));
@@ -66,7 +56,7 @@ test('a report dated after its arrival is marked', async () => {
 });
 
 test('a replaced report links to its replacement', async () => {
-  const { technician, qhsse } = await createStaffedSite();
+  const { technician, qhsse } = await createSite();
   const original = await submitEvent(technician);
   await applyChange(qhsse, original, { type: 'return', revision: 1, reason: 'Wrong turbine' });
   const replacement = await submitEvent(technician, {}, { replacesReportId: original.id });
@@ -80,11 +70,13 @@ test('a replaced report links to its replacement', async () => {
 
 describe("a mail's link", () => {
   test('shows the alert until the report arrives', async () => {
-    const { technician, qhsse } = await createStaffedSite();
+    const { technician, qhsse } = await createSite();
     const id = await submitAlert(technician);
-    const page = await openReport(qhsse, { id });
+    // A fake clock cannot be uninstalled, so this test has a page of its own.
+    const page = await createPage();
+    onTestFinished(() => page.context().close());
     await page.clock.install();
-    await page.reload();
+    await openConsole(`${qhsse.project.path}/reports/${id}`, qhsse, page);
     await expect(page.getByRole('note')).toContainText('Details on the way');
 
     await submitEvent(technician, { type: 'accident', description: 'A hand was caught in the hatch.' }, { id });
@@ -94,7 +86,7 @@ describe("a mail's link", () => {
   });
 
   test("shows a supervisor only the alert of another person's event", async () => {
-    const { technician, supervisor } = await createStaffedSite();
+    const { technician, supervisor } = await createSite();
 
     const page = await openReport(supervisor, await submitEvent(technician, { type: 'accident' }));
 
@@ -108,7 +100,7 @@ describe("a mail's link", () => {
   });
 
   test('lets an owner who cannot read the report complete their action', async () => {
-    const { technician, qhsse } = await createStaffedSite();
+    const { technician, qhsse } = await createSite();
     const event = await submitEvent(qhsse);
     await assignAction(qhsse, event, technician);
     const page = await openReport(technician, event);

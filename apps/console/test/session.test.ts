@@ -21,17 +21,18 @@ async function saveFormAfterRevocation(admin) {
 }
 
 test('a link opens its page after sign-in', async () => {
-  const { technician, projectPath } = await createSite();
+  const { technician, project } = await createSite();
+  const page = await openConsole(project.path);
 
-  const page = await openConsole(projectPath, technician);
+  await signIn(page, technician.email);
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Test project');
 });
 
 test('a member who is not an admin cannot open an admin page', async () => {
-  const { technician, projectPath } = await createSite();
+  const { technician, project } = await createSite();
 
-  const page = await openConsole(`${projectPath}/members`, technician);
+  const page = await openConsole(`${project.path}/members`, technician);
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Page not found');
 });
@@ -45,7 +46,7 @@ test('an unknown e-mail gets its error beside the field', async () => {
   await expect(page.getByLabel('Organisation e-mail')).toHaveAccessibleDescription('No account for this organisation');
 });
 
-test('the chosen language survives a reload', async () => {
+test('the chosen language persists across a reload', async () => {
   const page = await openConsole('/people', await createAdmin());
 
   await chooseInUserMenu(page, 'Español');
@@ -104,7 +105,7 @@ test("the next user of a browser sees nothing of the previous one's", async () =
   await expect(page.getByText('Create your first project')).toBeVisible();
 });
 
-test('the page is revalidated, so that a new release is picked up', async () => {
+test('index.html is revalidated on every load', async () => {
   const response = await fetch(`${server.url}/console/people`);
 
   expect(response.headers.get('cache-control')).toContain('max-age=0');

@@ -1,13 +1,12 @@
+import { buffer } from 'node:stream/consumers';
 import { chromium, expect as baseExpect } from '@playwright/test';
-import { afterAll, onTestFinished } from 'vitest';
-import { getChromiumLaunchOptions } from '../../../../scripts/chromium';
+import { inject } from 'vitest';
 import { readSignInCode } from '../../../server/dev/read-sign-in-code';
-import { server } from './server';
+import { requestSignInCode, server } from './server';
 
 export const expect = baseExpect.configure({ timeout: 30_000 });
 
-const browser = await chromium.launch(getChromiumLaunchOptions());
-afterAll(() => browser.close());
+const browser = await chromium.connect(inject('browserEndpoint'));
 
 /** The browser's time zone is far from the projects', so that a time in the wrong zone shows. */
 export async function createPage() {
@@ -20,6 +19,28 @@ export async function createPage() {
   return context.newPage();
 }
 
+// A new page starts a renderer process and compiles the console again, which costs more than most tests do.
+const sharedPage = await createPage();
+
+async function resetPage(page) {
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await page.context().clearCookies();
+  if (page.url().startsWith(server.url)) await page.evaluate(() => localStorage.clear());
+}
+
+/** Loads `path` without the previous test's state. With `user`, the browser already has their session cookie. */
+export async function openConsole(path, user, page = sharedPage) {
+  await resetPage(page);
+  if (user) {
+    const data = { email: user.email, code: await requestSignInCode(user.email) };
+    await page.request.post('/auth/console/tokens', { data, failOnStatusCode: true });
+  }
+  await page.goto(`/console${path}`);
+  await page.getByRole('main').waitFor();
+  return page;
+}
+
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -29,24 +50,15 @@ export async function fillFields(scope, valuesByLabel) {
     await scope.getByLabel(label, { exact: true }).fill(value);
 }
 
-export async function requestCode(page, email) {
+export async function submitEmail(page, email) {
   await fillFields(page, { 'Organisation e-mail': email });
   return readSignInCode(server.outputFile, email, () => page.keyboard.press('Enter'));
 }
 
 export async function signIn(page, email) {
-  await fillFields(page, { 'Sign-in code': await requestCode(page, email) });
+  await fillFields(page, { 'Sign-in code': await submitEmail(page, email) });
   await page.keyboard.press('Enter');
   await page.getByRole('navigation').waitFor();
-}
-
-/** Opens `path` in a browser that closes after the test, and signs `user` in if there is one. */
-export async function openConsole(path, user) {
-  const page = await createPage();
-  onTestFinished(() => page.context().close());
-  await page.goto(`/console${path}`);
-  if (user) await signIn(page, user.email);
-  return page;
 }
 
 export async function openSection(page, name) {
@@ -55,10 +67,18 @@ export async function openSection(page, name) {
 
 export async function openDialog(page, buttonName) {
   await getButton(page, buttonName).first().click();
-  return page.getByRole('dialog');
+  const dialog = page.getByRole('dialog');
+  await dialog.waitFor();
+  return dialog;
 }
 
 export async function submitDialog(dialog, buttonName = 'Save') {
   await getButton(dialog, buttonName).click();
   await dialog.waitFor({ state: 'detached' });
+}
+
+/** Clicks `control`, and returns the name and bytes of the file that it downloads. */
+export async function downloadFile(control) {
+  const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
+  return { name: download.suggestedFilename(), bytes: await buffer(await download.createReadStream()) };
 }

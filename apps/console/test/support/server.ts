@@ -1,4 +1,4 @@
-import { afterAll, inject } from 'vitest';
+import { inject } from 'vitest';
 import {
   insertLocation,
   insertMembership,
@@ -11,46 +11,60 @@ import { connectDatabase } from '../../../server/src/database/database';
 
 export const server = inject('server');
 export const database = connectDatabase(server.databaseUrl);
-afterAll(() => database.destroy());
 
 /** Creates an organisation that has only its admin. */
 export async function createAdmin() {
   return insertUser(database, { orgId: await insertOrganisation(database), displayName: 'Test admin', isAdmin: true });
 }
 
-/** Creates an organisation with an admin, and a project in Madrid with the turbine T1 and a technician. */
-export async function createSite() {
-  const admin = await createAdmin();
-  const project = await insertProject(database, { orgId: admin.orgId, timezone: 'Europe/Madrid' });
-  const location = await insertLocation(database, { projectId: project.id, name: 'T1' });
-  const technician = await insertUser(database, { orgId: admin.orgId, displayName: 'Test technician' });
-  await insertMembership(database, { projectId: project.id, userId: technician.id, role: 'technician' });
-  return { admin, project, location, technician, projectPath: `/projects/${project.id}` };
+async function createMember(project, role, displayName) {
+  const user = await insertUser(database, { orgId: project.orgId, displayName });
+  await insertMembership(database, { projectId: project.id, userId: user.id, role });
+  return { ...user, project };
 }
 
-async function postJson(path, body) {
+/** Creates an organisation with an admin, and a project in Madrid with the turbine T1 and a member of each role. */
+export async function createSite() {
+  const admin = await createAdmin();
+  const { id, orgId } = await insertProject(database, { orgId: admin.orgId, timezone: 'Europe/Madrid' });
+  const location = await insertLocation(database, { projectId: id, name: 'T1' });
+  const project = { id, orgId, locationId: location.id, path: `/projects/${id}` };
+  return {
+    admin,
+    project,
+    technician: await createMember(project, 'technician', 'Test technician'),
+    supervisor: await createMember(project, 'supervisor', 'Test supervisor'),
+    qhsse: await createMember(project, 'qhsse', 'Test adviser'),
+  };
+}
+
+async function fetchJson(method, path, body, headers) {
+  const isFile = Buffer.isBuffer(body);
   const response = await fetch(server.url + path, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(body),
+    method,
+    headers: { ...headers, 'content-type': isFile ? 'application/octet-stream' : 'application/json' },
+    body: isFile ? body : JSON.stringify(body),
   });
+  if (!response.ok) throw new Error(`${method} ${path} was refused: ${await response.text()}`);
   return response.json();
 }
 
-/** Signs in through the phone's routes. */
-export async function fetchAccessToken(email) {
-  const code = await readSignInCode(server.outputFile, email, () => postJson('/auth/codes', { email }));
-  const { accessToken } = await postJson('/auth/tokens', { email, code });
-  return accessToken;
+export function requestSignInCode(email) {
+  return readSignInCode(server.outputFile, email, () => fetchJson('POST', '/auth/codes', { email }));
+}
+
+const tokensByEmail = new Map();
+
+/** Calls the API as the user's phone does, and signs in on their first call. */
+export async function sendPhoneRequest({ email }, method, path, body) {
+  if (!tokensByEmail.has(email)) {
+    tokensByEmail.set(email, await fetchJson('POST', '/auth/tokens', { email, code: await requestSignInCode(email) }));
+  }
+  return fetchJson(method, path, body, { authorization: `Bearer ${tokensByEmail.get(email).accessToken}` });
 }
 
 /** Returns a synced list of the user's only project. */
-export async function fetchPhoneList(email, listName) {
-  const accessToken = await fetchAccessToken(email);
-  async function fetchItems(path) {
-    const response = await fetch(server.url + path, { headers: { authorization: `Bearer ${accessToken}` } });
-    return (await response.json()).items;
-  }
-  const [project] = await fetchItems('/me/projects');
-  return fetchItems(`/projects/${project.id}/${listName}`);
+export async function fetchPhoneList(user, listName) {
+  const [project] = (await sendPhoneRequest(user, 'GET', '/me/projects')).items;
+  return (await sendPhoneRequest(user, 'GET', `/projects/${project.id}/${listName}`)).items;
 }
