@@ -11,6 +11,12 @@ async function openEvent(content) {
   return { ...site, event, page: await openReport(site.qhsse, event) };
 }
 
+function attachPhoto(scope) {
+  return scope
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'site.jpg', mimeType: 'image/jpeg', buffer: PHOTO_BYTES });
+}
+
 test('QHSSE staff follow an accident to closure', async () => {
   const { technician, qhsse, event, page } = await openEvent({ type: 'accident', injury: true });
 
@@ -59,9 +65,7 @@ test("an event's author is offered only a comment", async () => {
 test('a comment with a photo retried after a lost response is recorded once', async () => {
   const { qhsse, event, page } = await openEvent();
   await fillFields(page, { Comment: 'Seen on site' });
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({ name: 'site.jpg', mimeType: 'image/jpeg', buffer: PHOTO_BYTES });
+  await attachPhoto(page);
   await dropNextEntryResponse(page);
   await getButton(page, 'Add comment').click();
   await expect(page.getByRole('alert')).toContainText('The server cannot be reached');
@@ -104,4 +108,16 @@ test('leaving an unsent comment asks first', async () => {
   await getButton(page, 'Keep editing').click();
 
   await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('Seen on site');
+});
+
+test('cancelling a completion that has only a photo asks first', async () => {
+  const { technician, qhsse } = await createSite();
+  const event = await submitEvent(technician);
+  await assignAction(qhsse, event, technician);
+  const dialog = await openDialog(await openReport(technician, event), 'Complete action');
+  await attachPhoto(dialog);
+
+  await getButton(dialog, 'Cancel').click();
+
+  await expect(dialog).toContainText('Discard your changes?');
 });

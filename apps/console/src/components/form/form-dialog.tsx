@@ -11,6 +11,8 @@ import { type SubmitOptions, useSubmit } from './use-submit';
 interface FormDialogProps<Body> extends SubmitOptions<Body> {
   form: SubmitOptions<Body>['form'] & { isDirty: () => boolean };
   title: string;
+  /** Input that `form` does not hold, such as attached files. */
+  hasOtherInput?: boolean;
   isWide?: boolean;
   isDestructive?: boolean;
   submitLabel?: string;
@@ -23,6 +25,7 @@ interface FormDialogProps<Body> extends SubmitOptions<Body> {
 /** A dialog that saves a form and reloads the lists behind it. It asks before discarding what was typed. */
 export function FormDialog<Body>({
   title,
+  hasOtherInput,
   isWide,
   isDestructive,
   submitLabel,
@@ -36,6 +39,7 @@ export function FormDialog<Body>({
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const isDirty = options.form.isDirty() || hasOtherInput;
   const { handleSubmit, isPending, error } = useSubmit({
     ...options,
     onSubmit: async (body) => {
@@ -46,11 +50,11 @@ export function FormDialog<Body>({
     },
   });
   useWindowEvent('beforeunload', (event) => {
-    if (options.form.isDirty()) event.preventDefault();
+    if (isDirty) event.preventDefault();
   });
 
   function requestClose(): void {
-    if (options.form.isDirty()) setIsAskingToDiscard(true);
+    if (isDirty) setIsAskingToDiscard(true);
     else onClose();
   }
 

@@ -47,7 +47,7 @@ export const people = defineTranslations({
     language: 'Idioma de los correos',
     admin: 'Admin',
     isAdmin: 'Administra la organización',
-    adminHint: 'Gestiona personas, proyectos y planes. Para leer partes necesita un rol en el proyecto.',
+    adminHint: 'Gestiona personas, proyectos y planes. Para leer informes necesita un rol en el proyecto.',
     active: 'Activa',
     deactivated: 'Desactivada',
     deactivate: 'Desactivar',
@@ -56,7 +56,7 @@ export const people = defineTranslations({
     reactivateHint: 'Recupera los proyectos y roles que tenía, y puede volver a iniciar sesión.',
     deactivateTitle: '¿Desactivar a {{name}}?',
     deactivateHint:
-      'Su sesión se cierra al instante y no podrá iniciar otra. Sus partes se conservan. Los que sigan en su móvil no se podrán enviar hasta que reactives la cuenta.',
+      'Su sesión se cierra al instante y no podrá iniciar otra. Sus informes se conservan. Los que sigan en su móvil no se podrán enviar hasta que reactives la cuenta.',
     locked: 'Acceso bloqueado',
     unlock: 'Desbloquear acceso',
     unlockTitle: '¿Desbloquear el acceso de {{name}}?',
@@ -108,12 +108,12 @@ export const members = defineTranslations({
     roleHints: {
       technician: 'Comunica sucesos, rellena partes de trabajo y completa sus inspecciones.',
       supervisor: 'Además envía partes diarios HSE y no conformidades, y revisa partes de trabajo.',
-      qhsse: 'Lee todos los partes, incluidos los datos de lesiones, y los sigue hasta su cierre.',
+      qhsse: 'Lee todos los informes, incluidos los datos de lesiones, y los sigue hasta su cierre.',
     },
     remove: 'Quitar del proyecto',
     removeTitle: '¿Quitar a {{name}} del proyecto?',
     removeHint:
-      'Pierde el acceso al instante. Sus partes se conservan. Los que sigan en su móvil no se podrán enviar hasta que vuelva al proyecto.',
+      'Pierde el acceso al instante. Sus informes se conservan. Los que sigan en su móvil no se podrán enviar hasta que vuelva al proyecto.',
     emptyTitle: 'Aún no hay miembros',
     emptyHint:
       'Importa la lista del equipo desde una hoja de cálculo, crea una persona o añade a quienes ya están en tu organización.',

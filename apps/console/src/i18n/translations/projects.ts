@@ -91,7 +91,7 @@ export const locations = defineTranslations({
   },
   es: {
     title: 'Ubicaciones',
-    description: 'Los lugares que los equipos eligen en sus partes, y donde se hacen inspecciones y actividades.',
+    description: 'Los lugares que los equipos eligen en sus informes, y donde se hacen inspecciones y actividades.',
     create: 'Nueva ubicación',
     edit: 'Editar ubicación',
     kind: 'Tipo',

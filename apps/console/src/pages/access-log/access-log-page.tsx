@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendRequest } from '../../api/client';
 import { EmptyList } from '../../components/empty-list';
+import { ErrorAlert } from '../../components/error-alert';
 import { Page } from '../../components/page';
 import { QueryContent } from '../../components/query-content';
 import { type Column, RecordTable } from '../../components/table/record-table';
@@ -52,6 +53,7 @@ export function AccessLogPage(): ReactNode {
           />
         )}
       </QueryContent>
+      {logQuery.isFetchNextPageError && <ErrorAlert error={logQuery.error} />}
       {logQuery.hasNextPage && (
         <Button
           variant="default"

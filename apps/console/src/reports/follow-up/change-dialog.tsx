@@ -34,6 +34,7 @@ function ChangeDialog({
       isDestructive={draft.type === 'cancel_action' || draft.type === 'void'}
       successMessage={t(`followUp.entry.${draft.type}`)}
       form={form}
+      hasOtherInput={files.length > 0}
       schema={FollowUpChangeSchema}
       onSubmit={(change) => recordChange(change, files)}
       onClose={onClose}
