@@ -3,11 +3,11 @@ body {
 }
 
 /* Mantine's resting border is below the 3:1 contrast that a control's edge needs. */
-.input-edge:not(:focus, :checked, [data-error], [data-indeterminate]) {
+.input-border:not(:focus, :checked, [data-error], [data-indeterminate]) {
   border-color: var(--app-input-border);
 }
 
-.input-edge:focus-visible {
+.input-border:focus-visible {
   outline: 2px solid var(--input-bd, var(--mantine-primary-color-filled));
 }
 

@@ -96,13 +96,13 @@ export const theme = createTheme({
     Badge: Badge.extend({
       defaultProps: { variant: 'light', tt: 'none', fw: 600, fz: 'xs', h: 24, lts: 0, miw: 'max-content' },
     }),
-    Checkbox: Checkbox.extend({ defaultProps: { iconColor: ON_PRIMARY }, classNames: { input: 'input-edge' } }),
-    Input: Input.extend({ classNames: { input: 'input-edge' } }),
+    Checkbox: Checkbox.extend({ defaultProps: { iconColor: ON_PRIMARY }, classNames: { input: 'input-border' } }),
+    Input: Input.extend({ classNames: { input: 'input-border' } }),
     InputWrapper: Input.Wrapper.extend({
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
     }),
     Paper: Paper.extend({ defaultProps: { radius: 12, withBorder: true } }),
-    Radio: Radio.extend({ defaultProps: { iconColor: ON_PRIMARY }, classNames: { radio: 'input-edge' } }),
+    Radio: Radio.extend({ defaultProps: { iconColor: ON_PRIMARY }, classNames: { radio: 'input-border' } }),
     Select: Select.extend({
       defaultProps: {
         searchable: true,

@@ -58,7 +58,7 @@ async function startServer(databaseName: string): Promise<void> {
 
 try {
   const { database: databaseName = '' } = new pg.Client(DATABASE_URL);
-  // Servers that start together take turns, so that the database and its demo data are created once.
+  // The lock serialises servers that start together, so that the database and its demo data are created once.
   await runWithLock(databaseName, () => startServer(databaseName));
 } catch (error) {
   if (!(error instanceof PostgresUnreachableError)) throw error;

@@ -18,6 +18,10 @@ export const EXTENSION_BY_MIME = {
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet': 'xlsx',
 } as const;
 
+export function isImageMime(mime: string): boolean {
+  return mime.startsWith('image/');
+}
+
 export const AttachmentSchema = v.object({
   id: v.string(),
   kind: v.picklist(ATTACHMENT_KINDS),

@@ -33,3 +33,7 @@ export function canSubmitReport(role: Role, type: ReportType): boolean {
   if (type === 'ncr') return hasPermission(role, 'submitNcrs');
   return true;
 }
+
+export function canReadAllEvents(role: Role): boolean {
+  return PROJECT_WIDE_REPORT_TYPES[role].includes('qhsse_event');
+}

@@ -3,31 +3,26 @@ import type { Checklist } from '@field-reporting/domain/admin/inspections';
 import type { AdminLocation } from '@field-reporting/domain/admin/projects';
 import type { DateRange } from '@field-reporting/domain/admin/records';
 import type { Role } from '@field-reporting/domain/permissions';
-import { compareNames } from '@field-reporting/domain/text';
+import { sortByName } from '@field-reporting/domain/text';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchItems, sendRequest } from './client';
-import { sortByName } from './projects';
 
 export type Member = Account & { role: Role };
 
-function sortAccounts(accounts: Account[]): Account[] {
-  return accounts.toSorted((first, second) => compareNames(first.displayName, second.displayName));
-}
-
-function useSortedItems<Item>(path: string, sortItems: (items: Item[]) => Item[]): UseQueryResult<Item[]> {
-  return useQuery({ queryKey: [path], queryFn: () => fetchItems<Item>(path), select: sortItems });
+function useSortedItems<Item>(path: string, getName: (item: Item) => string): UseQueryResult<Item[]> {
+  return useQuery({ queryKey: [path], queryFn: async () => sortByName(await fetchItems<Item>(path), getName) });
 }
 
 export function useAccounts(): UseQueryResult<Account[]> {
-  return useSortedItems('/admin/accounts', sortAccounts);
+  return useSortedItems<Account>('/admin/accounts', (account) => account.displayName);
 }
 
 export function useLocations(projectId: string): UseQueryResult<AdminLocation[]> {
-  return useSortedItems<AdminLocation>(`/admin/projects/${projectId}/locations`, sortByName);
+  return useSortedItems<AdminLocation>(`/admin/projects/${projectId}/locations`, (location) => location.name);
 }
 
 export function useChecklists(projectId: string): UseQueryResult<Checklist[]> {
-  return useSortedItems<Checklist>(`/admin/projects/${projectId}/checklists`, sortByName);
+  return useSortedItems<Checklist>(`/admin/projects/${projectId}/checklists`, (checklist) => checklist.name);
 }
 
 /** The previous range's items stay on screen while the next load, so the date field keeps its focus. */

@@ -1,8 +1,6 @@
 import { fetchResponse, type HttpMethod, isUnauthenticated } from './http';
 import { getSession, renewSession } from './session';
 
-export { RequestError } from './http';
-
 /** Refreshes an expired access token once. If the session has ended, the request waits for its user to sign in again. */
 async function fetchAsUser(method: HttpMethod, path: string, body?: unknown): Promise<Response> {
   const session = getSession();

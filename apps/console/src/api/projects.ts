@@ -2,7 +2,7 @@ import type { AdminProject } from '@field-reporting/domain/admin/projects';
 import type { User } from '@field-reporting/domain/auth';
 import type { Role } from '@field-reporting/domain/permissions';
 import type { Project } from '@field-reporting/domain/projects';
-import { compareNames } from '@field-reporting/domain/text';
+import { sortByName } from '@field-reporting/domain/text';
 import { fetchItems } from './client';
 
 export interface ConsoleProject extends AdminProject {
@@ -10,15 +10,11 @@ export interface ConsoleProject extends AdminProject {
   role: Role | null;
 }
 
-export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
-  return items.toSorted((first, second) => compareNames(first.name, second.name));
-}
-
 /** An admin gets every project of the organisation, and anyone else those they are a member of. */
 export async function fetchProjects({ isAdmin }: User): Promise<ConsoleProject[]> {
   const ownProjects = await fetchItems<Project>('/me/projects');
   const projects: AdminProject[] = isAdmin ? await fetchItems('/admin/projects') : ownProjects;
-  return sortByName(projects).map((project) => ({
+  return sortByName(projects, (project) => project.name).map((project) => ({
     ...project,
     role: ownProjects.find(({ id }) => id === project.id)?.role ?? null,
   }));

@@ -3,7 +3,7 @@ import { RequestError } from './http';
 
 const MAX_RETRY_COUNT = 2;
 
-// By default an offline browser pauses requests without a word. Failing shows the user why nothing happens.
+// The default `networkMode` pauses requests silently while offline. With `always` they fail, and the page shows why.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {

@@ -1,3 +1,4 @@
+import { listSearchWords } from '@field-reporting/domain/reports/search-text';
 import { normalizeText } from '@field-reporting/domain/text';
 import { type MantineSize, TextInput } from '@mantine/core';
 import { IconSearch } from '@tabler/icons-react';
@@ -7,9 +8,7 @@ import { useTranslation } from 'react-i18next';
 /** Whether every word of `search` is somewhere in `texts`, whatever its case or accents. */
 export function matchesSearch(texts: (string | null | undefined)[], search: string): boolean {
   const searchedText = normalizeText(texts.join(' '));
-  return normalizeText(search)
-    .split(' ')
-    .every((word) => searchedText.includes(word));
+  return listSearchWords(search).every((word) => searchedText.includes(word));
 }
 
 interface SearchInputProps {

@@ -54,9 +54,9 @@ export function ProjectGuard(): ReactNode {
   return project ? <Outlet key={project.id} context={project} /> : <NotFoundPage />;
 }
 
-/** Admits the project's members or, with `permission`, those whose role has it. Being an admin is not enough. */
+/** Allows the project's members or, with `permission`, those whose role has it. Being an admin is not enough. */
 export function MemberGuard({ permission }: { permission?: Permission }): ReactNode {
   const project = useProject();
-  const isAdmitted = project.role !== null && (!permission || hasPermission(project.role, permission));
-  return isAdmitted ? <Outlet context={project} /> : <NotFoundPage />;
+  const hasAccess = project.role !== null && (!permission || hasPermission(project.role, permission));
+  return hasAccess ? <Outlet context={project} /> : <NotFoundPage />;
 }

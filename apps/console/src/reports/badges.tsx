@@ -1,5 +1,5 @@
 import { isActionOverdue } from '@field-reporting/domain/follow-up/action';
-import type { Report, ReportStatus } from '@field-reporting/domain/reports/report';
+import { isWithdrawn, type Report, type ReportStatus } from '@field-reporting/domain/reports/report';
 import {
   IconAlertOctagon,
   IconArrowBackUp,
@@ -14,14 +14,12 @@ import {
   IconProgress,
   IconReplace,
 } from '@tabler/icons-react';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBadge } from '../components/status-badge';
+import { type BadgeStyle, StatusBadge } from '../components/status-badge';
 import { useToday } from '../components/use-today';
-import { hasUnclassifiedInjury, isSerious, isWithdrawn } from './report-facts';
+import { hasUnclassifiedInjury, isSerious } from './report-facts';
 import { useActor } from './use-actor';
-
-export type BadgeStyle = Omit<ComponentProps<typeof StatusBadge>, 'label'>;
 
 const STYLE_BY_STATUS: Record<ReportStatus, BadgeStyle> = {
   received: { icon: IconInbox, color: 'gray' },

@@ -5,7 +5,7 @@ import type { Location, ProjectMember } from '@field-reporting/domain/projects';
 import type { Report, ReportDetail } from '@field-reporting/domain/reports/report';
 import { formatReportFilter, type ReportFilter, type ReportPage } from '@field-reporting/domain/reports/report-filter';
 import type { SyncListName, SyncPage } from '@field-reporting/domain/sync';
-import { compareNames } from '@field-reporting/domain/text';
+import { sortByName } from '@field-reporting/domain/text';
 import type { ComboboxItem } from '@mantine/core';
 import {
   keepPreviousData,
@@ -14,7 +14,8 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { fetchItems, RequestError, sendRequest } from '../api/client';
+import { fetchItems, sendRequest } from '../api/client';
+import { RequestError } from '../api/http';
 import { useProject } from '../api/viewer';
 import { useActor } from './use-actor';
 
@@ -109,10 +110,7 @@ function useOptions<Item extends { id: string }>(
   return useQuery({
     queryKey: ['sync-list', project.id, listName],
     queryFn: () => fetchSyncList<Item>(project.id, listName),
-    select: (items) =>
-      items
-        .map((item) => ({ value: item.id, label: getName(item) }))
-        .toSorted((first, second) => compareNames(first.label, second.label)),
+    select: (items) => sortByName(items, getName).map((item) => ({ value: item.id, label: getName(item) })),
   });
 }
 

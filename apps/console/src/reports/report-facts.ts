@@ -2,7 +2,7 @@ import { getEventType } from '@field-reporting/domain/follow-up/follow-up';
 import { canReadInjuries } from '@field-reporting/domain/follow-up/rules';
 import type { Role } from '@field-reporting/domain/permissions';
 import { isSeriousEvent } from '@field-reporting/domain/reports/qhsse-event';
-import { type Report, WITHDRAWN_STATUSES } from '@field-reporting/domain/reports/report';
+import type { Report } from '@field-reporting/domain/reports/report';
 import type { TFunction } from 'i18next';
 
 /** An event goes by its corrected type, such as "Near miss". */
@@ -11,10 +11,6 @@ export function getTypeLabel(report: Report, t: TFunction): string {
   // The label precedes the report number, which already starts with "NCR".
   if (report.type === 'ncr') return t('reportList.ncr');
   return t(`labels.reportType.${report.type}`);
-}
-
-export function isWithdrawn(report: Report): boolean {
-  return WITHDRAWN_STATUSES.includes(report.status);
 }
 
 /** Judges an event by its corrected type. */

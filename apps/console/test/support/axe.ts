@@ -9,6 +9,8 @@ async function listViolations(page, colorScheme, runOnly) {
   await expect(page.locator('html')).toHaveAttribute('data-mantine-color-scheme', colorScheme);
   return page.evaluate(
     async (options) => {
+      // Colours are measured at the end of their transitions.
+      for (const animation of document.getAnimations()) animation.cancel();
       const { violations } = await window.axe.run(document.querySelector('[role=dialog]') ?? document, options);
       return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
     },

@@ -7,7 +7,7 @@ import {
   ACCIDENT_BY_MONTH_DAY,
   CRANE_DEFECTS,
   CRANE_INSPECTION,
-  type EventStory,
+  type EventTemplate,
   ROUTINE_EVENTS,
 } from './history-texts';
 
@@ -45,7 +45,7 @@ function getHeadcount(date: string): number {
   return Math.round(typicalHeadcount * (0.8 + 0.4 * hashToFraction(date, 'headcount')));
 }
 
-function findEventStory(date: string): EventStory | undefined {
+function findEventTemplate(date: string): EventTemplate | undefined {
   const accident = ACCIDENT_BY_MONTH_DAY[date.slice('YYYY-'.length)];
   if (accident) return accident;
   if (hashToFraction(date, 'event') > getHeadcount(date) * EVENTS_PER_PERSON_DAY) return undefined;
@@ -53,9 +53,9 @@ function findEventStory(date: string): EventStory | undefined {
 }
 
 export function buildEvents(day: HistoryDay): HistoryReport[] {
-  const story = findEventStory(day.date);
-  if (!story) return [];
-  const { type, severity, description, ...findings } = story;
+  const template = findEventTemplate(day.date);
+  if (!template) return [];
+  const { type, severity, description, ...findings } = template;
   const content = {
     type,
     severity,

@@ -2,13 +2,13 @@ import type { InjuryClass } from '@field-reporting/domain/follow-up/injuries';
 import type { Ncr } from '@field-reporting/domain/reports/ncr';
 import type { QhsseEvent } from '@field-reporting/domain/reports/qhsse-event';
 
-export interface EventStory extends Pick<QhsseEvent, 'type' | 'severity' | 'description'> {
+export interface EventTemplate extends Pick<QhsseEvent, 'type' | 'severity' | 'description'> {
   action?: string;
   isHighPotential?: boolean;
   injuryClass?: InjuryClass;
 }
 
-export const ROUTINE_EVENTS: EventStory[] = [
+export const ROUTINE_EVENTS: EventTemplate[] = [
   { type: 'observation', severity: 1, description: 'Marine growth makes the lowest ladder rungs slippery.' },
   { type: 'observation', severity: 1, description: 'A platform hatch was left open during a lift.' },
   { type: 'observation', severity: 2, description: 'The eyewash bottles in the nacelle are out of date.' },
@@ -41,7 +41,7 @@ export const ROUTINE_EVENTS: EventStory[] = [
 ];
 
 /** By `MM-DD`, so that any 12 months have each of them once. */
-export const ACCIDENT_BY_MONTH_DAY: Record<string, EventStory> = {
+export const ACCIDENT_BY_MONTH_DAY: Record<string, EventTemplate> = {
   '02-11': { type: 'accident', severity: 2, injuryClass: 'first_aid', description: 'A cable tie cut a thumb.' },
   '04-16': {
     type: 'accident',

@@ -16,7 +16,7 @@ import {
 import { CRANE_INSPECTION } from './history-texts';
 
 const HISTORY_DAY_COUNT = 450;
-/** The days since then have reports that are really submitted. */
+/** Later days get their reports through `submitReport`. */
 const LAST_HISTORY_DAY_OFFSET = -5;
 const INSPECTION_PROBABILITY = 0.15;
 const MISSED_INSPECTION_PROBABILITY = 0.05;
@@ -78,7 +78,7 @@ function buildDayReports(day: HistoryDay): HistoryReport[] {
   ];
 }
 
-/** Adds the past that the statistics show. It is written in bulk, because the dev server waits for it. */
+/** Adds the past reports that the statistics show. They are written in bulk, because the dev server waits for it. */
 export async function seedHistory(database: Database, project: DemoProject, today: string): Promise<void> {
   const days = await listMissingDays(database, project, today);
   if (days.length === 0) return;

@@ -55,7 +55,7 @@ describe('a new account', () => {
   });
 });
 
-describe('a renamed person', () => {
+describe("a person's new name", () => {
   test('reaches the member list of a second project', async () => {
     const { admin, technician, project } = await createSite();
     const secondProject = await createProject({ orgId: project.orgId });
@@ -84,15 +84,15 @@ describe('a renamed person', () => {
 
   test('reaches the reports on which they own an action', async () => {
     const { admin, technician, project } = await createSite();
-    const officer = await createMember(project, 'qhsse');
+    const qhsse = await createMember(project, 'qhsse');
     const event = buildEvent(project);
-    await putReport(officer, event);
-    await assignAction(officer, event, technician);
-    const firstSync = await syncList(officer, 'reports');
+    await putReport(qhsse, event);
+    await assignAction(qhsse, event, technician);
+    const firstSync = await syncList(qhsse, 'reports');
 
     await putAccount(admin, technician, { displayName: 'Renamed' });
 
-    const { items } = await syncList(officer, 'reports', { since: firstSync.cursor });
+    const { items } = await syncList(qhsse, 'reports', { since: firstSync.cursor });
     expect(items[0].followUp.actions).toMatchObject([{ ownerName: 'Renamed' }]);
   });
 
@@ -125,7 +125,7 @@ describe('sessions end', () => {
     expect(await getProjectsStatus(technician)).toBe(401);
   });
 
-  test('for good when the account is deactivated', async () => {
+  test('permanently when the account is deactivated', async () => {
     const { admin, technician } = await createSite();
 
     await putStatus(admin, technician, false);
@@ -170,7 +170,7 @@ describe('the last admin', () => {
     expect((await putStatus(admin, admin, false)).json().error.code).toBe('last_admin');
   });
 
-  test('remains when every admin steps down at once', async () => {
+  test('remains when all admins demote themselves in parallel', async () => {
     const { admin } = await createSite();
     const others = await Promise.all(
       Array.from({ length: 7 }, () => createSignedInUser({ orgId: admin.orgId, isAdmin: true })),

@@ -102,7 +102,7 @@ describe('editing', () => {
     expect(response.json().error.code).toBe('not_in_project');
   });
 
-  test('removes the inspection from the phone of someone taken off two edits ago', async () => {
+  test('removes the inspection from the phone of someone unassigned two edits ago', async () => {
     const { admin, technician, inspection, firstSync } = await createSiteWithInspection();
 
     await putInspection(admin, inspection, { assigneeIds: [] });
@@ -138,13 +138,20 @@ describe('changing several inspections', () => {
     ]);
   });
 
-  test("to other assignees still accepts a former assignee's report", async () => {
+  test("to other assignees removes them from a former assignee's phone", async () => {
     const { admin, technician, inspection, project } = await createSiteWithInspection();
     const colleague = await createMember(project, 'technician');
 
     await patchInspections(admin, { ids: [inspection.id], assigneeIds: [colleague.id] });
 
     expect((await syncList(technician, 'inspections')).items).toEqual([]);
+  });
+
+  test("to other assignees still accepts a former assignee's report", async () => {
+    const { admin, technician, inspection } = await createSiteWithInspection();
+
+    await patchInspections(admin, { ids: [inspection.id], assigneeIds: [] });
+
     expect((await completeInspection(technician, inspection)).statusCode).toBe(200);
   });
 

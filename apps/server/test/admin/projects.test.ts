@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { sendRequest } from '../support/accounts';
-import { createSite, createSiteWithInspection, sendProjectRequest } from '../support/admin';
+import { createSite, createSiteWithInspection, PLAN_DATE, sendProjectRequest } from '../support/admin';
 import { buildEvent, createReport, readReport } from '../support/reports';
 import { syncList } from '../support/sync-lists';
 
@@ -139,13 +139,12 @@ describe('a location', () => {
 });
 
 describe('a weather record', () => {
-  const tomorrow = new Date(Date.now() + 86_400_000).toISOString().slice(0, 10);
   const readForecast = async (member) =>
     (await sendRequest(member, 'GET', `/projects/${member.project.id}/weather`)).json().days;
 
   async function createSiteWithCachedForecast() {
     const site = await createSite();
-    await sendProjectRequest(site.admin, 'POST', '/weather', { date: tomorrow, windSpeedKmh: 20, waveHeightM: 1 });
+    await sendProjectRequest(site.admin, 'POST', '/weather', { date: PLAN_DATE, windSpeedKmh: 20, waveHeightM: 1 });
     expect(await readForecast(site.technician)).toHaveLength(1);
     return site;
   }
@@ -153,15 +152,15 @@ describe('a weather record', () => {
   test('replaces the cached forecast when it is saved', async () => {
     const { admin, technician } = await createSiteWithCachedForecast();
 
-    await sendProjectRequest(admin, 'POST', '/weather', { date: tomorrow, windSpeedKmh: 65 });
+    await sendProjectRequest(admin, 'POST', '/weather', { date: PLAN_DATE, windSpeedKmh: 65 });
 
     expect(await readForecast(technician)).toMatchObject([{ windSpeedKmh: 65, waveHeightM: null }]);
   });
 
-  test('leaves the cached forecast when it is deleted', async () => {
+  test('is removed from the cached forecast when it is deleted', async () => {
     const { admin, technician } = await createSiteWithCachedForecast();
 
-    await sendProjectRequest(admin, 'DELETE', `/weather/${tomorrow}`);
+    await sendProjectRequest(admin, 'DELETE', `/weather/${PLAN_DATE}`);
 
     expect(await readForecast(technician)).toEqual([]);
   });

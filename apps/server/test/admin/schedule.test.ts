@@ -33,7 +33,7 @@ describe.each([
     expect(firstSync.items).toMatchObject([record]);
   });
 
-  test('leave the phone of someone who is taken off', async () => {
+  test('leave the phone of someone who is removed from them', async () => {
     const { admin, technician, project, id, firstSync } = await createSiteWithRecord(listName, buildRecord);
     const colleague = await createMember(project, 'technician');
 
@@ -69,11 +69,11 @@ describe.each([
 
   test('are copied without people who left the project', async () => {
     const { admin, technician, project } = await createSite();
-    const leaver = await createMember(project, 'technician');
+    const formerMember = await createMember(project, 'technician');
     const { id } = (
-      await sendProjectRequest(admin, 'POST', `/${listName}`, buildRecord(project, [technician.id, leaver.id]))
+      await sendProjectRequest(admin, 'POST', `/${listName}`, buildRecord(project, [technician.id, formerMember.id]))
     ).json();
-    await sendProjectRequest(admin, 'DELETE', `/members/${leaver.id}`);
+    await sendProjectRequest(admin, 'DELETE', `/members/${formerMember.id}`);
 
     await sendProjectRequest(admin, 'POST', `/${listName}/copy`, { ids: [id], date: '2099-04-10' });
 

@@ -1,15 +1,21 @@
 import { addDays } from '@field-reporting/domain/time';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { queueDueActionMailsJob } from '../../src/modules/follow-up/action-mail';
 import { createMember } from '../support/accounts';
-import { applyChange, assignAction, buildActionFields, completeAction, deliverMails } from '../support/follow-up';
-import { buildEvent, createReport, createStaffedProject, getToday } from '../support/reports';
+import { freezeClock } from '../support/clock';
+import {
+  applyChange,
+  assignAction,
+  buildActionFields,
+  completeAction,
+  createOpenEvent,
+  deliverMails,
+} from '../support/follow-up';
 import { dependencies } from '../support/test-server';
 
-async function createOpenEvent(projectValues) {
-  const site = await createStaffedProject(projectValues);
-  return { ...site, event: await createReport(site.technician, buildEvent(site.project)) };
-}
+const TODAY = '2025-03-10';
+
+beforeEach(() => freezeClock(`${TODAY}T10:30:00Z`));
 
 async function deliverDueMails(member) {
   await queueDueActionMailsJob.run(dependencies);
@@ -47,45 +53,47 @@ test('mails a reassigned action to its new owner', async () => {
   expect(await deliverMails(supervisor)).toHaveLength(1);
 });
 
-// At any instant, at least one of these zones has another date than UTC.
-const EXTREME_TIMEZONES = ['Pacific/Kiritimati', 'Pacific/Pago_Pago'];
+const TODAY_BY_TIMEZONE = [
+  ['Pacific/Kiritimati', '2025-03-11'],
+  ['Pacific/Pago_Pago', '2025-03-09'],
+];
 
-test.each(EXTREME_TIMEZONES)('mails the owner once on the due date in %s', async (timezone) => {
-  const { project, technician, qhsse, event } = await createOpenEvent({ timezone });
-  await assignAction(qhsse, event, technician, { dueDate: getToday(project) });
+test.each(TODAY_BY_TIMEZONE)('mails the owner once on the due date in %s', async (timezone, today) => {
+  const { technician, qhsse, event } = await createOpenEvent({ timezone });
+  await assignAction(qhsse, event, technician, { dueDate: today });
   await deliverDueMails(technician);
 
   expect(await deliverDueMails(technician)).toHaveLength(1);
 });
 
-test.each(EXTREME_TIMEZONES)('sends no due mail on the day before in %s', async (timezone) => {
-  const { project, technician, qhsse, event } = await createOpenEvent({ timezone });
-  await assignAction(qhsse, event, technician, { dueDate: addDays(getToday(project), 1) });
+test.each(TODAY_BY_TIMEZONE)('sends no due mail on the day before in %s', async (timezone, today) => {
+  const { technician, qhsse, event } = await createOpenEvent({ timezone });
+  await assignAction(qhsse, event, technician, { dueDate: addDays(today, 1) });
 
   expect(await deliverDueMails(technician)).toEqual([]);
 });
 
 test('mails the owner in a time zone that PostgreSQL lacks', async () => {
-  const { project, technician, qhsse, event } = await createOpenEvent({ timezone: 'US/Pacific-New' });
-  await assignAction(qhsse, event, technician, { dueDate: getToday(project) });
+  const { technician, qhsse, event } = await createOpenEvent({ timezone: 'US/Pacific-New' });
+  await assignAction(qhsse, event, technician, { dueDate: TODAY });
 
   expect(await deliverDueMails(technician)).toHaveLength(1);
 });
 
 test('sends no due mail for a completed action', async () => {
-  const { project, technician, qhsse, event } = await createOpenEvent();
-  const actionId = await assignAction(qhsse, event, technician, { dueDate: getToday(project) });
+  const { technician, qhsse, event } = await createOpenEvent();
+  const actionId = await assignAction(qhsse, event, technician, { dueDate: TODAY });
   await completeAction(technician, event, actionId);
 
   expect(await deliverDueMails(technician)).toEqual([]);
 });
 
 test('mails the owner again when an extended action falls due', async () => {
-  const { project, technician, qhsse, event } = await createOpenEvent();
-  const actionId = await assignAction(qhsse, event, technician, { dueDate: addDays(getToday(project), -7) });
+  const { technician, qhsse, event } = await createOpenEvent();
+  const actionId = await assignAction(qhsse, event, technician, { dueDate: addDays(TODAY, -7) });
   await deliverDueMails(technician);
 
-  const fields = buildActionFields(technician, { dueDate: getToday(project) });
+  const fields = buildActionFields(technician, { dueDate: TODAY });
   await applyChange(qhsse, event, { type: 'edit_action', actionId, ...fields });
 
   expect(await deliverDueMails(technician)).toHaveLength(2);

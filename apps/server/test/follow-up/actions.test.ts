@@ -64,6 +64,11 @@ test('syncs an action to its owner without the details of its report', async () 
       rejectionReason: null,
     },
   ]);
+});
+
+test('syncs no report to the owner of its action', async () => {
+  const { owner } = await createOpenAction();
+
   expect((await syncList(owner, 'reports')).items).toEqual([]);
 });
 

@@ -34,7 +34,7 @@ test.each([
   expect(await deliverMails(site[role])).toHaveLength(expectedCount);
 });
 
-test('words the mail without names or injury details', async () => {
+test('writes the mail without names or injury details', async () => {
   const { project, technician, supervisor } = await createStaffedProject({ timezone: 'Europe/London' });
 
   const accident = await createReport(technician, buildAccident(project));

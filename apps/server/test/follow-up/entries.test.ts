@@ -1,16 +1,11 @@
 import { expect, test } from 'vitest';
-import { applyChange, buildEntry, putChange, putEntry, voidReport } from '../support/follow-up';
+import { applyChange, buildEntry, createOpenEvent, putChange, putEntry, voidReport } from '../support/follow-up';
 import { describeRefusal } from '../support/refusals';
-import { buildEvent, createReport, createStaffedProject, readReport } from '../support/reports';
+import { readReport } from '../support/reports';
 import { syncList } from '../support/sync-lists';
 import { uploadAttachment } from '../support/uploads';
 
 const INJURIES = [{ personName: 'Test rigger', injuryClass: 'lost_work_day' }];
-
-async function createOpenEvent() {
-  const site = await createStaffedProject();
-  return { ...site, event: await createReport(site.technician, buildEvent(site.project)) };
-}
 
 test('syncs a comment to the author of the report', async () => {
   const { technician, qhsse, event } = await createOpenEvent();
@@ -124,7 +119,7 @@ test('syncs a corrected type to the event summaries', async () => {
   ]);
 });
 
-test('leaves the submitted content alone when the type is corrected', async () => {
+test('keeps the submitted content when the type is corrected', async () => {
   const { qhsse, event } = await createOpenEvent();
 
   await applyChange(qhsse, event, { type: 'correct_event_type', eventType: 'incident' });

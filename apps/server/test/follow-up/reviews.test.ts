@@ -122,7 +122,7 @@ test('keeps a replaced work log covered, so that its hours are not reported twic
   expect((await readReport(supervisor, replacement)).dailyReportIds).toEqual([dailyReport.id]);
 });
 
-test('hands the follow-up of an event on to its replacement', async () => {
+test('transfers the follow-up of an event to its replacement', async () => {
   const { project, technician, supervisor, qhsse } = await createStaffedProject();
   const event = await createReport(technician, buildEvent(project));
   const injuries = [{ personName: '', injuryClass: 'first_aid' }];
@@ -155,7 +155,7 @@ test('replaces a daily report for the same date', async () => {
   expect((await putReport(supervisor, buildReplacement(dailyReport))).statusCode).toBe(200);
 });
 
-test('frees the date of a voided daily report', async () => {
+test('accepts another daily report for the date of a voided one', async () => {
   const { project, supervisor, qhsse } = await createStaffedProject();
   await voidReport(qhsse, await createReport(supervisor, buildDailyReport(project)));
 

@@ -1,7 +1,11 @@
 import { onTestFinished, vi } from 'vitest';
 
-/** Moves this process's `Date` forward until the test ends. Timers and PostgreSQL's clock are unaffected. */
-export function advanceClock(durationMs) {
-  vi.setSystemTime(Date.now() + durationMs);
+/** Stops this process's `Date` at `timestamp` until the test ends. Timers and PostgreSQL's clock are unaffected. */
+export function freezeClock(timestamp) {
+  vi.setSystemTime(timestamp);
   onTestFinished(() => void vi.useRealTimers());
+}
+
+export function advanceClock(durationMs) {
+  freezeClock(Date.now() + durationMs);
 }

@@ -2,8 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@field-reporting/domain/time';
 import { sendRequest } from './accounts';
 import { runPendingJobs } from './jobs';
-import { getToday } from './reports';
+import { buildEvent, createReport, createStaffedProject, getToday } from './reports';
 import { sentMails } from './test-server';
+
+/** Creates a staffed project in which the technician has reported an event. */
+export async function createOpenEvent(projectValues) {
+  const site = await createStaffedProject(projectValues);
+  return { ...site, event: await createReport(site.technician, buildEvent(site.project)) };
+}
 
 export function buildEntry(report, change) {
   return { id: randomUUID(), reportId: report.id, submittedAt: new Date().toISOString(), change };

@@ -1,15 +1,17 @@
-import { addDays, getProjectDate } from '@field-reporting/domain/time';
-import { afterEach, expect, test } from 'vitest';
+import { addDays } from '@field-reporting/domain/time';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import { fakeWeatherSource } from '../../dev/fake-weather-source';
 import { editProject } from '../../src/modules/admin/transactions';
 import { saveWeatherRecord } from '../../src/modules/admin/weather-records';
 import { createMember, createProject, sendRequest } from '../support/accounts';
+import { freezeClock } from '../support/clock';
 import { database, dependencies } from '../support/test-server';
 
 const storedSource = dependencies.weatherSource;
 const failingSource = { getForecast: () => Promise.reject(new Error('The source is down')) };
-const today = getProjectDate(new Date().toISOString(), 'Europe/London');
+const TODAY = '2025-03-10';
 
+beforeEach(() => freezeClock(`${TODAY}T12:00:00Z`));
 afterEach(() => {
   dependencies.weatherSource = storedSource;
 });
@@ -40,15 +42,15 @@ async function fillCache(member, ageMinutes) {
 
 test('leaves out past days', async () => {
   const technician = await createTechnician();
-  await insertRecord(technician, { date: addDays(today, -1) });
-  await insertRecord(technician, { date: today });
+  await insertRecord(technician, { date: addDays(TODAY, -1) });
+  await insertRecord(technician, { date: TODAY });
 
-  expect((await getWeather(technician)).json().days).toMatchObject([{ date: today }]);
+  expect((await getWeather(technician)).json().days).toMatchObject([{ date: TODAY }]);
 });
 
 test('gives a missing value as null', async () => {
   const technician = await createTechnician();
-  await insertRecord(technician, { date: today, windSpeedKmh: 31.5 });
+  await insertRecord(technician, { date: TODAY, windSpeedKmh: 31.5 });
 
   expect((await getWeather(technician)).json().days).toMatchObject([{ windSpeedKmh: 31.5, windGustKmh: null }]);
 });
@@ -63,7 +65,7 @@ test('answers from a cache that is under an hour old', async () => {
 test('reads the source again after an hour', async () => {
   const technician = await createTechnician();
   await fillCache(technician, 61);
-  await insertRecord(technician, { date: today, windSpeedKmh: 5 });
+  await insertRecord(technician, { date: TODAY, windSpeedKmh: 5 });
 
   expect((await getWeather(technician)).json().days).toMatchObject([{ windSpeedKmh: 5 }]);
 });
@@ -73,7 +75,7 @@ test('does not cache a forecast that was replaced while it was read', async () =
   dependencies.weatherSource = {
     async getForecast(site, fromDate) {
       const forecast = await storedSource.getForecast(site, fromDate);
-      await editProject(database, site.id, (write) => saveWeatherRecord(write, { date: today, windSpeedKmh: 90 }));
+      await editProject(database, site.id, (write) => saveWeatherRecord(write, { date: TODAY, windSpeedKmh: 90 }));
       return forecast;
     },
   };

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { AttachmentSchema } from '../attachments';
 
-export const ACTION_STATUSES = ['open', 'completed', 'verified', 'cancelled'] as const;
+const ACTION_STATUSES = ['open', 'completed', 'verified', 'cancelled'] as const;
 export type ActionStatus = (typeof ACTION_STATUSES)[number];
 
 /** An action with one of these statuses keeps its report from closing. */

@@ -6,9 +6,9 @@ import { createTextSchema, DateSchema, OptionalTextSchema, UuidSchema } from '..
 import { InjuryListSchema } from './injuries';
 
 /** A comment, reason, root cause, completion note or action description. */
-export const FollowUpTextSchema = createTextSchema(1, 4000);
+const FollowUpTextSchema = createTextSchema(1, 4000);
 
-export const ActionFieldsSchema = v.object({
+const ActionFieldsSchema = v.object({
   description: FollowUpTextSchema,
   ownerId: UuidSchema,
   dueDate: DateSchema,

@@ -53,7 +53,7 @@ function listChangeDetails({ change, action }: Entry, locale: Locale): string[] 
   }
 }
 
-/** Words a history entry. The caller shows its author, time and attachments. */
+/** Returns a history entry's texts in `locale`. The caller shows its author, time and attachments. */
 export function describeEntry(entry: Entry, locale: Locale): EntryDescription {
   const { change, action } = entry;
   const labels = FOLLOW_UP_LABELS[locale];

@@ -1,5 +1,5 @@
 import { hasPermission, type Role } from '../permissions';
-import { type Report, WITHDRAWN_STATUSES } from '../reports/report';
+import { isWithdrawn, type Report } from '../reports/report';
 import { type CorrectiveAction, UNFINISHED_ACTION_STATUSES } from './action';
 import type { ActionChangeType, ReportChangeType } from './change';
 import { hasUnfinishedActions } from './follow-up';
@@ -28,12 +28,9 @@ export function isReportChangePermitted({ role }: Actor, report: ReportState, ch
 }
 
 /** Whether the report's type and state allow the change, whoever makes it. */
-export function isReportChangeApplicable(
-  { type, status, followUp }: ReportState,
-  changeType: ReportChangeType,
-): boolean {
+export function isReportChangeApplicable(report: ReportState, changeType: ReportChangeType): boolean {
+  const { type, status, followUp } = report;
   const isOpen = status === 'open' || status === 'in_progress';
-  const isWithdrawn = WITHDRAWN_STATUSES.includes(status);
   switch (changeType) {
     case 'comment':
       return followUp.history.length < MAX_HISTORY_LENGTH;
@@ -48,17 +45,17 @@ export function isReportChangeApplicable(
     case 'approve':
       return type === 'work_log' && status === 'received';
     case 'return':
-      return status !== 'returned' && !isWithdrawn;
+      return status !== 'returned' && !isWithdrawn(report);
     case 'void':
-      return !isWithdrawn;
+      return !isWithdrawn(report);
     case 'restore':
       return status === 'returned' || status === 'voided';
     case 'set_root_cause':
-      return (type === 'qhsse_event' || type === 'ncr') && !isWithdrawn;
+      return (type === 'qhsse_event' || type === 'ncr') && !isWithdrawn(report);
     case 'classify_injuries':
     case 'set_high_potential':
     case 'correct_event_type':
-      return type === 'qhsse_event' && !isWithdrawn;
+      return type === 'qhsse_event' && !isWithdrawn(report);
   }
 }
 

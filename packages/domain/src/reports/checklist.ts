@@ -38,8 +38,8 @@ export function hasInput(answer: PointAnswer): boolean {
 }
 
 /**
- * Returns the plan's points, then the answered points that the plan has lost. `plannedPoints` is null
- * when the whole plan has left the phone, and the draft's copy of it is used instead.
+ * Returns the plan's points, then the answered points that were removed from it. `plannedPoints` is null
+ * when a sync has removed the whole plan, and the draft's copy of it is used instead.
  */
 export function mergePlanWithDraft(
   plannedPoints: InspectionPoint[] | null,
@@ -63,7 +63,7 @@ export function mergePlanWithDraft(
   ];
 }
 
-/** Anyone's finding settles a point. A comment or an attachment, though, is sent only with its author's own result. */
+/** Any inspector's finding completes a point. A comment or an attachment, though, is sent only with its author's own result. */
 export function isPointPending(point: ChecklistPoint, answers: Answers): boolean {
   const answer = getAnswer(answers, point.id);
   return answer.result === 'pending' && (point.findings.length === 0 || hasEvidence(answer));

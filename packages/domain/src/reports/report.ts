@@ -19,6 +19,10 @@ export type ReportStatus = (typeof REPORT_STATUSES)[number];
 /** Reports with these statuses stay readable, but count nowhere. */
 export const WITHDRAWN_STATUSES: ReportStatus[] = ['replaced', 'voided'];
 
+export function isWithdrawn({ status }: { status: ReportStatus }): boolean {
+  return WITHDRAWN_STATUSES.includes(status);
+}
+
 export function getInitialStatus(type: ReportType): ReportStatus {
   return type === 'qhsse_event' || type === 'ncr' ? 'open' : 'received';
 }

@@ -8,7 +8,7 @@ const TIMESTAMP_PATTERN = /^[12]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):\d\d:\d\d(\.\d{1
 // PostgreSQL stores neither NUL nor an unpaired surrogate. The `u` flag leaves pairs unmatched.
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
-function isOnCalendar(isoText: string): boolean {
+function isValidIsoDate(isoText: string): boolean {
   return DateTime.fromISO(isoText, { zone: 'utc' }).isValid;
 }
 
@@ -22,7 +22,7 @@ export const UuidSchema = v.pipe(
 export const DateSchema = v.pipe(
   v.string(createMessage('date')),
   v.regex(DATE_PATTERN, createMessage('date')),
-  v.check(isOnCalendar, createMessage('date')),
+  v.check(isValidIsoDate, createMessage('date')),
 );
 
 /** A wall-clock time, `HH:mm`. */
@@ -32,7 +32,7 @@ export const TimeSchema = v.pipe(v.string(createMessage('time')), v.isoTime(crea
 export const TimestampSchema = v.pipe(
   v.string(createMessage('date')),
   v.regex(TIMESTAMP_PATTERN, createMessage('date')),
-  v.check(isOnCalendar, createMessage('date')),
+  v.check(isValidIsoDate, createMessage('date')),
 );
 
 export const EmailSchema = v.pipe(

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { describeEntry } from '../../src/follow-up/describe-entry';
 
-test('words an assignment with its owner and due date', () => {
+test('describes an assignment with its owner and due date', () => {
   const entry = {
     change: { type: 'assign_action', dueDate: '2027-02-01' },
     action: { description: 'Fit tool lanyards', ownerName: 'Test rigger' },
@@ -13,7 +13,7 @@ test('words an assignment with its owner and due date', () => {
   });
 });
 
-test('words each injury in Spanish', () => {
+test('describes each injury in Spanish', () => {
   const injuries = [
     { personName: 'Test rigger', injuryClass: 'lost_work_day' },
     { personName: '', injuryClass: 'first_aid' },
@@ -30,7 +30,7 @@ test('says when a classification found no injury', () => {
   expect(details).toEqual(['Nobody was injured']);
 });
 
-test('tells the removal of the high potential flag from setting it', () => {
+test('has a separate title for the removal of the high potential flag', () => {
   const { title } = describeEntry(
     { change: { type: 'set_high_potential', isHighPotential: false }, action: null },
     'en',

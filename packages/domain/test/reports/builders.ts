@@ -33,6 +33,17 @@ export function buildDailyHse(values = {}) {
   };
 }
 
+export function buildNcr(values = {}) {
+  return {
+    title: 'Loose bolts',
+    description: 'Three bolts have no torque mark.',
+    category: 'workmanship',
+    severity: 'major',
+    inspectionPointId: randomUUID(),
+    ...values,
+  };
+}
+
 export function buildWorkLog(values = {}) {
   return {
     date: '2026-12-09',

@@ -59,7 +59,7 @@ describe('canAnswerPoint', () => {
 describe('mergePlanWithDraft', () => {
   const labels = { hatch: 'Hatch' };
 
-  test('keeps an answered point that the plan has lost', () => {
+  test('keeps an answered point that was removed from the plan', () => {
     const points = mergePlanWithDraft([buildPoint()], [buildAnswer({ id: 'hatch', result: 'ok' })], labels);
 
     expect(points).toMatchObject([
@@ -68,13 +68,13 @@ describe('mergePlanWithDraft', () => {
     ]);
   });
 
-  test('omits an unanswered point that the plan has lost', () => {
+  test('omits an unanswered point that was removed from the plan', () => {
     const points = mergePlanWithDraft([buildPoint()], [buildAnswer({ id: 'hatch' })], labels);
 
     expect(points).toMatchObject([{ label: 'Ladder' }]);
   });
 
-  test('keeps unanswered points when the whole plan is gone', () => {
+  test('keeps unanswered points when the whole plan was removed', () => {
     expect(mergePlanWithDraft(null, [buildAnswer({ id: 'hatch' })], labels)).toMatchObject([{ label: 'Hatch' }]);
   });
 });

@@ -8,7 +8,7 @@ test('accepts a day on which nobody worked', () => {
 
 test.each([
   ['a future date', 'date', '2026-12-11', 'This cannot be in the future'],
-  ['a date that is not on the calendar', 'date', '2026-02-30', 'Choose a date'],
+  ['a date that does not exist', 'date', '2026-02-30', 'Choose a date'],
   ['a missing headcount', 'headcount', null, 'Enter a whole number'],
   ['a fractional headcount', 'headcount', 2.5, 'Enter a whole number'],
   ['negative hours', 'hoursWorked', -1, 'Enter 0 or more'],

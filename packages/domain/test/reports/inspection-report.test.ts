@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import * as v from 'valibot';
 import { expect, test } from 'vitest';
-import { findWorstFinding, InspectionReportSchema } from '../../src/reports/inspection-report';
-import { collectFieldErrors } from '../../src/validation/field-errors';
+import { findWorstFinding } from '../../src/reports/inspection-report';
+import { findErrors } from './builders';
 
 function validatePoints(points) {
   const report = {
     inspectionId: randomUUID(),
     points: points.map((point) => ({ id: randomUUID(), result: 'ok', ...point })),
   };
-  return collectFieldErrors(v.safeParse(InspectionReportSchema, report).issues ?? []);
+  return findErrors('inspection', report);
 }
 
 function createIds(idCount) {

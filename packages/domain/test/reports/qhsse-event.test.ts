@@ -44,7 +44,7 @@ describe('a submitted event', () => {
     expect(findErrors('qhsse_event', buildEvent({ severity: null, locationId: null }))).toHaveProperty('locationId');
   });
 
-  test('tells the two 02:30s of an autumn clock change apart', () => {
+  test('distinguishes the two 02:30s of an autumn clock change', () => {
     const event = buildEvent({ occurredAt: '2026-10-25T02:30:00+02:00' });
 
     expect(findErrors('qhsse_event', event, { submittedAt: '2026-10-25T02:10:00+01:00' })).toEqual({});

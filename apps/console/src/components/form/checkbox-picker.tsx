@@ -5,7 +5,7 @@ import { matchesSearch, SearchInput } from '../search-input';
 import { getCheckboxProps } from '../selection';
 import classes from './checkbox-picker.module.css';
 
-export interface PickerOption {
+interface PickerOption {
   id: string;
   label: string;
   /** Options of one group share a heading that selects all of them. */

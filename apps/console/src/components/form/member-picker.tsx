@@ -6,7 +6,7 @@ import { useProject } from '../../api/viewer';
 import { QueryContent } from '../query-content';
 import { CheckboxPicker, type CheckboxPickerProps } from './checkbox-picker';
 
-/** Offers the project's active members by role, and anyone on the record who has since left, so that they can be taken off. */
+/** Offers the project's active members by role, and the record's former members, so that they can be deselected. */
 export function MemberPicker(props: Omit<CheckboxPickerProps, 'options' | 'emptyText'>): ReactNode {
   const { t } = useTranslation();
   const project = useProject();

@@ -7,7 +7,7 @@ import { RequestError } from '../../api/http';
 import { useLocale } from '../../i18n/use-locale';
 
 /** The server's refusals that concern one field. */
-const FIELDS_BY_ERROR_CODE: Record<string, string> = {
+const FIELD_BY_ERROR_CODE: Record<string, string> = {
   account_not_found: 'email',
   email_taken: 'email',
   invalid_code: 'code',
@@ -31,7 +31,7 @@ interface Submission {
 }
 
 function findErrorField(error: Error | null): string | undefined {
-  return error instanceof RequestError ? FIELDS_BY_ERROR_CODE[error.code] : undefined;
+  return error instanceof RequestError ? FIELD_BY_ERROR_CODE[error.code] : undefined;
 }
 
 /** Validates a form with the schema that the server uses, sends it, and puts each error beside its field. */

@@ -10,7 +10,7 @@ const ALL_DATES: DateRange = { from: '1000-01-01', to: '2999-12-31' };
 export interface DateFilter {
   range: DateRange;
   fields: ReactNode;
-  /** Widens the range if need be, so that a record just saved on `date` is in the list. */
+  /** Widens the range if necessary, so that a record just saved on `date` is in the list. */
   includeDate: (date: string) => void;
 }
 

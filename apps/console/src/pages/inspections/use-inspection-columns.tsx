@@ -8,7 +8,7 @@ import { usePeopleColumn } from '../../components/table/use-people-column';
 import { useToday } from '../../components/use-today';
 import { useLocale } from '../../i18n/use-locale';
 
-const BADGES_BY_STATUS = {
+const BADGE_BY_STATUS = {
   open: { icon: IconCircleDashed, color: 'blue' },
   overdue: { icon: IconAlertTriangle, color: 'yellow' },
   completed: { icon: IconCheck, color: 'green' },
@@ -20,7 +20,7 @@ export function useInspectionColumns(): Column<PlannedInspection>[] {
   const today = useToday();
   const assigneesColumn = usePeopleColumn(t('inspections.assignees'), (row: PlannedInspection) => row.assigneeIds);
 
-  function getStatus({ isOpen, date }: PlannedInspection): keyof typeof BADGES_BY_STATUS {
+  function getStatus({ isOpen, date }: PlannedInspection): keyof typeof BADGE_BY_STATUS {
     if (!isOpen) return 'completed';
     return date < today ? 'overdue' : 'open';
   }
@@ -34,7 +34,7 @@ export function useInspectionColumns(): Column<PlannedInspection>[] {
     {
       header: t('common.status'),
       getText: getStatusText,
-      render: (row) => <StatusBadge {...BADGES_BY_STATUS[getStatus(row)]} label={getStatusText(row)} />,
+      render: (row) => <StatusBadge {...BADGE_BY_STATUS[getStatus(row)]} label={getStatusText(row)} />,
     },
   ];
 }

@@ -3,67 +3,17 @@ import { IconDeviceMobileOff, IconLockOpen, IconPencil, IconUserCheck, IconUserO
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../api/admin-queries';
-import { sendRequest } from '../../api/client';
 import { useViewer } from '../../api/viewer';
-import { ConfirmDialog } from '../../components/confirm-dialog';
 import { CreateButton } from '../../components/create-button';
 import { IconButton } from '../../components/icon-button';
 import { Page } from '../../components/page';
 import { QueryContent } from '../../components/query-content';
 import { type Column, RecordTable } from '../../components/table/record-table';
+import { SignOutDialog, StatusDialog, UnlockDialog } from './access-dialogs';
 import { AccountDialog } from './account-dialog';
 import { useAccountColumns } from './use-account-columns';
 
 type OpenDialog = { type: 'edit'; account?: Account } | { type: 'signOut' | 'unlock' | 'status'; account: Account };
-
-interface AccountActionProps {
-  account: Account;
-  onClose: () => void;
-}
-
-function SignOutDialog({ account, onClose }: AccountActionProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ConfirmDialog
-      title={t('people.signOutTitle', { name: account.displayName })}
-      message={t('people.signOutHint')}
-      confirmLabel={t('people.signOut')}
-      successMessage={t('people.signedOut', { name: account.displayName })}
-      onConfirm={() => sendRequest('POST', `/admin/accounts/${account.id}/sign-out`)}
-      onClose={onClose}
-    />
-  );
-}
-
-function UnlockDialog({ account, onClose }: AccountActionProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ConfirmDialog
-      title={t('people.unlockTitle', { name: account.displayName })}
-      message={t('people.unlockHint')}
-      confirmLabel={t('people.unlock')}
-      isDestructive={false}
-      successMessage={t('people.unlocked', { name: account.displayName })}
-      onConfirm={() => sendRequest('POST', `/admin/accounts/${account.id}/unlock`)}
-      onClose={onClose}
-    />
-  );
-}
-
-function StatusDialog({ account, onClose }: AccountActionProps): ReactNode {
-  const { t } = useTranslation();
-  const action = account.isActive ? 'deactivate' : 'reactivate';
-  return (
-    <ConfirmDialog
-      title={t(`people.${action}Title`, { name: account.displayName })}
-      message={t(`people.${action}Hint`)}
-      confirmLabel={t(`people.${action}`)}
-      isDestructive={account.isActive}
-      onConfirm={() => sendRequest('PUT', `/admin/accounts/${account.id}/status`, { isActive: !account.isActive })}
-      onClose={onClose}
-    />
-  );
-}
 
 export function PeoplePage(): ReactNode {
   const { t } = useTranslation();

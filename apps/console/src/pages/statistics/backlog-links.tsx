@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useProject } from '../../api/viewer';
 import { useLocale } from '../../i18n/use-locale';
-import { buildReportListPath } from './report-list-path';
+import { buildReportListPath } from '../../reports/report-paths';
 
 function BacklogCount({ label, count, filter }: { label: string; count: number; filter?: ReportFilter }): ReactNode {
   const locale = useLocale();

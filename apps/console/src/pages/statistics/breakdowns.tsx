@@ -1,3 +1,4 @@
+import { REPORT_STATUSES, WITHDRAWN_STATUSES } from '@field-reporting/domain/reports/report';
 import { type Breakdown, describeBreakdowns } from '@field-reporting/domain/statistics/charts';
 import type { Period } from '@field-reporting/domain/statistics/statistics';
 import { formatTotal } from '@field-reporting/domain/statistics/tables';
@@ -8,11 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useProject } from '../../api/viewer';
 import { useLocale } from '../../i18n/use-locale';
+import { buildReportListPath } from '../../reports/report-paths';
 import { ChartCard } from './chart-card';
-import { buildReportListPath, COUNTED_STATUSES } from './report-list-path';
 import classes from './statistics.module.css';
 
 const COLLAPSED_ROW_COUNT = 5;
+const COUNTED_STATUSES = REPORT_STATUSES.filter((status) => !WITHDRAWN_STATUSES.includes(status));
 
 function BreakdownCard({ breakdown, period }: { breakdown: Breakdown; period: Period }): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useProject } from '../../api/viewer';
 import { useLocale } from '../../i18n/use-locale';
-import { buildReportListPath } from './report-list-path';
+import { buildReportListPath } from '../../reports/report-paths';
 import classes from './statistics.module.css';
 
 const FILTER_BY_WARNING: Record<WarningName, ReportFilter> = {

@@ -1,4 +1,4 @@
-import type { Attachment } from '@field-reporting/domain/attachments';
+import { type Attachment, isImageMime } from '@field-reporting/domain/attachments';
 import { formatFileSize } from '@field-reporting/domain/format-file-size';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { IconFileDownload } from '@tabler/icons-react';
@@ -43,7 +43,7 @@ export function AttachmentList({ attachments }: { attachments: Attachment[] }): 
   const [viewedPhoto, setViewedPhoto] = useState<Attachment>();
   if (attachments.length === 0) return null;
 
-  const photos = attachments.filter(({ mime }) => mime.startsWith('image/'));
+  const photos = attachments.filter(({ mime }) => isImageMime(mime));
   const documents = attachments.filter((attachment) => !photos.includes(attachment));
   return (
     <Stack gap="xs" mt={6}>

@@ -13,9 +13,9 @@ export function FilesField({ files, onChange }: { files: File[]; onChange: (file
   const { t } = useTranslation();
   const locale = useLocale();
   const resetInputRef = useRef<() => void>(null);
-  const [problems, setProblems] = useState<string[]>([]);
+  const [errors, setErrors] = useState<string[]>([]);
 
-  function findProblem({ name, type, size }: File, attachedCount: number): string | null {
+  function findFileError({ name, type, size }: File, attachedCount: number): string | null {
     if (!ACCEPTED_MIMES.includes(type)) return t('change.fileUnsupported', { name });
     if (size === 0) return t('change.fileEmpty', { name });
     if (size > MAX_ATTACHMENT_BYTES) {
@@ -27,14 +27,14 @@ export function FilesField({ files, onChange }: { files: File[]; onChange: (file
 
   function addFiles(chosenFiles: File[]): void {
     const attachedFiles = [...files];
-    const newProblems: string[] = [];
+    const newErrors: string[] = [];
     for (const file of chosenFiles) {
-      const problem = findProblem(file, attachedFiles.length);
-      if (problem) newProblems.push(problem);
+      const error = findFileError(file, attachedFiles.length);
+      if (error) newErrors.push(error);
       else attachedFiles.push(file);
     }
     onChange(attachedFiles);
-    setProblems(newProblems);
+    setErrors(newErrors);
     resetInputRef.current?.();
   }
 
@@ -62,9 +62,9 @@ export function FilesField({ files, onChange }: { files: File[]; onChange: (file
           </Button>
         ))}
       </Group>
-      {problems.map((problem, index) => (
+      {errors.map((error, index) => (
         <Input.Error key={index} role="alert">
-          {problem}
+          {error}
         </Input.Error>
       ))}
     </Stack>

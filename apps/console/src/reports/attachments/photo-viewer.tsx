@@ -29,7 +29,7 @@ export function PhotoViewer({ photos, photo, onSelect, onClose }: PhotoViewerPro
   const index = photos.findIndex(({ id }) => id === photo.id);
   const title = t('report.photoPosition', { position: index + 1, total: photos.length });
 
-  function selectNeighbour(offset: -1 | 1): void {
+  function selectAdjacentPhoto(offset: -1 | 1): void {
     setIsZoomed(false);
     onSelect(photos.at((index + offset) % photos.length));
   }
@@ -39,8 +39,8 @@ export function PhotoViewer({ photos, photo, onSelect, onClose }: PhotoViewerPro
     isZoomed
       ? []
       : [
-          ['ArrowLeft', () => selectNeighbour(-1)],
-          ['ArrowRight', () => selectNeighbour(1)],
+          ['ArrowLeft', () => selectAdjacentPhoto(-1)],
+          ['ArrowRight', () => selectAdjacentPhoto(1)],
         ],
   );
   useLayoutEffect(() => {
@@ -61,10 +61,10 @@ export function PhotoViewer({ photos, photo, onSelect, onClose }: PhotoViewerPro
       <Group gap="xs" py="md">
         {photos.length > 1 && (
           <>
-            <ViewerButton aria-label={t('report.previousPhoto')} onClick={() => selectNeighbour(-1)}>
+            <ViewerButton aria-label={t('report.previousPhoto')} onClick={() => selectAdjacentPhoto(-1)}>
               <IconChevronLeft size={20} />
             </ViewerButton>
-            <ViewerButton aria-label={t('report.nextPhoto')} onClick={() => selectNeighbour(1)}>
+            <ViewerButton aria-label={t('report.nextPhoto')} onClick={() => selectAdjacentPhoto(1)}>
               <IconChevronRight size={20} />
             </ViewerButton>
           </>

@@ -31,7 +31,6 @@ function BackLink(): ReactNode {
       variant="subtle"
       size="compact-sm"
       ml={-6}
-
       leftSection={<IconArrowLeft size={16} />}
     >
       {t('reportList.title')}

@@ -5,9 +5,8 @@ import { Badge, Group, Text } from '@mantine/core';
 import { IconCheck, IconCircleDashed, IconMinus, IconX } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBadge } from '../../components/status-badge';
+import { type BadgeStyle, StatusBadge } from '../../components/status-badge';
 import { AttachmentList } from '../attachments/attachment-list';
-import type { BadgeStyle } from '../badges';
 import { UserText } from '../user-text';
 import classes from './detail.module.css';
 

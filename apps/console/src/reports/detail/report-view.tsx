@@ -1,5 +1,5 @@
 import { hasPermission } from '@field-reporting/domain/permissions';
-import { getInitialStatus, type ReportDetail } from '@field-reporting/domain/reports/report';
+import { getInitialStatus, isWithdrawn, type ReportDetail } from '@field-reporting/domain/reports/report';
 import { Group, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { AssessmentSection } from '../follow-up/assessment-section';
 import { HistorySection } from '../follow-up/history-section';
 import { RootCauseSection } from '../follow-up/root-cause-section';
 import { StatusSection } from '../follow-up/status-section';
-import { getTypeLabel, isWithdrawn } from '../report-facts';
+import { getTypeLabel } from '../report-facts';
 import { useActor } from '../use-actor';
 import { useTimestampFormatter } from '../use-timestamp-formatter';
 import { ContentSection } from './content-section';

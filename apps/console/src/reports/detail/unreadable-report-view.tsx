@@ -1,6 +1,6 @@
 import type { CorrectiveAction } from '@field-reporting/domain/follow-up/action';
 import type { Alert } from '@field-reporting/domain/follow-up/alert';
-import { PROJECT_WIDE_REPORT_TYPES } from '@field-reporting/domain/permissions';
+import { canReadAllEvents } from '@field-reporting/domain/permissions';
 import { formatPosition } from '@field-reporting/domain/reports/qhsse-event';
 import { Button, Group, Text } from '@mantine/core';
 import { IconLock, IconPhone, IconUrgent } from '@tabler/icons-react';
@@ -19,7 +19,7 @@ import { FieldList } from './report-rows';
 function AlertDetails({ alert }: { alert: Alert }): ReactNode {
   const { t } = useTranslation();
   const formatTimestamp = useTimestampFormatter();
-  const canReadEvents = PROJECT_WIDE_REPORT_TYPES[useActor().role].includes('qhsse_event');
+  const canReadEvents = canReadAllEvents(useActor().role);
   const rows = [
     { key: 'type', label: t('labels.field.type'), value: t(`labels.eventType.${alert.type}`) },
     { key: 'occurredAt', label: t('labels.field.occurredAt'), value: formatTimestamp(alert.occurredAt) },

@@ -6,11 +6,10 @@ import { Group, Stack, Text } from '@mantine/core';
 import { IconBan, IconCircleCheck, IconCircleDashed, IconClockExclamation, IconEyeCheck } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBadge } from '../../components/status-badge';
+import { type BadgeStyle, StatusBadge } from '../../components/status-badge';
 import { useToday } from '../../components/use-today';
 import { useLocale } from '../../i18n/use-locale';
 import { AttachmentList } from '../attachments/attachment-list';
-import type { BadgeStyle } from '../badges';
 import { useActor } from '../use-actor';
 import { useTimestampFormatter } from '../use-timestamp-formatter';
 import { UserText } from '../user-text';
@@ -27,11 +26,11 @@ const STYLE_BY_STATUS: Record<ActionStatus, BadgeStyle> = {
 function ActionButtons({ action }: { action: CorrectiveAction }): ReactNode {
   const actor = useActor();
   const { id: actionId, reportId, description, ownerId, dueDate, completion } = action;
-  const isOffered = (changeType: ActionChangeType): boolean => canChangeAction(actor, action, changeType);
+  const canApplyChange = (changeType: ActionChangeType): boolean => canChangeAction(actor, action, changeType);
   const buttonProps = { reportId, size: 'xs' };
   return (
     <div className={classes.buttons}>
-      {isOffered('complete_action') && (
+      {canApplyChange('complete_action') && (
         <DialogButton
           {...buttonProps}
           variant="light"
@@ -39,24 +38,24 @@ function ActionButtons({ action }: { action: CorrectiveAction }): ReactNode {
           draft={{ type: 'complete_action', actionId, note: '' }}
         />
       )}
-      {completion && isOffered('verify_action') && (
+      {completion && canApplyChange('verify_action') && (
         <ImmediateButton
           {...buttonProps}
           variant="light"
           change={{ type: 'verify_action', actionId, completionId: completion.id }}
         />
       )}
-      {completion && isOffered('reject_action') && (
+      {completion && canApplyChange('reject_action') && (
         <DialogButton
           {...buttonProps}
           subject={description}
           draft={{ type: 'reject_action', actionId, completionId: completion.id, reason: '' }}
         />
       )}
-      {isOffered('edit_action') && (
+      {canApplyChange('edit_action') && (
         <DialogButton {...buttonProps} draft={{ type: 'edit_action', actionId, description, ownerId, dueDate }} />
       )}
-      {isOffered('cancel_action') && (
+      {canApplyChange('cancel_action') && (
         <DialogButton {...buttonProps} subject={description} draft={{ type: 'cancel_action', actionId, reason: '' }} />
       )}
     </div>

@@ -33,7 +33,7 @@ import { CommentForm } from './comment-form';
 import classes from './follow-up.module.css';
 
 /** An item also shows when it was received if that differs this much from when it was written. */
-const NOTABLE_DELAY_MS = 5 * 60_000;
+const MIN_DISPLAYED_DELAY_MS = 5 * 60_000;
 
 const ICON_BY_CHANGE: Record<FollowUpChange['type'], TablerIcon> = {
   comment: IconMessage,
@@ -69,7 +69,7 @@ function HistoryRow({ item }: { item: HistoryItem }): ReactNode {
   const { t } = useTranslation();
   const formatTimestamp = useTimestampFormatter();
   const { icon: Icon, title, details, authorName, submittedAt, receivedAt, attachments } = item;
-  const isDelayed = Math.abs(Date.parse(receivedAt) - Date.parse(submittedAt)) >= NOTABLE_DELAY_MS;
+  const isDelayed = Math.abs(Date.parse(receivedAt) - Date.parse(submittedAt)) >= MIN_DISPLAYED_DELAY_MS;
   return (
     <li className={classes.entry}>
       <ThemeIcon variant="light" color="gray" radius="xl" size={28}>

@@ -1,8 +1,9 @@
-import type { UploadRequest, UploadTarget } from '@field-reporting/domain/attachments';
+import { isImageMime, type UploadRequest, type UploadTarget } from '@field-reporting/domain/attachments';
 import type { FollowUpChange } from '@field-reporting/domain/follow-up/change';
 import type { FollowUpSubmission } from '@field-reporting/domain/follow-up/entry';
 import type { SubmittedAttachment } from '@field-reporting/domain/reports/submission';
-import { RequestError, sendRequest } from '../../api/client';
+import { sendRequest } from '../../api/client';
+import { RequestError } from '../../api/http';
 
 /** A retry with the same ids writes nothing that the server already has. */
 export interface EntryIds {
@@ -42,7 +43,7 @@ async function uploadFile(
   return {
     id: ids.attachmentId,
     key,
-    kind: file.type.startsWith('image/') ? 'photo' : 'document',
+    kind: isImageMime(file.type) ? 'photo' : 'document',
     fileName: file.name,
   };
 }

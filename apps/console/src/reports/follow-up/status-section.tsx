@@ -46,7 +46,7 @@ export function StatusSection({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const actor = useActor();
   const { id, revision, status } = report;
-  const isOffered = (changeType: ReportChangeType): boolean => canChangeReport(actor, report, changeType);
+  const canApplyChange = (changeType: ReportChangeType): boolean => canChangeReport(actor, report, changeType);
   const isAwaitingApproval = isReportChangeApplicable(report, 'approve');
   return (
     <Section title={t('common.status')} aside={<ReportStatusBadge status={status} />}>
@@ -54,19 +54,19 @@ export function StatusSection({ report }: { report: Report }): ReactNode {
         <Text size="sm" c="dimmed">
           {t(isAwaitingApproval ? 'report.awaitingApproval' : `report.statusHints.${status}`)}
         </Text>
-        {isOffered('approve') && (
+        {canApplyChange('approve') && (
           <ImmediateButton variant="filled" reportId={id} change={{ type: 'approve', revision }} />
         )}
         <CloseButton report={report} />
-        {isOffered('start') && <ImmediateButton reportId={id} change={{ type: 'start' }} />}
-        {isOffered('reopen') && <DialogButton reportId={id} draft={{ type: 'reopen', note: '' }} />}
-        {isOffered('restore') && <ImmediateButton reportId={id} change={{ type: 'restore' }} />}
-        {(isOffered('return') || isOffered('void')) && (
+        {canApplyChange('start') && <ImmediateButton reportId={id} change={{ type: 'start' }} />}
+        {canApplyChange('reopen') && <DialogButton reportId={id} draft={{ type: 'reopen', note: '' }} />}
+        {canApplyChange('restore') && <ImmediateButton reportId={id} change={{ type: 'restore' }} />}
+        {(canApplyChange('return') || canApplyChange('void')) && (
           <Group gap="xs">
-            {isOffered('return') && (
+            {canApplyChange('return') && (
               <DialogButton flex="auto" reportId={id} draft={{ type: 'return', revision, reason: '' }} />
             )}
-            {isOffered('void') && (
+            {canApplyChange('void') && (
               <DialogButton flex="auto" reportId={id} draft={{ type: 'void', revision, reason: '' }} />
             )}
           </Group>

@@ -13,7 +13,7 @@ import type { FilterProps } from './use-report-filter';
 
 type Criterion = [name: keyof ReportFilter, label: string | undefined];
 
-/** Words each parameter that is set, except the search text. */
+/** Returns a label for each parameter that is set, except the search text. */
 function useCriteria(filter: ReportFilter): Criterion[] {
   const { t } = useTranslation();
   const locale = useLocale();

@@ -1,4 +1,3 @@
-import { formatReportFilter } from '@field-reporting/domain/reports/report-filter';
 import { Button, Divider, Group, Paper, Title } from '@mantine/core';
 import { IconArrowRight, IconCircleCheck } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
@@ -20,7 +19,7 @@ const ROW_COUNT = 5;
 export function OpenReports(): ReactNode {
   const { t } = useTranslation();
   const { role } = useActor();
-  const listPath = `${buildReportListPath(useProject().id)}?${formatReportFilter(OPEN_FILTER)}`;
+  const listPath = buildReportListPath(useProject().id, OPEN_FILTER);
   const query = useReportSearch(OPEN_FILTER);
   return (
     <Paper className={classes.card}>

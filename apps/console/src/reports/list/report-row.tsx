@@ -1,6 +1,6 @@
 import { getEventType } from '@field-reporting/domain/follow-up/follow-up';
 import type { EventType } from '@field-reporting/domain/reports/qhsse-event';
-import type { Report } from '@field-reporting/domain/reports/report';
+import { isWithdrawn, type Report } from '@field-reporting/domain/reports/report';
 import type { ReportType } from '@field-reporting/domain/reports/report-content';
 import { getReportTitle } from '@field-reporting/domain/reports/report-summary';
 import { calculateWorkedMinutes } from '@field-reporting/domain/reports/work-log';
@@ -24,7 +24,7 @@ import { Link, useLocation } from 'react-router';
 import { useProject } from '../../api/viewer';
 import { useLocale } from '../../i18n/use-locale';
 import { FindingBadges, ReportStatusBadge, TaskBadges } from '../badges';
-import { getTypeLabel, isSerious, isWithdrawn } from '../report-facts';
+import { getTypeLabel, isSerious } from '../report-facts';
 import { buildReportPath } from '../report-paths';
 import classes from './list.module.css';
 

@@ -71,7 +71,7 @@ export async function planInspections(
     .returning('id')
     .execute();
   const ids = inspections.map((inspection) => inspection.id);
-  // One parameter per value would pass PostgreSQL's limit of 65,535 on a large plan.
+  // One parameter per value would exceed PostgreSQL's limit of 65,535 on a large plan.
   await sql`
     insert into inspection_points (project_id, inspection_id, label, "order")
     select ${projectId}, inspection_id, label, "order"

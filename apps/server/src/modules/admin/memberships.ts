@@ -4,9 +4,9 @@ import { ApiError } from '../../http/api-error';
 import { NOT_FOUND } from '../../http/errors';
 import { logAccessChange } from './access-log';
 import { requireAccount } from './accounts';
-import { requireProject } from './projects';
 import type { OrganisationWrite } from './transactions';
 
+/** The admin routes' hook has checked that `projectId` belongs to the organisation. */
 interface MembershipKey {
   projectId: string;
   userId: string;
@@ -17,8 +17,7 @@ export async function setMembership(
   write: OrganisationWrite,
   { projectId, userId, role }: MembershipKey & { role: Role },
 ): Promise<void> {
-  const { transaction, orgId } = write;
-  await requireProject(transaction, orgId, projectId);
+  const { transaction } = write;
   await requireAccount(write, userId);
   const previous = await transaction
     .selectFrom('projectMemberships')
@@ -39,8 +38,7 @@ export async function setMembership(
 }
 
 export async function removeMembership(write: OrganisationWrite, { projectId, userId }: MembershipKey): Promise<void> {
-  const { transaction, orgId } = write;
-  await requireProject(transaction, orgId, projectId);
+  const { transaction } = write;
   await transaction
     .updateTable('projectMemberships')
     .set({ isActive: false, changeSequence: await advanceChangeSequence(transaction, projectId) })

@@ -16,7 +16,7 @@ export interface OrganisationWrite {
   actorId: string | null;
 }
 
-/** Runs writes to one project's locations, plans and weather, all or nothing. */
+/** Runs writes to one project's locations, plans and weather in one transaction. */
 export function editProject<Result>(
   database: Database,
   projectId: string,
@@ -28,9 +28,9 @@ export function editProject<Result>(
 }
 
 /**
- * Runs writes to accounts and memberships, all or nothing. The organisation's lock makes two admins
- * who demote each other take turns. An account can be in any project, so every counter is locked up
- * front, in id order, which lets `writeRows` advance them in any order without a deadlock.
+ * Runs writes to accounts and memberships in one transaction. The organisation's lock serialises two admins
+ * who demote each other. An account can be in any project, so every counter is locked
+ * first, in id order, which lets `writeRows` advance them in any order without a deadlock.
  */
 export function editOrganisation<Result>(
   database: Database,

@@ -1,6 +1,7 @@
 import type { Alert } from '@field-reporting/domain/follow-up/alert';
 import { LABELS } from '@field-reporting/domain/labels';
 import { defineTranslations, type Locale } from '@field-reporting/domain/locale';
+import { formatPosition } from '@field-reporting/domain/reports/qhsse-event';
 import { formatTimestamp } from '@field-reporting/domain/time';
 import type { Job } from '../../jobs/job';
 import type { Dependencies } from '../dependencies';
@@ -41,7 +42,7 @@ function listAlertLines(alert: Alert, project: { name: string; timezone: string 
     `${field.occurredAt}: ${formatTimestamp(alert.occurredAt, project.timezone, locale)} (${project.timezone})`,
   ];
   if (alert.locationName) lines.push(`${field.location}: ${alert.locationName}`);
-  if (alert.gps) lines.push(`${field.gps}: ${alert.gps.lat.toFixed(5)}, ${alert.gps.lon.toFixed(5)}`);
+  if (alert.gps) lines.push(`${field.gps}: ${formatPosition(alert.gps)}`);
   if (!alert.hasReport) lines.push('', texts.reportPending);
   return lines;
 }

@@ -5,7 +5,7 @@ import {
   AlertSchema,
   AlertSubmissionSchema,
 } from '@field-reporting/domain/follow-up/alert';
-import { PROJECT_WIDE_REPORT_TYPES } from '@field-reporting/domain/permissions';
+import { canReadAllEvents } from '@field-reporting/domain/permissions';
 import { ApiError } from '../../http/api-error';
 import { NOT_FOUND } from '../../http/errors';
 import { ProjectParamsSchema, ReportParamsSchema } from '../../http/params';
@@ -15,9 +15,9 @@ import type { Dependencies } from '../dependencies';
 import { findAlert, listPendingAlerts } from './alert-repository';
 import { submitAlert } from './raise-alert';
 
-/** The author is often the injured person, so only a role that reads every event learns the name. */
+/** The author is often the injured person, so only a role that reads every event receives the name. */
 function redactAlert(alert: Alert, { role }: Member): Alert {
-  return PROJECT_WIDE_REPORT_TYPES[role].includes('qhsse_event') ? alert : { ...alert, authorName: null };
+  return canReadAllEvents(role) ? alert : { ...alert, authorName: null };
 }
 
 export function registerAlertRoutes(app: App, { database }: Dependencies): void {

@@ -41,7 +41,7 @@ async function lockCodeRow(transaction: Database, userId: string): Promise<CodeR
   return transaction.selectFrom('signInCodes').selectAll().where('userId', '=', userId).executeTakeFirst();
 }
 
-function checkFailureCount(row: CodeRow | undefined): void {
+function requireUnlockedSignIn(row: CodeRow | undefined): void {
   if (row && row.failureCount >= MAX_FAILURE_COUNT && isFuture(row.failureCountResetsAt)) {
     throw new ApiError(
       SIGN_IN_LOCKED,
@@ -52,7 +52,7 @@ function checkFailureCount(row: CodeRow | undefined): void {
 
 async function replaceCode(transaction: Database, userId: string, codeHash: string): Promise<void> {
   const previous = await lockCodeRow(transaction, userId);
-  checkFailureCount(previous);
+  requireUnlockedSignIn(previous);
   const sends =
     previous && isFuture(previous.sentCountResetsAt)
       ? { sentCount: previous.sentCount + 1, sentCountResetsAt: previous.sentCountResetsAt }
@@ -77,7 +77,7 @@ async function replaceCode(transaction: Database, userId: string, codeHash: stri
 /** Returns false for a wrong code instead of throwing, so that the failure is committed. */
 async function consumeCode(transaction: Database, userId: string, codeHash: string): Promise<boolean> {
   const row = await lockCodeRow(transaction, userId);
-  checkFailureCount(row);
+  requireUnlockedSignIn(row);
   if (!row || !isFuture(row.expiresAt) || row.attemptCount >= MAX_ATTEMPTS_PER_CODE) return false;
 
   if (row.codeHash === codeHash) {

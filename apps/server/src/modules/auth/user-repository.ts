@@ -15,6 +15,16 @@ export function findActiveUserByEmail(database: Database, email: string): Promis
     .executeTakeFirst();
 }
 
+/** `userId` is that of a signed-in user, who always has an e-mail address. */
+export function getUser(database: Database, userId: string): Promise<User> {
+  return database
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('id', '=', userId)
+    .$narrowType<{ email: NotNull }>()
+    .executeTakeFirstOrThrow();
+}
+
 export function updateUserLocale(database: Database, userId: string, locale: Locale): Promise<User> {
   return database
     .updateTable('users')

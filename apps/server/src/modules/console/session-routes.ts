@@ -1,9 +1,7 @@
 import cookie from '@fastify/cookie';
 import { ConsoleSessionSchema } from '@field-reporting/domain/admin/console-session';
-import { TokensRequestSchema, type User } from '@field-reporting/domain/auth';
+import { TokensRequestSchema } from '@field-reporting/domain/auth';
 import type { FastifyRequest } from 'fastify';
-import type { NotNull } from 'kysely';
-import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import type { App } from '../../http/validation';
 import { UNAUTHENTICATED } from '../auth/errors';
@@ -11,6 +9,7 @@ import { SIGN_IN_RATE_LIMIT } from '../auth/routes';
 import { endSession, refreshSession, startSession } from '../auth/sessions';
 import { redeemSignInCode } from '../auth/sign-in-codes';
 import { verifyToken } from '../auth/tokens';
+import { getUser } from '../auth/user-repository';
 import type { Dependencies } from '../dependencies';
 
 const COOKIE_NAME = '__Secure-refresh_token';
@@ -22,15 +21,6 @@ function readRefreshToken(request: Pick<FastifyRequest, 'cookies'>): string {
   const refreshToken = request.cookies[COOKIE_NAME];
   if (!refreshToken) throw new ApiError(UNAUTHENTICATED, `The request has no ${COOKIE_NAME} cookie`);
   return refreshToken;
-}
-
-function getUser(database: Database, userId: string): Promise<User> {
-  return database
-    .selectFrom('users')
-    .select(['id', 'orgId', 'email', 'displayName', 'locale', 'isAdmin'])
-    .where('id', '=', userId)
-    .$narrowType<{ email: NotNull }>()
-    .executeTakeFirstOrThrow();
 }
 
 /** Only these routes read the cookie. Every other route needs a bearer token, which another site cannot send. */

@@ -63,7 +63,7 @@ async function sendActionMail(
 export const sendActionMailJob: Job<ActionMail> = { name: 'send_action_mail', run: sendActionMail };
 
 async function queueProjectMails(transaction: Database, projectId: string, today: string): Promise<void> {
-  // Skipping locked rows avoids a deadlock with a follow-up entry. The next run picks them up.
+  // Skipping locked rows avoids a deadlock with a follow-up entry. The next run handles them.
   const dueActionIds = transaction
     .selectFrom('correctiveActions')
     .select('id')

@@ -13,7 +13,7 @@ export interface EntryWrite {
   attachments: Attachment[];
 }
 
-/** What applying a change tells its history entry. */
+/** The values of a history entry that are known only once its change is applied. */
 export interface AppliedChange {
   reportId: string;
   action: FollowUpEntry['action'];

@@ -16,8 +16,8 @@ import { ENTRY_CONFLICT } from './errors';
 
 type StoredEntry = Selectable<Tables['followUpEntries']>;
 
-function repeatReceipt(stored: StoredEntry, author: Member, submission: FollowUpSubmission): FollowUpReceipt {
-  const isRepeat =
+function getReceiptForRetry(stored: StoredEntry, author: Member, submission: FollowUpSubmission): FollowUpReceipt {
+  const isRetry =
     stored.authorId === author.userId &&
     stored.projectId === author.projectId &&
     (stored.reportId === submission.reportId || 'actionId' in submission.change) &&
@@ -26,7 +26,7 @@ function repeatReceipt(stored: StoredEntry, author: Member, submission: FollowUp
       stored.attachments.map(({ id }) => id),
       submission.attachments.map(({ id }) => id),
     );
-  if (!isRepeat) throw new ApiError(ENTRY_CONFLICT, `Entry ${stored.id} exists with another author or body`);
+  if (!isRetry) throw new ApiError(ENTRY_CONFLICT, `Entry ${stored.id} exists with another author or body`);
   return { id: stored.id, receivedAt: stored.receivedAt };
 }
 
@@ -69,7 +69,7 @@ export function recordEntry(
       .selectAll()
       .where('id', '=', entryId)
       .executeTakeFirst();
-    if (stored) return repeatReceipt(stored, author, submission);
+    if (stored) return getReceiptForRetry(stored, author, submission);
 
     // A new revision takes this lock too. Without it, both could raise the event's alert and deadlock.
     await lockUntilCommit(transaction, reportId);

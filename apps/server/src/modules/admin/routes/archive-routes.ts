@@ -5,7 +5,7 @@ import type { App } from '../../../http/validation';
 import { type ArchivableTable, setArchived } from '../archive-records';
 import { editProject } from '../transactions';
 
-const TABLES_BY_LIST_NAME: Record<string, ArchivableTable> = {
+const TABLE_BY_LIST_NAME: Record<string, ArchivableTable> = {
   locations: 'locations',
   checklists: 'checklists',
   inspections: 'inspections',
@@ -14,7 +14,7 @@ const TABLES_BY_LIST_NAME: Record<string, ArchivableTable> = {
 };
 
 export function registerArchiveRoutes(app: App, database: Database): void {
-  for (const [listName, table] of Object.entries(TABLES_BY_LIST_NAME)) {
+  for (const [listName, table] of Object.entries(TABLE_BY_LIST_NAME)) {
     app.post(
       `/admin/projects/:projectId/${listName}/archive`,
       {

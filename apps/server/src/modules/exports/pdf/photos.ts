@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { Attachment } from '@field-reporting/domain/attachments';
+import { type Attachment, isImageMime } from '@field-reporting/domain/attachments';
 import type { Report } from '@field-reporting/domain/reports/report';
 import type { Content } from 'pdfmake';
 import { ApiError } from '../../../http/api-error';
@@ -18,7 +18,7 @@ export type Photos = Map<string, string>;
 export async function loadPhotos({ database, mediaDirectory }: Dependencies, report: Report): Promise<Photos> {
   const imageIds = [report, ...report.followUp.history]
     .flatMap(({ attachments }) => attachments)
-    .filter(({ mime }) => mime.startsWith('image/'))
+    .filter(({ mime }) => isImageMime(mime))
     .slice(0, MAX_PHOTO_COUNT)
     .map(({ id }) => id);
   const photos: Photos = new Map();
