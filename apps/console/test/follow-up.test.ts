@@ -82,7 +82,7 @@ test('a double click records one entry', async () => {
   const { qhsse, event, page } = await openEvent();
 
   // The delay lets the server answer between the clicks.
-  await page.getByRole('switch').dblclick({ delay: 200, force: true });
+  await page.locator('label', { has: page.getByRole('switch') }).dblclick({ delay: 200 });
 
   await expect(page.getByRole('switch')).toBeChecked();
   expect((await readReport(qhsse, event)).followUp.history).toHaveLength(1);

@@ -4,7 +4,7 @@ import { downloadFile } from '../api/download';
 import { describeError } from './error-alert';
 import { showFailure } from './notify';
 
-interface Download {
+export interface Download {
   path: string;
   fileName: string;
 }

@@ -1,5 +1,7 @@
 import { isActionOverdue } from '@field-reporting/domain/follow-up/action';
+import { hasUnclassifiedInjury } from '@field-reporting/domain/follow-up/rules';
 import { isWithdrawn, type Report, type ReportStatus } from '@field-reporting/domain/reports/report';
+import { isSeriousReport } from '@field-reporting/domain/reports/report-summary';
 import {
   IconAlertOctagon,
   IconArrowBackUp,
@@ -18,7 +20,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type BadgeStyle, StatusBadge } from '../components/status-badge';
 import { useToday } from '../components/use-today';
-import { hasUnclassifiedInjury, isSerious } from './report-facts';
 import { useActor } from './use-actor';
 
 const STYLE_BY_STATUS: Record<ReportStatus, BadgeStyle> = {
@@ -47,7 +48,7 @@ export function FindingBadges({ report }: { report: Report }): ReactNode {
     report.type === 'inspection' ? report.content.points.filter((point) => point.result === 'not_ok') : [];
   return (
     <>
-      {isSerious(report) && <StatusBadge icon={IconAlertOctagon} color="red" label={t('reportList.serious')} />}
+      {isSeriousReport(report) && <StatusBadge icon={IconAlertOctagon} color="red" label={t('reportList.serious')} />}
       {isHighPotential && <StatusBadge icon={IconBolt} color="red" label={t('followUp.field.highPotential')} />}
       {failedPoints.length > 0 && (
         <StatusBadge

@@ -1,5 +1,5 @@
 import { UNFINISHED_ACTION_STATUSES } from '@field-reporting/domain/follow-up/action';
-import { OPEN_STATUSES } from '@field-reporting/domain/reports/open-statuses';
+import { OPEN_STATUSES } from '@field-reporting/domain/reports/report';
 import type { Database } from './user-database';
 
 /** Deletes the reports and entries that the server received before `sentBeforeMs`, and returns the paths of their files. */

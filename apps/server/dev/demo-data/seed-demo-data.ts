@@ -1,4 +1,5 @@
-import { addDays, getProjectDate } from '@field-reporting/domain/time';
+import { addDays } from '@field-reporting/domain/time';
+import { getCurrentDate } from '../../src/current-date';
 import type { Dependencies } from '../../src/modules/dependencies';
 import { type DemoProject, loadDemoProject, seedAccounts } from './accounts';
 import { seedFollowUp } from './follow-up';
@@ -10,7 +11,7 @@ import { OFFSHORE_SITE, ONSHORE_SITE } from './sites';
 const SITES = [OFFSHORE_SITE, ONSHORE_SITE];
 
 async function seedProject(dependencies: Dependencies, project: DemoProject): Promise<void> {
-  const today = getProjectDate(new Date().toISOString(), project.site.project.timezone);
+  const today = getCurrentDate(project.site.project.timezone);
   const getDay = (dayOffset: number): DemoDay => ({ dependencies, project, date: addDays(today, dayOffset) });
 
   await seedChecklists(dependencies.database, project);

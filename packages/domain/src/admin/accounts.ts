@@ -3,10 +3,9 @@ import { LOCALES } from '../locale';
 import { ROLES } from '../permissions';
 import { createMessage } from '../validation/messages';
 import { createIdListSchema, EmailSchema, NameSchema } from '../validation/primitives';
-import { createAdminMessage } from './messages';
 import { MAX_BATCH_SIZE } from './records';
 
-export const RoleSchema = v.picklist(ROLES, createMessage('chooseOne'));
+const RoleSchema = v.picklist(ROLES, createMessage('chooseOne'));
 
 /** A person whose `email` is null can be on manifests and teams, but cannot sign in. */
 export const AccountInputSchema = v.pipe(
@@ -17,7 +16,7 @@ export const AccountInputSchema = v.pipe(
     isAdmin: v.boolean(),
   }),
   v.forward(
-    v.check(({ email, isAdmin }) => email !== null || !isAdmin, createAdminMessage('adminNeedsEmail')),
+    v.check(({ email, isAdmin }) => email !== null || !isAdmin, createMessage('adminNeedsEmail')),
     ['email'],
   ),
 );

@@ -9,7 +9,6 @@ import {
   NameSchema,
   UuidSchema,
 } from '../validation/primitives';
-import { createAdminMessage } from './messages';
 import { MAX_BATCH_SIZE, RecordIdsSchema } from './records';
 
 /** A label is one line, because the console edits a checklist as one point per line. */
@@ -23,7 +22,7 @@ export const ChecklistInputSchema = v.object({
   name: NameSchema,
   pointLabels: v.pipe(
     v.array(PointLabelSchema),
-    v.minLength(1, createAdminMessage('noPoints')),
+    v.minLength(1, createMessage('noPoints')),
     v.maxLength(MAX_POINT_COUNT, createMessage('tooMany', MAX_POINT_COUNT)),
   ),
 });
@@ -53,7 +52,7 @@ export const InspectionUpdateSchema = v.object({
   /** In order. A null `id` adds a point, and a point that is left out is archived. */
   points: v.pipe(
     v.array(v.object({ id: v.nullable(UuidSchema), label: PointLabelSchema })),
-    v.minLength(1, createAdminMessage('noPoints')),
+    v.minLength(1, createMessage('noPoints')),
     v.maxLength(MAX_POINT_COUNT, createMessage('tooMany', MAX_POINT_COUNT)),
     v.check((points) => hasUniqueItems(points.flatMap((point) => point.id ?? [])), createMessage('repeated')),
   ),

@@ -3,17 +3,16 @@ import * as v from 'valibot';
 import { LOCATION_KINDS, LocationSchema, ProjectSchema } from '../projects';
 import { createMessage } from '../validation/messages';
 import { createTextSchema, LatitudeSchema, LongitudeSchema, NameSchema } from '../validation/primitives';
-import { createAdminMessage } from './messages';
 
-const DegreesSchema = v.number(createAdminMessage('coordinate'));
+const DegreesSchema = v.number(createMessage('coordinate'));
 const LatitudeInputSchema = v.pipe(DegreesSchema, LatitudeSchema);
 const LongitudeInputSchema = v.pipe(DegreesSchema, LongitudeSchema);
 
 // Intl also accepts offsets and abbreviations, which miss clock changes (+01:00) or mislead (BST is Dhaka).
 const TimezoneSchema = v.pipe(
-  v.string(createAdminMessage('timezone')),
-  v.regex(/^(UTC|\w+\/[\w/+-]+)$/, createAdminMessage('timezone')),
-  v.check((name) => IANAZone.isValidZone(name), createAdminMessage('timezone')),
+  v.string(createMessage('timezone')),
+  v.regex(/^(UTC|\w+\/[\w/+-]+)$/, createMessage('timezone')),
+  v.check((name) => IANAZone.isValidZone(name), createMessage('timezone')),
 );
 
 export const ProjectInputSchema = v.object({
@@ -22,7 +21,7 @@ export const ProjectInputSchema = v.object({
   siteLon: LongitudeInputSchema,
   timezone: TimezoneSchema,
   emergencyContactName: createTextSchema(0, 200),
-  emergencyContactPhone: v.pipe(createTextSchema(0, 40), v.regex(/^(\+?[\d ().-]{3,})?$/, createAdminMessage('phone'))),
+  emergencyContactPhone: v.pipe(createTextSchema(0, 40), v.regex(/^(\+?[\d ().-]{3,})?$/, createMessage('phone'))),
 });
 export type ProjectInput = v.InferOutput<typeof ProjectInputSchema>;
 
@@ -50,7 +49,7 @@ export const LocationInputSchema = v.pipe(
     lon: v.nullable(LongitudeInputSchema),
   }),
   v.forward(
-    v.check(({ lat, lon }) => (lat === null) === (lon === null), createAdminMessage('bothCoordinates')),
+    v.check(({ lat, lon }) => (lat === null) === (lon === null), createMessage('bothCoordinates')),
     ['lon'],
   ),
 );

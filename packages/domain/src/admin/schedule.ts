@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 import * as v from 'valibot';
 import { getProjectDate } from '../time';
+import { createMessage } from '../validation/messages';
 import { DateSchema, NameSchema, TimeSchema, TimestampSchema, UuidSchema } from '../validation/primitives';
-import { createAdminMessage } from './messages';
 import { RecordIdsSchema } from './records';
 
 export const ManifestInputSchema = v.pipe(
@@ -16,7 +16,7 @@ export const ManifestInputSchema = v.pipe(
     v.partialCheck(
       [['departAt'], ['returnAt']],
       ({ departAt, returnAt }) => Date.parse(returnAt) > Date.parse(departAt),
-      createAdminMessage('returnBeforeDeparture'),
+      createMessage('returnBeforeDeparture'),
     ),
     ['returnAt'],
   ),

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
+import { createMessage } from '../validation/messages';
 import { createDecimalSchema, createTextSchema, DateSchema } from '../validation/primitives';
-import { createAdminMessage } from './messages';
 
 function createMeasurementSchema(min: number, max: number): v.GenericSchema<number | null | undefined, number | null> {
-  return v.nullish(v.pipe(v.number(createAdminMessage('number')), createDecimalSchema(min, max)), null);
+  return v.nullish(v.pipe(v.number(createMessage('number')), createDecimalSchema(min, max)), null);
 }
 
 /** One day's weather. A value that is left out becomes null. */
@@ -21,7 +21,7 @@ export const WeatherRecordSchema = v.pipe(
   v.forward(
     v.check(
       ({ tempMinC, tempMaxC }) => tempMinC === null || tempMaxC === null || tempMinC <= tempMaxC,
-      createAdminMessage('minAboveMax'),
+      createMessage('minAboveMax'),
     ),
     ['tempMinC'],
   ),

@@ -20,6 +20,11 @@ export function canReadInjuries(role: Role): boolean {
   return hasPermission(role, 'manageReports');
 }
 
+/** False for a role that cannot read injuries, to which every injury looks unclassified. */
+export function hasUnclassifiedInjury(report: Report, role: Role): boolean {
+  return canReadInjuries(role) && report.type === 'qhsse_event' && report.content.injury && !report.followUp.injuries;
+}
+
 /** Whether a reader of the report may make the change, whatever the report's status. */
 export function isReportChangePermitted({ role }: Actor, report: ReportState, changeType: ReportChangeType): boolean {
   if (changeType === 'comment') return true;

@@ -16,6 +16,9 @@ export const REPORT_STATUSES = [
 ] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
+/** Someone still has to act on a report with one of these statuses, so phones hold it whatever its age. */
+export const OPEN_STATUSES: ReportStatus[] = ['open', 'in_progress', 'returned'];
+
 /** Reports with these statuses stay readable, but count nowhere. */
 export const WITHDRAWN_STATUSES: ReportStatus[] = ['replaced', 'voided'];
 

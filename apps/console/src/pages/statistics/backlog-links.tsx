@@ -1,4 +1,4 @@
-import { OPEN_STATUSES } from '@field-reporting/domain/reports/open-statuses';
+import { OPEN_STATUSES } from '@field-reporting/domain/reports/report';
 import type { ReportFilter } from '@field-reporting/domain/reports/report-filter';
 import type { Statistics } from '@field-reporting/domain/statistics/statistics';
 import { formatTotal } from '@field-reporting/domain/statistics/tables';

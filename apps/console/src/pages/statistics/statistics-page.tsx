@@ -2,8 +2,7 @@ import '@mantine/charts/styles.css';
 import { formatMonth, getMonthOfDate, MonthSchema } from '@field-reporting/domain/statistics/months';
 import type { Statistics } from '@field-reporting/domain/statistics/statistics';
 import { formatDate } from '@field-reporting/domain/time';
-import { Button, Divider, Group, SegmentedControl, SimpleGrid, Stack, Text } from '@mantine/core';
-import { IconDownload } from '@tabler/icons-react';
+import { Divider, Group, SegmentedControl, SimpleGrid, Stack, Text } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +10,9 @@ import { useSearchParams } from 'react-router';
 import * as v from 'valibot';
 import { sendRequest } from '../../api/client';
 import { useProject } from '../../api/viewer';
+import { DownloadButton } from '../../components/download-button';
 import { Page } from '../../components/page';
 import { QueryContent } from '../../components/query-content';
-import { useDownload } from '../../components/use-download';
 import { useToday } from '../../components/use-today';
 import { useLocale } from '../../i18n/use-locale';
 import { ActionBacklog, NcrBacklog } from './backlog-links';
@@ -24,23 +23,6 @@ import { MonthlyChart } from './monthly-chart';
 import { PeriodSummary } from './period-summary';
 import { RateChart } from './rate-chart';
 import classes from './statistics.module.css';
-
-function PdfButton({ month }: { month: string }): ReactNode {
-  const { t } = useTranslation();
-  const project = useProject();
-  const download = useDownload();
-  const path = `/projects/${project.id}/exports/statistics.pdf?month=${month}`;
-  const fileName = `${project.name} ${t('statistics.title')} ${month}.pdf`;
-  return (
-    <Button
-      leftSection={<IconDownload size={18} />}
-      loading={download.isPending}
-      onClick={() => download.mutate({ path, fileName })}
-    >
-      {t('statistics.downloadPdf')}
-    </Button>
-  );
-}
 
 function Trends({ statistics }: { statistics: Statistics }): ReactNode {
   const { t } = useTranslation();
@@ -99,7 +81,14 @@ export function StatisticsPage(): ReactNode {
     <Page
       title={t('statistics.title')}
       description={t('statistics.description', { timezone: project.timezone })}
-      actions={<PdfButton month={month} />}
+      actions={
+        <DownloadButton
+          path={`/projects/${project.id}/exports/statistics.pdf?month=${month}`}
+          fileName={`${project.name} ${t('statistics.title')} ${month}.pdf`}
+        >
+          {t('statistics.downloadPdf')}
+        </DownloadButton>
+      }
     >
       <Group gap="sm">
         <MonthPicker

@@ -1,11 +1,11 @@
 import { type Attachment, isImageMime } from '@field-reporting/domain/attachments';
 import { formatFileSize } from '@field-reporting/domain/format-file-size';
-import { Button, Group, Stack, Text } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import { IconFileDownload } from '@tabler/icons-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '../../api/viewer';
-import { useDownload } from '../../components/use-download';
+import { DownloadButton } from '../../components/download-button';
 import { useLocale } from '../../i18n/use-locale';
 import { buildAttachmentPath, getDownloadName } from './attachment-file';
 import classes from './attachments.module.css';
@@ -14,10 +14,9 @@ import { PhotoViewer } from './photo-viewer';
 
 function DocumentButton({ attachment }: { attachment: Attachment }): ReactNode {
   const locale = useLocale();
-  const download = useDownload();
   const path = buildAttachmentPath(useProject().id, attachment.id);
   return (
-    <Button
+    <DownloadButton
       variant="default"
       h={44}
       maw="100%"
@@ -27,13 +26,13 @@ function DocumentButton({ attachment }: { attachment: Attachment }): ReactNode {
           {formatFileSize(attachment.sizeBytes, locale)}
         </Text>
       }
-      loading={download.isPending}
-      onClick={() => download.mutate({ path, fileName: getDownloadName(attachment) })}
+      path={path}
+      fileName={getDownloadName(attachment)}
     >
       <Text span size="sm" truncate>
         {attachment.fileName}
       </Text>
-    </Button>
+    </DownloadButton>
   );
 }
 

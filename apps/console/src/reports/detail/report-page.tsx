@@ -2,14 +2,14 @@ import { hasPermission } from '@field-reporting/domain/permissions';
 import type { Report } from '@field-reporting/domain/reports/report';
 import { UuidSchema } from '@field-reporting/domain/validation/primitives';
 import { Button, Group } from '@mantine/core';
-import { IconArrowLeft, IconDownload } from '@tabler/icons-react';
+import { IconArrowLeft } from '@tabler/icons-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useLocation, useParams } from 'react-router';
 import * as v from 'valibot';
 import { useProject } from '../../api/viewer';
+import { DownloadButton } from '../../components/download-button';
 import { QueryContent } from '../../components/query-content';
-import { useDownload } from '../../components/use-download';
 import { NotFoundPage } from '../../pages/error-pages';
 import { ChangeDialogProvider } from '../follow-up/change-dialog';
 import { useReportLookup } from '../queries';
@@ -40,19 +40,15 @@ function BackLink(): ReactNode {
 
 function PdfButton({ report: { projectId, id, reportNumber } }: { report: Report }): ReactNode {
   const { t } = useTranslation();
-  const download = useDownload();
   return (
-    <Button
+    <DownloadButton
       variant="default"
-      leftSection={<IconDownload size={18} />}
       aria-label={t('report.download', { fileName: 'PDF' })}
-      loading={download.isPending}
-      onClick={() =>
-        download.mutate({ path: `/projects/${projectId}/reports/${id}/pdf`, fileName: `${reportNumber}.pdf` })
-      }
+      path={`/projects/${projectId}/reports/${id}/pdf`}
+      fileName={`${reportNumber}.pdf`}
     >
       PDF
-    </Button>
+    </DownloadButton>
   );
 }
 

@@ -10,7 +10,7 @@ import { AssessmentSection } from '../follow-up/assessment-section';
 import { HistorySection } from '../follow-up/history-section';
 import { RootCauseSection } from '../follow-up/root-cause-section';
 import { StatusSection } from '../follow-up/status-section';
-import { getTypeLabel } from '../report-facts';
+import { getTypeLabel } from '../type-label';
 import { useActor } from '../use-actor';
 import { useTimestampFormatter } from '../use-timestamp-formatter';
 import { ContentSection } from './content-section';

@@ -1,13 +1,16 @@
 import { UNFINISHED_ACTION_STATUSES } from '@field-reporting/domain/follow-up/action';
 import type { ReportChangeType } from '@field-reporting/domain/follow-up/change';
-import { canChangeReport, isReportChangeApplicable } from '@field-reporting/domain/follow-up/rules';
+import {
+  canChangeReport,
+  hasUnclassifiedInjury,
+  isReportChangeApplicable,
+} from '@field-reporting/domain/follow-up/rules';
 import type { Report } from '@field-reporting/domain/reports/report';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { IconLock } from '@tabler/icons-react';
 import { type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReportStatusBadge } from '../badges';
-import { hasUnclassifiedInjury } from '../report-facts';
 import { Section } from '../section';
 import { useActor } from '../use-actor';
 import { DialogButton, ImmediateButton } from './change-buttons';

@@ -2,7 +2,7 @@ import { getEventType } from '@field-reporting/domain/follow-up/follow-up';
 import type { EventType } from '@field-reporting/domain/reports/qhsse-event';
 import { isWithdrawn, type Report } from '@field-reporting/domain/reports/report';
 import type { ReportType } from '@field-reporting/domain/reports/report-content';
-import { getReportTitle } from '@field-reporting/domain/reports/report-summary';
+import { getReportTitle, isSeriousReport } from '@field-reporting/domain/reports/report-summary';
 import { calculateWorkedMinutes } from '@field-reporting/domain/reports/work-log';
 import { formatDate, formatDuration } from '@field-reporting/domain/time';
 import { Group, Text, ThemeIcon } from '@mantine/core';
@@ -24,8 +24,8 @@ import { Link, useLocation } from 'react-router';
 import { useProject } from '../../api/viewer';
 import { useLocale } from '../../i18n/use-locale';
 import { FindingBadges, ReportStatusBadge, TaskBadges } from '../badges';
-import { getTypeLabel, isSerious } from '../report-facts';
 import { buildReportPath } from '../report-paths';
+import { getTypeLabel } from '../type-label';
 import classes from './list.module.css';
 
 const ICON_BY_TYPE: Record<EventType | Exclude<ReportType, 'qhsse_event'>, TablerIcon> = {
@@ -74,7 +74,7 @@ export function ReportRow({ report, checkbox }: { report: Report; checkbox?: Rea
   const locale = useLocale();
   const { search } = useLocation();
   const Icon = ICON_BY_TYPE[report.type === 'qhsse_event' ? getEventType(report) : report.type];
-  const isHighlighted = !isWithdrawn(report) && (isSerious(report) || report.followUp.isHighPotential);
+  const isHighlighted = !isWithdrawn(report) && (isSeriousReport(report) || report.followUp.isHighPotential);
   const locationName = report.locationId && report.labels[report.locationId];
   return (
     <li className={classes.row} data-withdrawn={isWithdrawn(report)}>

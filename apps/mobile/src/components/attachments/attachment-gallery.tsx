@@ -1,6 +1,5 @@
-import type { Attachment } from '@field-reporting/domain/attachments';
+import { type Attachment, isImageMime } from '@field-reporting/domain/attachments';
 import type { ReactElement } from 'react';
-import { isImageMime } from '../../services/attachments/file-rules';
 import { Column } from '../../ui/layout';
 import { DocumentRow } from './document-row';
 import { PhotoGrid } from './photo-grid';

@@ -1,4 +1,4 @@
-import { EXTENSION_BY_MIME } from '@field-reporting/domain/attachments';
+import { EXTENSION_BY_MIME, isImageMime } from '@field-reporting/domain/attachments';
 import type { ImageSize, PickedFile } from '../../platform/media-adapters';
 
 export type AllowedMime = keyof typeof EXTENSION_BY_MIME;
@@ -10,10 +10,6 @@ const MAX_BASE_NAME_LENGTH = 60;
 
 /** What the document picker offers. Images in other formats than the server's are converted. */
 export const PICKABLE_MIMES = ['image/*', ...ALLOWED_MIMES.filter((mime) => !isImageMime(mime))];
-
-export function isImageMime(mime: string): boolean {
-  return mime.startsWith('image/');
-}
 
 export function isImageFile({ mime, fileName }: PickedFile): boolean {
   return isImageMime(mime ?? '') || /\.(jpeg|heic|heif)$/i.test(fileName);

@@ -1,6 +1,6 @@
 import type { AdminProject, ProjectInput, RecordCounts } from '@field-reporting/domain/admin/projects';
-import { getProjectDate } from '@field-reporting/domain/time';
 import { type RawBuilder, sql } from 'kysely';
+import { getCurrentDate } from '../../current-date';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import { NOT_FOUND } from '../../http/errors';
@@ -51,7 +51,7 @@ function countUnarchivedRows(table: string): RawBuilder<number> {
 }
 
 export async function countRecords(database: Database, projectId: string): Promise<RecordCounts> {
-  const today = getProjectDate(new Date().toISOString(), await getProjectTimezone(database, projectId));
+  const today = getCurrentDate(await getProjectTimezone(database, projectId));
   return database
     .selectFrom('projects')
     .select([

@@ -1,6 +1,7 @@
 import { FOLLOW_UP_LABELS } from '@field-reporting/domain/follow-up/labels';
 import { defineTranslations } from '@field-reporting/domain/locale';
-import { formatDate, getProjectDate } from '@field-reporting/domain/time';
+import { formatDate } from '@field-reporting/domain/time';
+import { getCurrentDate } from '../../current-date';
 import type { Database } from '../../database/database';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { selectRecipients } from '../alerts/recipients';
@@ -86,7 +87,7 @@ async function queueDueActionMails({ database }: Dependencies): Promise<void> {
   const projects = await database.selectFrom('projects').select(['id', 'timezone']).execute();
   for (const { id, timezone } of projects) {
     // Not in SQL: PostgreSQL may lack a zone name that browsers offer.
-    const today = getProjectDate(new Date().toISOString(), timezone);
+    const today = getCurrentDate(timezone);
     await database.transaction().execute((transaction) => queueProjectMails(transaction, id, today));
   }
 }

@@ -1,7 +1,7 @@
 import { canReadInjuries } from '@field-reporting/domain/follow-up/rules';
 import type { ReportFilter } from '@field-reporting/domain/reports/report-filter';
-import { getProjectDate } from '@field-reporting/domain/time';
 import { type RawBuilder, sql } from 'kysely';
+import { getCurrentDate } from '../../current-date';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
 import { FORBIDDEN } from '../../http/errors';
@@ -51,7 +51,7 @@ export async function buildFilterCondition(
   if (filter.authorId) conditions.push(sql`reports.author_id = ${filter.authorId}`);
   if (filter.isHighPotential) conditions.push(IS_NOT_WITHDRAWN, sql`reports.is_high_potential`);
   if (filter.hasUnclassifiedInjury) conditions.push(IS_NOT_WITHDRAWN, isEventWhere(HAS_UNCLASSIFIED_INJURY));
-  if (filter.hasOverdueAction) conditions.push(hasOverdueAction(getProjectDate(new Date().toISOString(), timezone)));
+  if (filter.hasOverdueAction) conditions.push(hasOverdueAction(getCurrentDate(timezone)));
   if (filter.coverage) {
     const coverage = selectWorkLogCoverage(projectId, isInDateRange(filter));
     conditions.push(

@@ -9,7 +9,7 @@ import {
   type Totals,
 } from '@field-reporting/domain/statistics/statistics';
 import { compareNames } from '@field-reporting/domain/text';
-import { getProjectDate } from '@field-reporting/domain/time';
+import { getCurrentDate } from '../../current-date';
 import type { Database } from '../../database/database';
 import type { Member } from '../auth/caller';
 import { isCountedInRange, loadMonthlyRows, type MonthlyRow, type ProjectRange } from './monthly-totals';
@@ -85,7 +85,7 @@ async function readStatistics(
 
 /** Reads one snapshot, so that the figures agree with each other. `month` defaults to the current one. */
 export function loadStatistics(database: Database, member: Member, month: string | undefined): Promise<Statistics> {
-  const today = getProjectDate(new Date().toISOString(), member.timezone);
+  const today = getCurrentDate(member.timezone);
   return database
     .transaction()
     .setIsolationLevel('repeatable read')

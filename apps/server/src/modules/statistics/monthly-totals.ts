@@ -1,7 +1,7 @@
 import { UNFINISHED_ACTION_STATUSES } from '@field-reporting/domain/follow-up/action';
 import { INJURY_CLASSES } from '@field-reporting/domain/follow-up/injuries';
-import { OPEN_STATUSES } from '@field-reporting/domain/reports/open-statuses';
 import { EVENT_TYPES } from '@field-reporting/domain/reports/qhsse-event';
+import { OPEN_STATUSES } from '@field-reporting/domain/reports/report';
 import type { ReportType } from '@field-reporting/domain/reports/report-content';
 import type { Totals } from '@field-reporting/domain/statistics/statistics';
 import { type RawBuilder, sql } from 'kysely';

@@ -1,8 +1,9 @@
 import { ROLES } from '@field-reporting/domain/permissions';
 import { FIRST_SYNC_DAYS } from '@field-reporting/domain/sync';
-import { addDays, getProjectDate } from '@field-reporting/domain/time';
+import { addDays } from '@field-reporting/domain/time';
 import { DateSchema, UuidSchema } from '@field-reporting/domain/validation/primitives';
 import * as v from 'valibot';
+import { getCurrentDate } from '../../current-date';
 import type { Member } from '../auth/caller';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -24,7 +25,7 @@ const CursorSchema = v.object({
 export type Cursor = v.InferOutput<typeof CursorSchema>;
 
 export function createFirstCursor({ role, syncEpoch, timezone }: Member, projectSequence: number): Cursor {
-  const today = getProjectDate(new Date().toISOString(), timezone);
+  const today = getCurrentDate(timezone);
   return {
     role,
     syncEpoch,

@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import type { Locale } from '@field-reporting/domain/locale';
 import type { ReportFilter } from '@field-reporting/domain/reports/report-filter';
-import { getProjectDate } from '@field-reporting/domain/time';
+import { getCurrentDate } from '../../../current-date';
 import type { Database } from '../../../database/database';
 import type { Member } from '../../auth/caller';
 import { buildCommonCells, buildContentCells, type CellContext, listPointCells } from './cells';
@@ -24,7 +24,7 @@ export async function* readRowBatches(
 ): AsyncGenerator<CellValue[][]> {
   const context: CellContext = {
     locale,
-    today: getProjectDate(new Date().toISOString(), member.timezone),
+    today: getCurrentDate(member.timezone),
     formatWallClock: createWallClockFormatter(member.timezone),
   };
 

@@ -7,8 +7,9 @@ import type { Locale } from '@field-reporting/domain/locale';
 import { describeReport, type DisplayOptions } from '@field-reporting/domain/reports/describe-report';
 import type { PointResult } from '@field-reporting/domain/reports/inspection-report';
 import type { Report } from '@field-reporting/domain/reports/report';
-import { formatDate, formatTimestamp, getProjectDate } from '@field-reporting/domain/time';
+import { formatDate, formatTimestamp } from '@field-reporting/domain/time';
 import type { Content } from 'pdfmake';
+import { getCurrentDate } from '../../../current-date';
 import { EXPORT_LABELS } from '../labels';
 import { buildFieldSection, buildSection } from './blocks';
 import { buildAttachmentBlocks, type Photos } from './photos';
@@ -84,7 +85,7 @@ export function buildFindingSection(report: Report, { locale }: SectionOptions):
 
 export function buildActionSection({ followUp }: Report, { locale, timezone }: SectionOptions): Content {
   const { field, actionStatus, overdue } = FOLLOW_UP_LABELS[locale];
-  const today = getProjectDate(new Date().toISOString(), timezone);
+  const today = getCurrentDate(timezone);
   const rows = followUp.actions.map((action) => {
     const assignment = `${field.owner}: ${action.ownerName} · ${field.dueDate}: ${formatDate(action.dueDate, locale)}`;
     return [

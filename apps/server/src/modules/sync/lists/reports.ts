@@ -1,4 +1,4 @@
-import { OPEN_STATUSES } from '@field-reporting/domain/reports/open-statuses';
+import { OPEN_STATUSES } from '@field-reporting/domain/reports/report';
 import { sql } from 'kysely';
 import { isReadableBy, selectReports } from '../../reports/report-repository';
 import type { SyncList } from '../sync-list';
