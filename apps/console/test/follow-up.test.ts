@@ -1,5 +1,5 @@
 import { test } from 'vitest';
-import { expect, fillFields, getButton, openDialog, openSection, submitDialog } from './support/browser';
+import { expect, fillFields, getButton, getSidebarLink, openDialog, submitDialog } from './support/browser';
 import { dropNextEntryResponse, getSection, openReport } from './support/report-pages';
 import { applyChange, assignAction, PHOTO_BYTES, readReport, submitEvent, submitReport } from './support/reports';
 import { createSite } from './support/server';
@@ -104,7 +104,7 @@ test('leaving an unsent comment asks first', async () => {
   const { page } = await openEvent();
   await fillFields(page, { Comment: 'Seen on site' });
 
-  await openSection(page, 'Overview');
+  await getSidebarLink(page, 'Overview').click();
   await getButton(page, 'Keep editing').click();
 
   await expect(page.getByRole('textbox', { name: 'Comment' })).toHaveValue('Seen on site');

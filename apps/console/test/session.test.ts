@@ -1,5 +1,14 @@
 import { test } from 'vitest';
-import { expect, fillFields, getButton, openConsole, openDialog, openSection, signIn } from './support/browser';
+import {
+  expect,
+  fillFields,
+  getButton,
+  getSidebarLink,
+  openConsole,
+  openDialog,
+  openSection,
+  signIn,
+} from './support/browser';
 import { createAdmin, createSite, database, server } from './support/server';
 
 async function chooseInUserMenu(page, itemText) {
@@ -71,7 +80,7 @@ test('a revoked session returns to sign-in', async () => {
   const page = await openConsole('/', admin);
   await revokeSessions(admin);
 
-  await openSection(page, 'People');
+  await getSidebarLink(page, 'People').click();
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sign in');
 });

@@ -61,8 +61,14 @@ export async function signIn(page, email) {
   await page.getByRole('navigation').waitFor();
 }
 
+export function getSidebarLink(page, name) {
+  return page.getByRole('navigation').getByRole('link', { name, exact: true });
+}
+
 export async function openSection(page, name) {
-  await page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
+  const link = getSidebarLink(page, name);
+  await link.click();
+  await expect(link).toHaveAttribute('aria-current', 'page');
 }
 
 export async function openDialog(page, buttonName) {

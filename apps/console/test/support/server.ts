@@ -46,7 +46,7 @@ async function fetchJson(method, path, body, headers) {
     body: isFile ? body : JSON.stringify(body),
   });
   if (!response.ok) throw new Error(`${method} ${path} was refused: ${await response.text()}`);
-  return response.json();
+  return response.status === 204 ? undefined : response.json();
 }
 
 export function requestSignInCode(email) {
@@ -55,8 +55,8 @@ export function requestSignInCode(email) {
 
 const tokensByEmail = new Map();
 
-/** Calls the API as the user's phone does, and signs in on their first call. */
-export async function sendPhoneRequest({ email }, method, path, body) {
+/** Calls the API as the user, outside the browser. Their first call signs them in. */
+export async function sendRequest({ email }, method, path, body) {
   if (!tokensByEmail.has(email)) {
     tokensByEmail.set(email, await fetchJson('POST', '/auth/tokens', { email, code: await requestSignInCode(email) }));
   }
@@ -65,6 +65,6 @@ export async function sendPhoneRequest({ email }, method, path, body) {
 
 /** Returns a synced list of the user's only project. */
 export async function fetchPhoneList(user, listName) {
-  const [project] = (await sendPhoneRequest(user, 'GET', '/me/projects')).items;
-  return (await sendPhoneRequest(user, 'GET', `/projects/${project.id}/${listName}`)).items;
+  const [project] = (await sendRequest(user, 'GET', '/me/projects')).items;
+  return (await sendRequest(user, 'GET', `/projects/${project.id}/${listName}`)).items;
 }
