@@ -27,7 +27,7 @@ function parseQueueRow(row: QueueRow): QueueItem {
 /** Without `position`, the item goes last. */
 export async function insertQueueItem(
   database: Database,
-  item: Pick<QueueItem, 'id' | 'projectId' | 'reportId' | 'type' | 'title' | 'isSerious'>,
+  item: Pick<QueueItem, 'id' | 'projectId' | 'reportId' | 'prerequisiteId' | 'type' | 'title' | 'isSerious'>,
   position?: number,
 ): Promise<void> {
   const nextPosition = database

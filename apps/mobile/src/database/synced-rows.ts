@@ -12,7 +12,7 @@ import * as v from 'valibot';
 import { buildInspectionSearchText } from './inspection-headers';
 import type { Database } from './user-database';
 
-const TABLE_BY_LIST = {
+export const TABLE_BY_LIST = {
   locations: 'locations',
   members: 'members',
   activities: 'activities',

@@ -96,6 +96,8 @@ export interface UserTables {
     projectId: string;
     /** The report that an entry is about. On a report's own item, it equals `id`. */
     reportId: string;
+    /** On a correction, the id of the report that it replaces, which must be sent first. */
+    prerequisiteId: string | null;
     type: ReportType | PhoneChangeType;
     title: string;
     isSerious: number;

@@ -60,6 +60,7 @@ const LOCAL_WORK: Migration = [
     id text primary key,
     project_id text not null,
     report_id text not null,
+    prerequisite_id text,
     type text not null,
     title text not null,
     is_serious integer not null,

@@ -38,6 +38,21 @@ test('a correction replaces the returned report', async () => {
   });
 });
 
+test.each([
+  { change: { type: 'restore' }, status: 'open' },
+  { change: { type: 'void', revision: 1, reason: 'Duplicate.' }, status: 'voided' },
+])('a correction that is queued during a $change.type arrives as $status', async ({ change, status }) => {
+  const { project, user, phone } = await setUpMember('qhsse');
+  const returned = await submitAndReturn(phone, buildEvent(project));
+  await phone.setConnected(false);
+  const correction = await phone.submitReport(await startCorrection(phone, returned));
+  await recordChange(await launchSignedInPhone(user), returned, change);
+
+  await phone.setConnected(true);
+
+  expect(await getShownReport(phone, correction)).toMatchObject({ status, replacesReportId: returned.id });
+});
+
 test('a correction on another phone has the photos that only the server had', async () => {
   const { project, user, phone } = await setUpMember('qhsse');
   const photos = [createPhoto(), createPhoto()];
@@ -122,6 +137,17 @@ describe('daily reports', () => {
     const returned = await submitAndReturn(phone, buildDailyReport(project, { date }));
 
     const { id: reportId } = await startCorrection(phone, returned);
+
+    expect(await findConflictingDailyReport(phone.session, project.id, { reportId, date })).toBeNull();
+  });
+
+  test('a correction does not conflict with an original that was restored', async () => {
+    const { project, phone } = await setUpMember('qhsse');
+    const returned = await submitAndReturn(phone, buildDailyReport(project, { date }));
+    const { id: reportId } = await startCorrection(phone, returned);
+
+    await recordChange(phone, returned, { type: 'restore' });
+    await phone.runSync();
 
     expect(await findConflictingDailyReport(phone.session, project.id, { reportId, date })).toBeNull();
   });

@@ -6,9 +6,9 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { resetSync } from '../../../server/src/cli/reset-sync';
 import { createCrew } from './support/crew';
-import { buildAssignment, listServerEntries, recordChange, submitEntry } from './support/follow-up';
+import { buildAssignment, getShownReport, listServerEntries, recordChange, submitEntry } from './support/follow-up';
 import { createPhoto, MINUTE_MS } from './support/headless-phone';
-import { REPORT_PUT } from './support/network-faults';
+import { REPORT_PUT, respondWithError } from './support/network-faults';
 import { launchSignedInPhone } from './support/phones';
 import { PrivateServer } from './support/private-server';
 import { buildEvent } from './support/report-inputs';
@@ -122,6 +122,38 @@ describe('after a restore from an older backup', () => {
     await qhssePhone.runSync();
 
     expect(await listServerEntries(server, report)).toMatchObject([{ id: entry.id }]);
+  });
+
+  async function returnAndCorrect({ users, project, phone }, report) {
+    const qhssePhone = await launchSignedInPhone(users.at(-1), server);
+    await recordChange(qhssePhone, report, { type: 'return', revision: 1, reason: 'Wrong turbine.' });
+    return phone.submitReport({ ...buildEvent(project), replacesReportId: report.id });
+  }
+
+  test('a correction replaces an original whose return was lost', async () => {
+    const { users, project, phone } = await setUpPhone();
+    const report = await phone.submitReport(buildEvent(project));
+    const backup = await createBackup();
+    const correction = await returnAndCorrect({ users, project, phone }, report);
+    await restoreBackup(backup);
+
+    await phone.runSync();
+
+    expect(await getShownReport(phone, report)).toMatchObject({ replacedByReportId: correction.id });
+  });
+
+  test('a correction waits until its original has been sent again', async () => {
+    const { users, project, phone } = await setUpPhone();
+    const backup = await createBackup();
+    const report = await phone.submitReport(buildEvent(project));
+    const correction = await returnAndCorrect({ users, project, phone }, report);
+    await restoreBackup(backup);
+    phone.injectFault(REPORT_PUT, respondWithError(503), 1);
+
+    await phone.runSync();
+    await phone.advanceTime(MINUTE_MS);
+
+    expect(await getShownReport(phone, report)).toMatchObject({ replacedByReportId: correction.id });
   });
 
   test('a report that is in the backup is not sent again', async () => {

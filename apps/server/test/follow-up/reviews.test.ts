@@ -87,10 +87,32 @@ test('accepts a repeated PUT of a replacement', async () => {
   expect((await putReport(technician, replacement)).statusCode).toBe(200);
 });
 
-test('refuses to replace a report that was not returned', async () => {
+test('replaces a report that was restored after its return', async () => {
+  const { technician, supervisor, qhsse, workLog } = await createReceivedWorkLog();
+  await returnReport(supervisor, workLog);
+  await applyChange(qhsse, workLog, { type: 'restore' });
+
+  await createReport(technician, buildReplacement(workLog));
+
+  expect(await readReport(technician, workLog)).toMatchObject({ status: 'replaced' });
+});
+
+test('stores the replacement of a voided report as voided', async () => {
+  const { technician, supervisor, qhsse, workLog } = await createReceivedWorkLog();
+  await returnReport(supervisor, workLog);
+  await voidReport(qhsse, workLog);
+
+  const replacement = await createReport(technician, buildReplacement(workLog));
+
+  expect(await readReport(technician, replacement)).toMatchObject({ status: 'voided', replacesReportId: workLog.id });
+});
+
+test('stores the replacement of an unknown report as a new report', async () => {
   const { technician, workLog } = await createReceivedWorkLog();
 
-  expect(describeRefusal(await putReport(technician, buildReplacement(workLog)))).toBe('409 report_not_replaceable');
+  const replacement = await createReport(technician, { ...buildReplacement(workLog), replacesReportId: randomUUID() });
+
+  expect(await readReport(technician, replacement)).toMatchObject({ status: 'received', replacesReportId: null });
 });
 
 test('refuses to replace a report by another author', async () => {

@@ -3,7 +3,7 @@ import { addDays } from '@field-reporting/domain/time';
 import { describe, expect, test } from 'vitest';
 import { insertLocation } from '../../dev/factories/accounts';
 import { createMember, sendRequest } from '../support/accounts';
-import { applyChange, assignAction, voidReport } from '../support/follow-up';
+import { applyChange, assignAction, returnReport, voidReport } from '../support/follow-up';
 import {
   buildDailyReport,
   buildEvent,
@@ -185,5 +185,43 @@ describe('filters', () => {
 
     expect(await searchIds(qhsse, { coverage: 'none' })).toEqual([uncovered.id]);
     expect(await searchIds(qhsse, { coverage: 'multiple' })).toEqual([coveredTwice.id]);
+  });
+});
+
+describe('an event whose type was corrected', () => {
+  async function createCorrectedEvent() {
+    const { qhsse } = await createStaffedProject();
+    const event = await createEvent(qhsse, { type: 'near_miss' });
+    await applyChange(qhsse, event, { type: 'correct_event_type', eventType: 'incident' });
+    return { qhsse, event };
+  }
+
+  test('matches the name of the corrected type', async () => {
+    const { qhsse, event } = await createCorrectedEvent();
+
+    expect(await searchIds(qhsse, { text: 'incident' })).toEqual([event.id]);
+  });
+
+  test('does not match the name of the submitted type', async () => {
+    const { qhsse } = await createCorrectedEvent();
+
+    expect(await searchIds(qhsse, { text: 'near miss' })).toEqual([]);
+  });
+
+  test('keeps that type in a new revision', async () => {
+    const { qhsse, event } = await createCorrectedEvent();
+
+    await createReport(qhsse, reviseReport(event, { severity: 3 }));
+
+    expect(await searchIds(qhsse, { text: 'incident' })).toEqual([event.id]);
+  });
+
+  test('keeps that type in the report that replaces it', async () => {
+    const { qhsse, event } = await createCorrectedEvent();
+    await returnReport(qhsse, event);
+
+    const replacement = await createReport(qhsse, { ...buildEvent(qhsse.project), replacesReportId: event.id });
+
+    expect(await searchIds(qhsse, { text: 'incident' })).toContain(replacement.id);
   });
 });

@@ -47,7 +47,15 @@ async function queueEntry(context: UserContext, transaction: Database, input: En
   const entry = isEdited ? await assignNewIds(context, transaction, input) : input;
   const { id, projectId, reportId, change } = entry;
   await insertLocalEntry(transaction, { ...entry, submittedAt: getCurrentTimestamp(context.adapters.clock) });
-  const item = { id, projectId, reportId, type: change.type, title: getEntryTitle(entry), isSerious: false };
+  const item = {
+    id,
+    projectId,
+    reportId,
+    prerequisiteId: null,
+    type: change.type,
+    title: getEntryTitle(entry),
+    isSerious: false,
+  };
   await insertQueueItem(transaction, item, failedItem?.position);
 }
 

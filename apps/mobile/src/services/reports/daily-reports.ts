@@ -24,10 +24,7 @@ function selectCountedReports(reports: StoredReport[]): StoredReport[] {
   return submitted.filter(({ id }) => !submitted.some((report) => report.replacesReportId === id));
 }
 
-/**
- * Returns the user's daily reports, drafts included. A withdrawn one leaves its day free, and a returned one is
- * left out once its correction has been started.
- */
+/** Returns the user's daily reports, drafts included, except those that are withdrawn or have a local correction. */
 export async function listDailyReports(
   store: ReportStore,
   projectId: string,
@@ -35,9 +32,7 @@ export async function listDailyReports(
 ): Promise<StoredReport[]> {
   const reports = await listStoredReports(store, projectId, { ...dates, type: 'daily_hse', authorId: store.user.id });
   const correctionIds = await loadCorrectionIds(store.database);
-  return reports.filter(
-    (report) => !isWithdrawn(report) && !(report.synced?.status === 'returned' && correctionIds.has(report.id)),
-  );
+  return reports.filter((report) => !isWithdrawn(report) && !correctionIds.has(report.id));
 }
 
 /** Returns the report that keeps the one with `reportId` from taking `date`. */

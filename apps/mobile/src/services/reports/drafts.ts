@@ -78,7 +78,7 @@ export async function saveDraft(context: UserContext, input: ReportInput, timezo
 
 /** Validates the report, increments its revision and queues it. Resolves once that is on disk, before any request. */
 export async function submitReport(session: UserSession, input: ReportInput, timezone: string): Promise<void> {
-  const { id, projectId, type } = input;
+  const { id, projectId, type, replacesReportId } = input;
   const submittedAt = getCurrentTimestamp(session.adapters.clock);
   const content = v.parse(createContentRules(type, { timezone, submittedAt }), input.content);
   const report = { ...input, content } as ReportInput;
@@ -92,6 +92,7 @@ export async function submitReport(session: UserSession, input: ReportInput, tim
       id,
       projectId,
       reportId: id,
+      prerequisiteId: replacesReportId,
       type,
       title: listing.title,
       isSerious: isSeriousReport(report),

@@ -32,7 +32,7 @@ export const reportsMigration = `
   create unique index reports_daily_key on reports (project_id, date, author_id)
     where type = 'daily_hse' and status not in ('replaced', 'voided');
 
-  -- Append-only. The typed tables below repeat the current revision as columns.
+  -- Append-only, except search_text. The typed tables below repeat the current revision as columns.
   -- The deferred keys let these rows be written before the project counter is locked.
   create table report_revisions (
     report_id uuid not null references reports deferrable initially deferred,

@@ -16,6 +16,7 @@ import { raiseAlert } from '../alerts/raise-alert';
 import type { Member } from '../auth/caller';
 import { advanceDependentRows } from '../reports/advance-dependent-rows';
 import { isDailyReportConflict, requireReadableReport } from '../reports/report-repository';
+import { updateSearchText } from '../reports/search-text';
 import { assignAction, cancelUnfinishedActions } from './action-writes';
 import type { AppliedChange, EntryWrite } from './entry-write';
 import { ACTIONS_UNFINISHED, DATE_TAKEN, HISTORY_FULL, REPORT_REVISED, STATUS_CONFLICT } from './errors';
@@ -76,6 +77,7 @@ export async function changeReport(write: EntryWrite, reportId: string, change: 
     await advanceDependentRows(transaction, report.projectId, [report], changeSequence);
   }
   if (change.type === 'correct_event_type' && report.type === 'qhsse_event') {
+    await updateSearchText(transaction, reportId);
     const event = { ...report.content, type: change.eventType };
     if (isSeriousEvent(event)) await raiseAlert(transaction, report, event);
   }

@@ -38,8 +38,8 @@ export const ATTACHMENTS_MISMATCH: ErrorDefinition = {
 export const REPORT_NOT_REPLACEABLE: ErrorDefinition = {
   code: 'report_not_replaceable',
   status: 409,
-  en: 'The report that this one corrects is no longer waiting for a correction.',
-  es: 'El informe que este corrige ya no está pendiente de corrección.',
+  en: 'The original report has already been corrected. Add anything new to that correction as a comment, then delete this one.',
+  es: 'El informe original ya se ha corregido. Añade lo que falte a esa corrección como comentario y elimina esta.',
 };
 
 export const REPORT_NOT_FOUND: ErrorDefinition = {

@@ -1,6 +1,5 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
-import { getInitialStatus } from '@field-reporting/domain/reports/report';
-import { buildSearchText } from '@field-reporting/domain/reports/search-text';
+import { getInitialStatus, type ReportStatus } from '@field-reporting/domain/reports/report';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
 import { type Insertable, sql } from 'kysely';
 import { NEXT_CHANGE_SEQUENCE } from '../../database/change-sequence';
@@ -8,6 +7,7 @@ import type { Database, Tables } from '../../database/database';
 import { buildLockQuery } from '../../database/locks';
 import type { Member } from '../auth/caller';
 import { buildLastReportNumber, buildNextReportCounts } from './report-numbers';
+import { buildRevisionSearchText } from './search-text';
 import { buildTypedInsert } from './typed-tables';
 import type { ValidReport } from './validate-submission';
 
@@ -25,8 +25,7 @@ export function buildRevisionRow(report: CompleteReport): Insertable<Tables['rep
     content: JSON.stringify(report.content),
     labels: JSON.stringify(report.labels),
     attachments: JSON.stringify(report.attachments),
-    // The number is not issued yet and the author's name can change, so a search looks both up.
-    searchText: buildSearchText({ ...report, reportNumber: null, authorName: '' }),
+    searchText: buildRevisionSearchText(report),
   };
 }
 
@@ -34,7 +33,12 @@ export function buildRevisionRow(report: CompleteReport): Insertable<Tables['rep
  * Numbers a new report and inserts its rows, in one statement. A step that reads from another runs
  * after it, so the id is locked before the project's counter, as in every other write to a report.
  */
-export async function insertReport(database: Database, author: Member, report: CompleteReport): Promise<Receipt> {
+export async function insertReport(
+  database: Database,
+  author: Member,
+  report: CompleteReport,
+  status: ReportStatus = getInitialStatus(report.type),
+): Promise<Receipt> {
   const { projectId, userId } = author;
   const { id, type, revision, date, locationId } = report;
   const { submittedAt, content, labels, attachments, searchText } = buildRevisionRow(report);
@@ -55,7 +59,7 @@ export async function insertReport(database: Database, author: Member, report: C
     typed_rows as (${buildTypedInsert(database, author, id, report)})
     insert into reports (
       id, project_id, author_id, type, revision, date, location_id, status, reader_ids, report_number, change_sequence)
-    select ${id}, ${projectId}, ${userId}, ${type}, ${revision}, ${date}, ${locationId}, ${getInitialStatus(type)},
+    select ${id}, ${projectId}, ${userId}, ${type}, ${revision}, ${date}, ${locationId}, ${status},
       ${listReaderIds(author, report)}, report_number, change_sequence
     from counter
     returning id, revision, report_number, (select received_at from first_revision)`.execute(database);

@@ -4,11 +4,15 @@ import type { Member } from '../auth/caller';
 import { advanceDependentRows } from './advance-dependent-rows';
 import { REPORT_NOT_REPLACEABLE } from './errors';
 import { findStoredReport, isOwnReport, type StoredReport } from './report-repository';
+import { updateSearchText } from './search-text';
 import type { ValidReport } from './validate-submission';
 
 /**
  * Marks the report that `replacesReportId` names as replaced, and returns it. Call it before inserting
  * the new report, which may be a daily report for the same date.
+ *
+ * The status need not be `returned`: staff can restore or void a report while its correction is queued
+ * on a phone, and a restore from backup can lose the return, or the whole report.
  */
 export async function withdrawPredecessor(
   transaction: Database,
@@ -18,11 +22,15 @@ export async function withdrawPredecessor(
 ): Promise<StoredReport | null> {
   if (replacesReportId === null) return null;
   const predecessor = await findStoredReport(transaction, replacesReportId);
-  if (predecessor?.status !== 'returned' || !isOwnReport(predecessor, author, type)) {
+  if (!predecessor) return null;
+  if (!isOwnReport(predecessor, author, type)) {
     throw new ApiError(
       REPORT_NOT_REPLACEABLE,
-      `replacesReportId ${replacesReportId} is not a returned ${type} of user ${author.userId}`,
+      `replacesReportId ${replacesReportId} is not a ${type} of user ${author.userId}`,
     );
+  }
+  if (predecessor.status === 'replaced') {
+    throw new ApiError(REPORT_NOT_REPLACEABLE, `replacesReportId ${replacesReportId} is already replaced`);
   }
 
   await transaction
@@ -34,7 +42,7 @@ export async function withdrawPredecessor(
   return predecessor;
 }
 
-/** Hands the findings and actions on, so that a correction drops no injury from the statistics and no action from its owner. */
+/** Copies the findings and moves the actions, so that a correction drops no injury from the statistics and no action. */
 export async function inheritFollowUp(
   transaction: Database,
   reportId: string,
@@ -53,6 +61,7 @@ export async function inheritFollowUp(
     })
     .where('id', '=', reportId)
     .execute();
+  if (predecessor.correctedEventType) await updateSearchText(transaction, reportId);
   await transaction
     .updateTable('correctiveActions')
     .set({ reportId, changeSequence })

@@ -1,4 +1,5 @@
 import { getStatusAfterRevision } from '@field-reporting/domain/follow-up/status';
+import { getInitialStatus } from '@field-reporting/domain/reports/report';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
 import { sql } from 'kysely';
 import { advanceChangeSequence } from '../../database/change-sequence';
@@ -8,6 +9,7 @@ import { advanceDependentRows, hasDependentRows } from './advance-dependent-rows
 import { buildRevisionRow, type CompleteReport, insertReport, listReaderIds } from './insert-report';
 import { inheritFollowUp, withdrawPredecessor } from './replace-report';
 import type { StoredReport } from './report-repository';
+import { updateSearchText } from './search-text';
 import { buildTypedInsert, deleteTypedRows } from './typed-tables';
 import type { ValidReport } from './validate-submission';
 
@@ -20,7 +22,9 @@ export async function storeNewReport(transaction: Database, author: Member, repo
 
   const changeSequence = await advanceChangeSequence(transaction, author.projectId);
   const predecessor = await withdrawPredecessor(transaction, author, report, changeSequence);
-  const receipt = await insertReport(transaction, author, report);
+  // Like a new revision, a correction leaves a voided report voided.
+  const status = predecessor?.status === 'voided' ? 'voided' : getInitialStatus(report.type);
+  const receipt = await insertReport(transaction, author, report, status);
   if (predecessor) await inheritFollowUp(transaction, report.id, predecessor, changeSequence);
   await advanceDependentRows(transaction, author.projectId, [report], changeSequence);
   return receipt;
@@ -61,6 +65,7 @@ export async function storeNextRevision(
     })
     .where('id', '=', id)
     .execute();
+  if (stored.correctedEventType) await updateSearchText(transaction, id);
   await advanceDependentRows(transaction, author.projectId, [stored, report], changeSequence);
   return { id, revision, reportNumber: stored.reportNumber, receivedAt };
 }
