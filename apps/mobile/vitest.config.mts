@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     name: 'mobile-services',
-    include: ['test/{resources,services,simulation}/**/*.test.ts'],
+    include: ['test/{resources,services,simulation,upgrades}/**/*.test.ts'],
     globalSetup: 'test/services/support/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -13,13 +13,19 @@ export const sharedServer = {
 
 afterAll(() => serverDatabase.destroy());
 
-/** Returns a phone with nobody signed in. The test fails if the app logs an unexpected error. */
-export async function launchPhone(targetServer = sharedServer) {
+/** Returns a phone whose app has not started. The test fails if the app logs an unexpected error. */
+export function createPhone(targetServer = sharedServer) {
   const phone = new HeadlessPhone(targetServer);
   onTestFinished(() => {
     phone.disposeDevice();
     expect(phone.unexpectedErrors).toEqual([]);
   });
+  return phone;
+}
+
+/** Returns a phone with nobody signed in. */
+export async function launchPhone(targetServer = sharedServer) {
+  const phone = createPhone(targetServer);
   await phone.launchApp();
   return phone;
 }
