@@ -1,4 +1,4 @@
-import pg from 'pg';
+import { isUniqueViolation } from '../../database/errors';
 import { ApiError, type ErrorDefinition } from '../../http/api-error';
 
 export const EMAIL_TAKEN: ErrorDefinition = {
@@ -32,7 +32,6 @@ export const NOT_IN_PROJECT: ErrorDefinition = {
 /** Returns a `catch` handler that reports a violated unique index as `definition`. */
 export function handleDuplicate(definition: ErrorDefinition, message: string): (error: unknown) => never {
   return (error) => {
-    const isUniqueViolation = error instanceof pg.DatabaseError && error.code === '23505';
-    throw isUniqueViolation ? new ApiError(definition, message) : error;
+    throw isUniqueViolation(error) ? new ApiError(definition, message) : error;
   };
 }

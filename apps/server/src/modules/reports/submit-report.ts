@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isSeriousEvent } from '@field-reporting/domain/reports/qhsse-event';
 import type { Receipt } from '@field-reporting/domain/reports/submission';
-import pg from 'pg';
+import { isUniqueViolation } from '../../database/errors';
 import { lockUntilCommit } from '../../database/locks';
 import { ApiError } from '../../http/api-error';
 import { raiseAlert } from '../alerts/raise-alert';
@@ -13,8 +13,6 @@ import { type CompleteReport, insertReport } from './insert-report';
 import { findStoredReport, isDailyReportConflict, isOwnReport, type StoredReport } from './report-repository';
 import { changesOtherRecords, storeNewReport, storeNextRevision } from './store-report';
 import { type ReportSubmission, validateSubmission, type ValidReport } from './validate-submission';
-
-const UNIQUE_VIOLATION = '23505';
 
 function repeatReceipt(stored: StoredReport, { revision, content, attachments }: CompleteReport): Receipt {
   const isRepeat =
@@ -85,7 +83,7 @@ export async function submitReport(
       return await insertReport(dependencies.database, author, { ...report, attachments: [] });
     } catch (error) {
       // The transaction finds out whether a duplicate is a repeat, a revision or a conflict.
-      if (!(error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION)) throw error;
+      if (!isUniqueViolation(error)) throw error;
     }
   }
   return storeInTransaction(dependencies, author, report, submission);

@@ -1,0 +1,5 @@
+import pg from 'pg';
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505';
+}
