@@ -102,6 +102,7 @@ async function captureAlert(preview: PreviewPage): Promise<void> {
   await preview.chooseOption(t('labels.eventType.accident'));
   await preview.pressButton(t('labels.field.location'));
   await preview.chooseOption('T1');
+  await preview.waitForModalToClose();
   await preview.typeText(t('labels.field.description'), 'A technician slipped on the boat landing.');
   await preview.chooseOption(t('labels.yes'));
   await preview.chooseOption(`4 ${t('labels.eventSeverity.4')}`);

@@ -6,6 +6,9 @@ import { Row } from './layout';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
 
+/** Beside the close button, a larger title would break inside a word. */
+const MAX_TITLE_SCALE = 1.3;
+
 interface Props {
   title: string;
   closeLabel: string;
@@ -34,7 +37,7 @@ export function PageModal({ title, closeLabel, isOpen, onClose, children }: Prop
       <SafeAreaProvider style={{ backgroundColor: colors.surface }}>
         <SafeAreaView style={styles.page}>
           <Row style={styles.header}>
-            <Text role="heading" variant="section">
+            <Text role="heading" variant="section" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
               {title}
             </Text>
             <Button variant="plain" label={closeLabel} onPress={onClose} />

@@ -77,6 +77,28 @@ describe('the work log form', () => {
     });
   });
 
+  test('finds a person by words of their name in any order', async () => {
+    await createMember(project, 'technician', { displayName: 'Técnico de palas' });
+    await launchAs('supervisor');
+    await startReport('Work log');
+    await pressButton('Team');
+
+    await typeText('Search', 'palas de');
+
+    expect(await screen.findByRole('checkbox')).toHaveAccessibleName('Técnico de palas');
+  });
+
+  test('lists four names of a larger team', async () => {
+    const names = ['B', 'C', 'D', 'E'];
+    for (const displayName of names) await createMember(project, 'technician', { displayName });
+    await launchAs('technician', { displayName: 'A' });
+    await startReport('Work log');
+
+    for (const name of names) await addTeamMember(name);
+
+    expect(await screen.findByText('A, B, C, D and 1 more')).toBeOnTheScreen();
+  });
+
   test('offers the previous log’s team', async () => {
     await createMember(project, 'technician', { displayName: 'Second technician' });
     await launchAs('technician', { displayName: 'First technician' });
