@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { MAX_ATTACHMENT_BYTES } from '@field-reporting/domain/attachments';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { createMember, createProject } from '../support/accounts';
 import { advanceClock } from '../support/clock';
@@ -28,6 +29,16 @@ async function sendFirstBytes({ url, bytes }, sentBytes) {
   const request = http.request(serverUrl + url, { method: 'PUT', headers: { 'Content-Length': bytes.length } });
   await new Promise((resolve) => request.write(bytes.subarray(0, sentBytes), resolve));
   return request;
+}
+
+/** Makes `fsync` of any directory fail until the test ends. */
+async function failDirectorySyncs() {
+  const handle = await open(dependencies.mediaDirectory);
+  await handle.close();
+  const syncSpy = vi.spyOn(Object.getPrototypeOf(handle), 'sync').mockImplementation(async function () {
+    if ((await this.stat()).isDirectory()) throw new Error('EIO: i/o error, fsync');
+  });
+  onTestFinished(() => syncSpy.mockRestore());
 }
 
 describe('POST /uploads', () => {
@@ -168,6 +179,15 @@ describe('an interrupted upload', () => {
 
     expect(response.json().error.code).toBe('upload_offset_mismatch');
     expect(await upload.getProgress()).toMatchObject({ offsetBytes: 5000 });
+  });
+
+  test('is not reported as complete until its directory entries are synced', async () => {
+    const upload = await startUpload();
+    await failDirectorySyncs();
+
+    await putBytes(upload.url, upload.bytes);
+
+    expect((await postUpload(upload.member, upload.request)).statusCode).toBe(500);
   });
 
   test('completes after a crash between the last byte and the verification', async () => {

@@ -64,13 +64,17 @@ async function syncDirectory(directory: string): Promise<void> {
   }
 }
 
-/** Moves `sourceFile`, which is synced already, to `key`. Every directory entry on its path then survives a power cut. */
+/** Makes every directory entry on the path of `key` durable. */
+export async function syncParentDirectories(mediaDirectory: string, key: string): Promise<void> {
+  const segments = key.split('/');
+  const directories = segments.map((_segment, depth) => path.join(mediaDirectory, ...segments.slice(0, depth)));
+  await Promise.all(directories.map(syncDirectory));
+}
+
+/** Moves `sourceFile`, whose content is synced already, to `key`. */
 export async function storeDurably(mediaDirectory: string, sourceFile: string, key: string): Promise<void> {
   const storedFile = path.join(mediaDirectory, key);
   await mkdir(path.dirname(storedFile), { recursive: true });
   await rename(sourceFile, storedFile);
-
-  const segments = key.split('/');
-  const directories = segments.map((_segment, depth) => path.join(mediaDirectory, ...segments.slice(0, depth)));
-  await Promise.all(directories.map(syncDirectory));
+  await syncParentDirectories(mediaDirectory, key);
 }

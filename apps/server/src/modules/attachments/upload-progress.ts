@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type { UploadTarget } from '@field-reporting/domain/attachments';
-import { calculateSha256, getFileSizeBytes, getIncomingDirectory } from './media-files';
+import { calculateSha256, getFileSizeBytes, getIncomingDirectory, syncParentDirectories } from './media-files';
 import type { Upload } from './upload-repository';
 
 export function getPartialPath(mediaDirectory: string, upload: Upload): string {
@@ -20,7 +20,11 @@ export async function readUploadProgress(
   const isComplete =
     (await hasStoredFile(mediaDirectory, upload)) &&
     (await calculateSha256(path.join(mediaDirectory, upload.key))) === upload.sha256;
-  if (isComplete) return { offsetBytes: upload.sizeBytes, isComplete };
+  if (isComplete) {
+    // The request that stored the file may have failed, or still be running, between its rename and its fsync.
+    await syncParentDirectories(mediaDirectory, upload.key);
+    return { offsetBytes: upload.sizeBytes, isComplete };
+  }
 
   // After a crash during verification every byte is there. Sending the last one again repeats the verification.
   const receivedBytes = await getFileSizeBytes(getPartialPath(mediaDirectory, upload));
