@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, rmSync, truncateSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, truncateSync } from 'node:fs';
 import path from 'node:path';
 import { MAX_ATTACHMENT_BYTES } from '@field-reporting/domain/attachments';
 import { sql } from 'kysely';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { enqueueJob } from '../../src/jobs/job';
 import { MAX_UNCLAIMED_BYTES, MAX_UNCLAIMED_FILE_COUNT } from '../../src/modules/attachments/declare-upload';
 import { removeAbandonedUploadsJob } from '../../src/modules/attachments/remove-abandoned-uploads';
+import { findUpload } from '../../src/modules/attachments/upload-repository';
 import { createMember, createProject } from '../support/accounts';
 import { advanceClock } from '../support/clock';
 import { buildEntry, putEntry } from '../support/follow-up';
@@ -147,7 +148,7 @@ describe('the clean-up', () => {
     expect(existsSync(file)).toBe(true);
   });
 
-  test('lets a phone that returns upload again', async () => {
+  test('allows a removed file to be uploaded again', async () => {
     const { attachment, sendPhoto, sendReport } = await prepareEvent();
     await sendPhoto();
     await backdateUpload(attachment, 8);
@@ -158,7 +159,20 @@ describe('the clean-up', () => {
     expect((await sendReport()).statusCode).toBe(200);
   });
 
-  test('never takes the file of a report that is accepted at the same moment', async () => {
+  test('commits each removal before it starts the next', async () => {
+    const older = await prepareEvent();
+    const unremovable = await prepareEvent();
+    await backdateUpload(older.attachment, 9);
+    await backdateUpload(unremovable.attachment, 8);
+    mkdirSync(unremovable.file, { recursive: true });
+    onTestFinished(() => rmSync(unremovable.file, { recursive: true }));
+
+    await expect(removeAbandonedUploadsJob.run(dependencies)).rejects.toThrow('EISDIR');
+
+    expect(await findUpload(database, older.attachment.id)).toBeUndefined();
+  });
+
+  test('keeps the file of a report that is accepted concurrently', async () => {
     const events = await Promise.all(Array.from({ length: 16 }, prepareEvent));
     for (const { attachment, sendPhoto } of events) {
       await sendPhoto();

@@ -1,25 +1,38 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { sql } from 'kysely';
 import type { Job } from '../../jobs/job';
 import type { Dependencies } from '../dependencies';
 import { getIncomingDirectory, statIfExists } from './media-files';
 
 const RETENTION_MS = 7 * 24 * 60 * 60_000;
 
-/** The rows stay locked until their files are gone, so a concurrent claim or upload finds both or neither. */
+/**
+ * A row stays locked until its file is removed, so a concurrent claim or upload finds both or neither.
+ * Each upload has its own transaction, so that a lost connection, which releases the lock, also ends the loop.
+ */
 async function removeUnclaimedUploads({ database, mediaDirectory }: Dependencies, cutoff: Date): Promise<void> {
-  await database.transaction().execute(async (transaction) => {
-    const uploads = await transaction
-      .deleteFrom('attachments')
-      .where('ownerReportId', 'is', null)
-      .where('lastActiveAt', '<', cutoff.toISOString())
-      .returning('key')
-      .execute();
-    for (const { key } of uploads) await rm(path.join(mediaDirectory, key), { force: true });
-  });
+  const isAbandoned = sql<boolean>`owner_report_id is null and last_active_at < ${cutoff}`;
+  const uploads = await database
+    .selectFrom('attachments')
+    .select('id')
+    .where(isAbandoned)
+    .orderBy('lastActiveAt')
+    .execute();
+  for (const { id } of uploads) {
+    await database.transaction().execute(async (transaction) => {
+      const deletedUpload = await transaction
+        .deleteFrom('attachments')
+        .where('id', '=', id)
+        .where(isAbandoned)
+        .returning('key')
+        .executeTakeFirst();
+      if (deletedUpload) await rm(path.join(mediaDirectory, deletedUpload.key), { force: true });
+    });
+  }
 }
 
-/** Goes by modification time, which also finds the temporary files of a killed process. */
+/** Selects by modification time, which also finds the temporary files of a killed process. */
 async function removeIncomingFiles(mediaDirectory: string, cutoff: Date): Promise<void> {
   const directory = getIncomingDirectory(mediaDirectory);
   await mkdir(directory, { recursive: true });
@@ -30,7 +43,7 @@ async function removeIncomingFiles(mediaDirectory: string, cutoff: Date): Promis
   }
 }
 
-/** Removes uploads whose report never came. A phone that returns later uploads them again. */
+/** Removes uploads that no report has claimed. A phone that reconnects later uploads them again. */
 export const removeAbandonedUploadsJob: Job = {
   name: 'remove_abandoned_uploads',
   schedule: '17 * * * *',
