@@ -1,6 +1,5 @@
 import { CamelCasePlugin, CompiledQuery, type DatabaseConnection, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import Cursor from 'pg-cursor';
 import type { AccessLogTables } from './tables/access-log';
 import type { AccountTables } from './tables/accounts';
 import type { AttachmentTables } from './tables/attachments';
@@ -44,9 +43,11 @@ function ignoreConnectionError(): void {
   // The pool discards a lost connection, and its query rejects. An `error` event without a listener would end the process.
 }
 
-/** PostgreSQL takes several times longer to compile a search or statistics query than to run it. */
-async function disableJit(connection: DatabaseConnection): Promise<void> {
+async function configureSession(connection: DatabaseConnection): Promise<void> {
+  // PostgreSQL takes several times longer to compile a search or statistics query than to run it.
   await connection.executeQuery(CompiledQuery.raw('set jit = off'));
+  // A host that loses power in a transaction would otherwise keep a project's counter locked until TCP times out.
+  await connection.executeQuery(CompiledQuery.raw("set idle_in_transaction_session_timeout = '1min'"));
 }
 
 export function connectDatabase(databaseUrl: string): Database {
@@ -59,7 +60,7 @@ export function connectDatabase(databaseUrl: string): Database {
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool, cursor: Cursor, onCreateConnection: disableJit }),
+    dialect: new PostgresDialect({ pool, onCreateConnection: configureSession }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -16,6 +16,14 @@ test("reads a timestamp from before standard time in the database's time zone", 
   expect(rows).toEqual([{ timestamp }]);
 });
 
+test('limits how long an idle transaction can hold its locks', async () => {
+  const { rows } = await sql`select current_setting('idle_in_transaction_session_timeout') as timeout`.execute(
+    database,
+  );
+
+  expect(rows).toEqual([{ timeout: '1min' }]);
+});
+
 test('names the setting when the database to migrate does not exist', async () => {
   const missingDatabase = connectDatabase(buildDatabaseUrl('field_reporting_missing'));
   onTestFinished(() => missingDatabase.destroy());
