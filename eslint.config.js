@@ -85,6 +85,19 @@ export default defineConfig(
       'no-restricted-globals': ['error', 'crypto', 'Buffer'],
     },
   },
+  {
+    files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/domain/src/**/*.ts'],
+    ignores: ['packages/domain/src/statistics/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.property.name='toFormat'] Literal[value=/LLL|MMM|ccc|EEE/]",
+          message: "On iOS, luxon finds no Spanish month or weekday name. Use the formatters of the domain's time.ts.",
+        },
+      ],
+    },
+  },
   restrictImports('apps/*/src', []),
   restrictImports('packages/domain/src', [], UI_IMPORTS, IO_IMPORTS),
   SERVER_LAYERS.map((layer, index) => restrictImports(`apps/server/src/${layer}`, SERVER_LAYERS.slice(0, index))),

@@ -4,7 +4,7 @@ import englishTexts from './locales/en.json';
 const APPLICATION_ID = 'com.example.fieldreporting';
 const BRAND_BLUE = '#0B4F9E';
 
-// Expo sets NODE_ENV to production when it bundles a release. Such an app would stop at launch with any other URL.
+// NODE_ENV is production when Gradle or Xcode bundles a release. Such an app would stop at launch with any other URL.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_API_URL must be an https URL in a release build, but is ${JSON.stringify(apiUrl)}`);

@@ -1,5 +1,5 @@
+import { formatDayAndMonth, formatShortWeekday } from '@field-reporting/domain/time';
 import { useNavigation } from '@react-navigation/native';
-import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -46,7 +46,7 @@ export function HomeScreen(): ReactElement {
         <Row isWrapping style={styles.titleRow}>
           <Column>
             <Text role="heading" variant="screen" style={styles.title}>
-              {DateTime.fromISO(today, { locale }).toFormat('ccc d LLL')}
+              {`${formatShortWeekday(today, locale)} ${formatDayAndMonth(today, locale)}`}
             </Text>
             <Text variant="caption" color="textSecondary">
               {syncedAt ? t('home.lastUpdated', { time: formatMoment(syncedAt) }) : t('home.notDownloaded')}

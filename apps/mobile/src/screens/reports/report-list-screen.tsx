@@ -11,6 +11,7 @@ import { useProject, useSession } from '../../state/contexts';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
+import { renderKeyboardAwareScrollView } from '../../ui/render-keyboard-aware-scroll-view';
 import { SearchInput } from '../../ui/search-input';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
@@ -117,7 +118,7 @@ export function ReportListScreen(): ReactElement {
       }
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={renderKeyboardAwareScrollView}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
