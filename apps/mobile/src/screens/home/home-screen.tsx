@@ -1,3 +1,4 @@
+import { capitalizeFirstLetter } from '@field-reporting/domain/text';
 import { formatDayAndMonth, formatShortWeekday } from '@field-reporting/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -45,11 +46,12 @@ export function HomeScreen(): ReactElement {
       <Column gap="lg">
         <Row isWrapping style={styles.titleRow}>
           <Column>
-            <Text role="heading" variant="screen" style={styles.title}>
-              {`${formatShortWeekday(today, locale)} ${formatDayAndMonth(today, locale)}`}
+            <Text role="heading" variant="screen">
+              {`${capitalizeFirstLetter(formatShortWeekday(today, locale))} ${formatDayAndMonth(today, locale)}`}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {syncedAt ? t('home.lastUpdated', { time: formatMoment(syncedAt) }) : t('home.notDownloaded')}
+              {syncedAt && t('home.lastUpdated', { time: formatMoment(syncedAt) })}
+              {syncedAt === null && t('home.notDownloaded')}
             </Text>
           </Column>
           <UploadBadge />
@@ -78,6 +80,5 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   titleRow: { justifyContent: 'space-between' },
-  title: { textTransform: 'capitalize' },
   reportButton: { minHeight: 72 },
 });
