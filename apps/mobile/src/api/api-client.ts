@@ -20,7 +20,7 @@ export function createApiClient(http: HttpClient, tokenStore: TokenStore, onSess
     throw new SessionEndedError(reason);
   }
 
-  /** False when the user signed out, or in again, while a refresh was on its way. */
+  /** False when the user signed out, or in again, while a refresh was in progress. */
   async function isCurrentToken(refreshToken: string): Promise<boolean> {
     return (await tokenStore.loadTokens())?.refreshToken === refreshToken;
   }

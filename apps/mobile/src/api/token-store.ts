@@ -1,7 +1,7 @@
 import type { SecureStore } from '../platform/service-adapters';
 import { TokenStoreError } from './errors';
 
-export interface Tokens {
+interface Tokens {
   accessToken: string;
   refreshToken: string;
 }

@@ -32,3 +32,16 @@ export async function deleteAttachmentsExcept(
     .execute();
   return rows.map((row) => row.path);
 }
+
+/** Moves an attachment to another entry under a new id. Its file stays, and is uploaded again. */
+export async function reassignAttachment(
+  database: Database,
+  previousId: string,
+  ids: Pick<LocalAttachment, 'id' | 'reportId'>,
+): Promise<void> {
+  await database
+    .updateTable('attachments')
+    .set({ ...ids, remoteKey: null })
+    .where('id', '=', previousId)
+    .execute();
+}

@@ -1,11 +1,8 @@
-import type { PlannedActivity } from '@field-reporting/domain/plans';
 import type { Draft } from '@field-reporting/domain/reports/draft-content';
 import { listReferences } from '@field-reporting/domain/reports/references';
 import type { WorkLog } from '@field-reporting/domain/reports/work-log';
-import { parseJson } from './json-column';
 import { listRecentActivities } from './schedule';
 import { listStoredReports, type ReportStore } from './stored-reports';
-import type { Database } from './user-database';
 
 const RECENT_REPORT_COUNT = 10;
 const MAX_SUGGESTED_LOCATION_COUNT = 5;
@@ -16,20 +13,6 @@ export interface Suggestions {
   memberIds: string[];
 }
 
-export async function findActivity(
-  database: Database,
-  projectId: string,
-  activityId: string,
-): Promise<PlannedActivity | null> {
-  const row = await database
-    .selectFrom('activities')
-    .select('data')
-    .where('projectId', '=', projectId)
-    .where('id', '=', activityId)
-    .executeTakeFirst();
-  return row ? parseJson(row.data) : null;
-}
-
 /** Returns the last work log that the user submitted. */
 export async function findPreviousWorkLog(store: ReportStore, projectId: string): Promise<Draft<WorkLog> | null> {
   const filter = { type: 'work_log', authorId: store.user.id } as const;
@@ -38,7 +21,7 @@ export async function findPreviousWorkLog(store: ReportStore, projectId: string)
   return previous?.type === 'work_log' ? previous.content : null;
 }
 
-/** Suggests the places and people of today's activities, then those of the user's recent reports. */
+/** Suggests the locations and members of today's activities, then those of the user's recent reports. */
 export async function findSuggestions(store: ReportStore, projectId: string, today: string): Promise<Suggestions> {
   const recentActivities = await listRecentActivities(store.database, projectId, today);
   const activities = recentActivities.filter(({ date }) => date === today);

@@ -25,19 +25,6 @@ export async function deleteLocalEntry(database: Database, entryId: string): Pro
   await database.deleteFrom('localEntries').where('id', '=', entryId).execute();
 }
 
-/** Moves an attachment to another entry under a new id. Its file stays, and is uploaded again. */
-export async function reassignAttachment(
-  database: Database,
-  previousId: string,
-  ids: Pick<LocalAttachment, 'id' | 'reportId'>,
-): Promise<void> {
-  await database
-    .updateTable('attachments')
-    .set({ ...ids, remoteKey: null })
-    .where('id', '=', previousId)
-    .execute();
-}
-
 /** Returns the entries in sending order. */
 export async function listUnsyncedEntries(database: Database, projectId: string): Promise<UnsyncedEntry[]> {
   const rows = await database

@@ -3,7 +3,7 @@ import type { Updateable } from 'kysely';
 import { parseJson } from './json-column';
 import type { Database, ReportInput, UserTables } from './user-database';
 
-/** What lists show of a report, worked out when it is saved. */
+/** What lists show of a report, calculated when it is saved. */
 export interface ReportListing {
   date: string;
   title: string;

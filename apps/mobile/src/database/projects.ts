@@ -13,6 +13,7 @@ export interface LocalProject extends Omit<Project, 'changeSequence' | 'listVers
 
 const HAS_UNSENT_WORK = sql<boolean>`(
   exists (select 1 from form_snapshots where project_id = projects.id)
+  or exists (select 1 from entry_snapshots where project_id = projects.id)
   or exists (select 1 from queue_items where project_id = projects.id and state <> 'sent')
   or exists (select 1 from local_reports where project_id = projects.id and id not in (select id from queue_items)))`;
 

@@ -12,7 +12,7 @@ export interface QueueItem extends Omit<QueueRow, 'isSerious' | 'isAlertSent' | 
 
 export type Delivery = Pick<QueueItem, 'state' | 'attempts' | 'lastError' | 'nextTryAtMs'>;
 
-const UNSENT_STATES: QueueState[] = ['pending', 'uploading', 'failed'];
+export const UNSENT_STATES: QueueState[] = ['pending', 'uploading', 'failed'];
 const FIRST_ATTEMPT = { state: 'pending', attempts: 0, lastError: null, nextTryAtMs: 0, sentAtMs: null } as const;
 
 function parseQueueRow(row: QueueRow): QueueItem {
@@ -134,7 +134,7 @@ export async function clearBackoffDelays(database: Database): Promise<string[]> 
   return rows.map((row) => row.id);
 }
 
-/** Gives the items that are in one of `states` a fresh attempt count, and makes them due. */
+/** Resets the attempt count of the items that are in one of `states`, and makes them due. */
 export async function requeueItems(database: Database, ids: string[], states: QueueState[]): Promise<void> {
   await database
     .updateTable('queueItems')

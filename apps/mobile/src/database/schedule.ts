@@ -39,3 +39,17 @@ export async function listUpcomingManifests(
     .execute();
   return rows.map((row) => parseJson(row.data));
 }
+
+export async function findActivity(
+  database: Database,
+  projectId: string,
+  activityId: string,
+): Promise<PlannedActivity | null> {
+  const row = await database
+    .selectFrom('activities')
+    .select('data')
+    .where('projectId', '=', projectId)
+    .where('id', '=', activityId)
+    .executeTakeFirst();
+  return row ? parseJson(row.data) : null;
+}

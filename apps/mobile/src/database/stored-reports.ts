@@ -1,3 +1,4 @@
+import type { Attachment } from '@field-reporting/domain/attachments';
 import type { User } from '@field-reporting/domain/auth';
 import type { DescribableReport } from '@field-reporting/domain/reports/describe-report';
 import type { Report } from '@field-reporting/domain/reports/report';
@@ -161,4 +162,18 @@ export async function findStoredReport(
 ): Promise<StoredReport | null> {
   const [report] = await listStoredReports(store, projectId, { id: reportId });
   return report ?? null;
+}
+
+export async function listSyncedAttachments(
+  database: Database,
+  projectId: string,
+  reportId: string,
+): Promise<Attachment[]> {
+  const row = await database
+    .selectFrom('reports')
+    .select('data')
+    .where('projectId', '=', projectId)
+    .where('id', '=', reportId)
+    .executeTakeFirst();
+  return row ? parseJson(row.data).attachments : [];
 }

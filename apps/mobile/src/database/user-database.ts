@@ -14,7 +14,7 @@ import type { Weather } from '@field-reporting/domain/weather/weather';
 import type { Generated, GeneratedAlways, Kysely } from 'kysely';
 import type { Json } from './json-column';
 
-/** What a form hands over to be stored. */
+/** A form's values, as the services store them. */
 export type ReportInput = DraftContent & {
   id: string;
   projectId: string;
@@ -102,7 +102,7 @@ export interface UserTables {
     title: string;
     isSerious: number;
     isAlertSent: Generated<number>;
-    /** Submit order, which a clock change cannot disturb. */
+    /** Submit order, which a clock change does not affect. */
     position: number;
     state: QueueState;
     attempts: number;

@@ -7,6 +7,7 @@ import {
   listAttachmentPaths,
 } from '../database/retention';
 import { getAttachmentDirectory } from './attachments/storage';
+import { commitAndDeleteFiles } from './edits';
 import type { UserContext } from './user-context';
 
 const SENT_ITEM_RETENTION_MS = 30 * 24 * 60 * 60_000;
@@ -14,18 +15,13 @@ const SENT_ITEM_RETENTION_MS = 30 * 24 * 60 * 60_000;
 const SYNCED_ROW_RETENTION_DAYS = FIRST_SYNC_DAYS + 1;
 
 /** Ages are measured on the server's clock alone, so a jump of the phone's clock deletes nothing. */
-export async function deleteExpiredData(
-  { database, adapters, notifyChange }: UserContext,
-  serverTimeMs: number,
-): Promise<void> {
+export async function deleteExpiredData(context: UserContext, serverTimeMs: number): Promise<void> {
   const today = getProjectDate(new Date(serverTimeMs).toISOString(), 'utc');
-  const unusedPaths = await database.transaction().execute(async (transaction) => {
+  await commitAndDeleteFiles(context, async (transaction) => {
     const paths = await deleteSentItems(transaction, serverTimeMs - SENT_ITEM_RETENTION_MS);
     await deleteOldSyncedRows(transaction, addDays(today, -SYNCED_ROW_RETENTION_DAYS));
     return paths;
   });
-  notifyChange();
-  for (const path of unusedPaths) await adapters.files.deleteFile(path);
 }
 
 /**

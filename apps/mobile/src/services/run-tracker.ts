@@ -1,4 +1,4 @@
-/** Knows which queue and sync runs have not ended. */
+/** Tracks the queue and sync runs that have not ended. */
 export interface RunTracker {
   /** `run` must not reject. */
   trackRun: (run: Promise<void>) => Promise<void>;

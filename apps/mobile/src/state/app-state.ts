@@ -57,7 +57,7 @@ export async function createAppState(adapters: Adapters, services: AppServices):
     unsubscribeFromChanges = services.auth.session.getValue()?.changeCount.subscribe(() => void reloadUserState());
   }
 
-  function followSession(): void {
+  function handleSessionChange(): void {
     subscribeToChanges();
     store.set(userStateAtom, null);
     queryClient.clear();
@@ -79,7 +79,7 @@ export async function createAppState(adapters: Adapters, services: AppServices):
   applyPreferences();
   await loadUserState();
   const subscriptions = [
-    services.auth.session.subscribe(followSession),
+    services.auth.session.subscribe(handleSessionChange),
     services.preferences.subscribe(applyPreferences),
     adapters.network.subscribe((isConnected) => store.set(isConnectedAtom, isConnected)),
     // Android reports no network to a background app whose data it blocks, and no event follows the unblocking.

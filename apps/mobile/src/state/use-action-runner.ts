@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReportLockedError } from '../services/reports/drafts';
+import { ItemLockedError } from '../services/edits';
 import { useAdapters } from './contexts';
 
 /** Returns a function that starts a write from an event handler, and tells the user if it fails. */
@@ -10,7 +10,7 @@ export function useActionRunner(): (runAction: () => Promise<unknown>) => void {
   return useCallback(
     (runAction) => {
       runAction().catch((error: unknown) => {
-        const isLocked = error instanceof ReportLockedError;
+        const isLocked = error instanceof ItemLockedError;
         if (!isLocked) logError(error);
         const message = t(isLocked ? 'common.reportLocked' : 'common.saveFailedAdvice');
         return dialogs.showDialog({

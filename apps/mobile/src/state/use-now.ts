@@ -14,7 +14,7 @@ function useClockText(formatTime: (timestamp: string) => string): string {
         cancelTimer = clock.setTimer(handleTimer, MINUTE_MS);
       }
       let cancelTimer = clock.setTimer(handleTimer, MINUTE_MS);
-      // Timers stand still while the app is suspended.
+      // Timers do not run while the app is suspended.
       const unsubscribe = lifecycle.subscribe(onChange);
       return () => {
         cancelTimer();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openTab, pressButton, pressDialogButton } from '../page-objects/controls';
-import { reportNearMiss } from '../page-objects/home';
+import { reportNearMiss } from '../page-objects/event-form';
 import { launchSignedInPhone } from '../page-objects/phone';
 import { createMember, createProject, listServerReports, serverDatabase } from '../support/server';
 
@@ -26,7 +26,7 @@ test("a refused report fails at once with the server's text", async () => {
   expect(screen.getByText(/is not in this project/)).toBeOnTheScreen();
 });
 
-test.each(['Retry', 'Retry all'])('%s sends a refused report once the cause is gone', async (buttonName) => {
+test.each(['Retry', 'Retry all'])('%s sends a refused report once its cause is fixed', async (buttonName) => {
   const { project, location } = await submitRefusedEvent();
   await serverDatabase.insertInto('locations').values(location).execute();
 

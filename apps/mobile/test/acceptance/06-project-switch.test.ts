@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { insertMembership } from '../../../server/dev/factories/accounts';
 import { openTab, pressButton, pressDialogButton } from '../page-objects/controls';
-import { fillInNearMiss } from '../page-objects/event-form';
-import { reportNearMiss } from '../page-objects/home';
+import { fillInNearMiss, reportNearMiss } from '../page-objects/event-form';
 import { launchSignedInPhone } from '../page-objects/phone';
 import { findReportRow, openListedReport, saveDraft, submitAndWaitUntilSent } from '../page-objects/report-tab';
 import { createMember, createProject, serverDatabase } from '../support/server';

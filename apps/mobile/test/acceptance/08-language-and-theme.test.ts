@@ -29,7 +29,7 @@ test('choosing Dark applies the dark theme without a restart', async () => {
   expect(screen.getByTestId('app-root')).toHaveStyle({ backgroundColor: DARK_THEME.colors.background });
 });
 
-test('the chosen language outlasts a restart', async () => {
+test('the chosen language persists after a restart', async () => {
   const phone = await openSettings();
   await chooseOption('Español');
   await screen.findByText('Idioma');

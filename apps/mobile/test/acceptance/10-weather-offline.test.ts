@@ -1,15 +1,15 @@
-import { addDays, getProjectDate, getProjectTime } from '@field-reporting/domain/time';
+import { addDays, getProjectTime } from '@field-reporting/domain/time';
 import { screen } from '@testing-library/react-native';
 import { chooseOption, openTab } from '../page-objects/controls';
 import { launchSignedInPhone } from '../page-objects/phone';
-import { createMember, createProject, serverDatabase } from '../support/server';
+import { createMember, createProject, getToday, serverDatabase } from '../support/server';
 
 const HOUR_MS = 60 * 60_000;
 
 /** Opens Home with a wind of 36 km/h, which is 10 m/s, for today and tomorrow. */
 async function launchWithForecast() {
   const project = await createProject();
-  const today = getProjectDate(new Date().toISOString(), project.timezone);
+  const today = getToday(project);
   const records = [today, addDays(today, 1)].map((date) => ({ projectId: project.id, date, windSpeedKmh: 36 }));
   await serverDatabase.insertInto('weatherRecords').values(records).execute();
   const phone = await launchSignedInPhone(await createMember(project, 'technician'));

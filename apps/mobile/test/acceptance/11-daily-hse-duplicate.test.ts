@@ -1,11 +1,10 @@
-import { getProjectDate } from '@field-reporting/domain/time';
 import { screen } from '@testing-library/react-native';
 import { listStoredReports } from '../../src/database/stored-reports';
 import { pickDateOrTime, pressButton, typeText } from '../page-objects/controls';
 import { fillInDailyReport } from '../page-objects/daily-hse-form';
 import { launchSignedInPhone } from '../page-objects/phone';
 import { saveDraft, startReport, submitAndWaitUntilSent } from '../page-objects/report-tab';
-import { createMember, createProject } from '../support/server';
+import { createMember, createProject, getToday } from '../support/server';
 
 test('opens today’s draft instead of a new report', async () => {
   await launchSignedInPhone(await createMember(await createProject(), 'supervisor'));
@@ -41,7 +40,7 @@ test('refuses another day’s report whose date is changed to today', async () =
   await typeText('Headcount', '2');
   await typeText('Hours worked', '16');
 
-  await pickDateOrTime('Date', getProjectDate(new Date().toISOString(), project.timezone));
+  await pickDateOrTime('Date', getToday(project));
   await pressButton('Submit');
   await screen.findByRole('button', { name: 'Submit', busy: false });
 

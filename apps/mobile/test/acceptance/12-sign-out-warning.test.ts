@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { openTab, pressButton, pressDialogButton } from '../page-objects/controls';
-import { reportNearMiss } from '../page-objects/home';
+import { reportNearMiss } from '../page-objects/event-form';
 import { launchSignedInPhone } from '../page-objects/phone';
 import { createMember, createProject, listServerReports } from '../support/server';
 

@@ -22,7 +22,7 @@ export async function pressDone() {
   await waitFor(() => expect(screen.queryAllByTestId('attachment-modal').length).toBe(0));
 }
 
-export function countAttachments(scope = screen) {
+function countAttachments(scope = screen) {
   return scope.queryAllByTestId('attachment').length;
 }
 
@@ -42,26 +42,21 @@ export async function takePhotos(photoCount = 1, scope = screen) {
   await waitForAttachmentCount(expectedCount, scope);
 }
 
-async function attachFromSheet(optionName, scope) {
-  const expectedCount = countAttachments(scope) + 1;
-  await openAttachmentSheet(scope);
-  await pressSheetButton(optionName);
-  await pressDone();
-  await waitForAttachmentCount(expectedCount, scope);
-}
-
-/** Attaches the fake library's one photo, as IMG_0412.jpg. */
-export function chooseLibraryPhoto(scope = screen) {
-  return attachFromSheet('Choose from library', scope);
-}
-
 /** Attaches the fake picker's one document, "Permit to work.pdf". */
-export function chooseDocument(scope = screen) {
-  return attachFromSheet(/^Pick a document/, scope);
+export async function chooseDocument() {
+  const expectedCount = countAttachments() + 1;
+  await pickFromSheet(/^Pick a document/);
+  await waitForAttachmentCount(expectedCount);
 }
 
 /** `name` is "Photo 1" or a document's file name. */
 export async function removeAttachment(name, scope = screen) {
   fireEvent.press(await scope.findByRole('button', { name: `Remove ${name}` }));
   await pressDialogButton('Remove');
+}
+
+export async function pickFromSheet(optionName) {
+  await openAttachmentSheet();
+  await pressSheetButton(optionName);
+  await pressDone();
 }

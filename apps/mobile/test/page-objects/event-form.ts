@@ -10,3 +10,10 @@ export async function fillInNearMiss(description = 'A spanner fell from the nace
   await typeText('Description', description);
   await chooseOption('No');
 }
+
+/** Starts and ends on Home. */
+export async function reportNearMiss(description) {
+  await fillInNearMiss(description);
+  await pressButton('Submit');
+  await pressButton('Done');
+}

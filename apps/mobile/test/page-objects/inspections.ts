@@ -1,7 +1,6 @@
-import { getProjectDate } from '@field-reporting/domain/time';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { insertInspection } from '../../../server/dev/factories/plans';
-import { createMember, createProject, serverDatabase } from '../support/server';
+import { createMember, createProject, getToday, serverDatabase } from '../support/server';
 import { chooseOption, openTab, pressButton, typeText } from './controls';
 import { launchSignedInPhone } from './phone';
 
@@ -15,7 +14,7 @@ export function createInspection(assignee, pointCount, values = {}) {
     projectId: project.id,
     locationId: project.locationId,
     title: 'Tower check',
-    date: getProjectDate(new Date().toISOString(), project.timezone),
+    date: getToday(project),
     assigneeIds: [assignee.id],
     pointLabels: Array.from({ length: pointCount }, (_, index) => `Check ${index + 1}`),
     ...values,

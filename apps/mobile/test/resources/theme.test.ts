@@ -21,7 +21,7 @@ describe.each([
   ['light', LIGHT_THEME],
   ['dark', DARK_THEME],
 ])('the %s theme', (_name, { colors, tints }) => {
-  test.each(Object.keys(tints))('keeps %s readable on every background that it meets', (tone) => {
+  test.each(Object.keys(tints))('keeps %s readable on each of its backgrounds', (tone) => {
     for (const background of [colors.background, colors.surface, colors.onPrimary, tints[tone]]) {
       expect(calculateContrast(colors[tone], background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     }

@@ -7,6 +7,7 @@ import {
   chooseDocument,
   openAttachmentSheet,
   openCamera,
+  pickFromSheet,
   pressDone,
   pressSheetButton,
   removeAttachment,
@@ -40,12 +41,6 @@ function createPhotos(photoCount) {
 
 function createPdf(fileName, sizeBytes = 0) {
   return { fileName, mime: 'application/pdf', bytes: createSamplePdf(sizeBytes) };
-}
-
-async function pickFromSheet(optionName) {
-  await openAttachmentSheet();
-  await pressSheetButton(optionName);
-  await pressDone();
 }
 
 /** Waits until the report is sent. */
@@ -152,7 +147,7 @@ describe('Submit', () => {
     expect(await listServerReports(project)).toEqual([]);
   });
 
-  test('leaves out a removed attachment', async () => {
+  test('omits a removed attachment', async () => {
     const { project } = await openFilledForm();
     await takePhotos(1);
     await chooseDocument();

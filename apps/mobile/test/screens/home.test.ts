@@ -1,18 +1,16 @@
-import { addDays, buildTimestamp, getProjectDate } from '@field-reporting/domain/time';
+import { addDays, buildTimestamp } from '@field-reporting/domain/time';
 import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { insertActivity, insertManifest } from '../../../server/dev/factories/plans';
 import { pressButton } from '../page-objects/controls';
 import { launchSignedInPhone } from '../page-objects/phone';
-import { createMember, createProject, serverDatabase } from '../support/server';
+import { createMember, createProject, getToday, serverDatabase } from '../support/server';
 
-const TIMEZONE = 'Pacific/Auckland';
-
-function getDate(dayOffset) {
-  return addDays(getProjectDate(new Date().toISOString(), TIMEZONE), dayOffset);
+function getTimestamp(project, dayOffset, time) {
+  return buildTimestamp(addDays(getToday(project), dayOffset), time, project.timezone);
 }
 
 async function createTechnician() {
-  return createMember(await createProject({ timezone: TIMEZONE }), 'technician');
+  return createMember(await createProject(), 'technician');
 }
 
 function planActivity({ id, project }, title, dayOffset) {
@@ -21,19 +19,19 @@ function planActivity({ id, project }, title, dayOffset) {
     locationId: project.locationId,
     userIds: [id],
     title,
-    date: getDate(dayOffset),
+    date: addDays(getToday(project), dayOffset),
     startTime: '08:00',
     endTime: '12:00',
   });
 }
 
-function planTrip(people, vesselName, dayOffset) {
+function planManifest(people, vesselName, dayOffset) {
   return insertManifest(serverDatabase, {
     projectId: people[0].project.id,
     vesselName,
     personIds: people.map(({ id }) => id),
-    departAt: buildTimestamp(getDate(dayOffset), '06:30', TIMEZONE),
-    returnAt: buildTimestamp(getDate(dayOffset), '18:00', TIMEZONE),
+    departAt: getTimestamp(people[0].project, dayOffset, '06:30'),
+    returnAt: getTimestamp(people[0].project, dayOffset, '18:00'),
   });
 }
 
@@ -48,7 +46,7 @@ test("lists only today's activities", async () => {
 
 test('lists the manifests of today through the seventh day', async () => {
   const technician = await createTechnician();
-  for (const dayOffset of [-1, 0, 7, 8]) await planTrip([technician], `Vessel ${dayOffset}`, dayOffset);
+  for (const dayOffset of [-1, 0, 7, 8]) await planManifest([technician], `Vessel ${dayOffset}`, dayOffset);
 
   await launchSignedInPhone(technician);
 
@@ -59,7 +57,7 @@ test('lists the manifests of today through the seventh day', async () => {
 test('a manifest opens to show who is aboard', async () => {
   const technician = await createTechnician();
   const supervisor = await createMember(technician.project, 'supervisor', { displayName: 'Test supervisor' });
-  await planTrip([technician, supervisor], 'CTV One', 0);
+  await planManifest([technician, supervisor], 'CTV One', 0);
   await launchSignedInPhone(technician);
 
   await pressButton(/^Today 06:30–18:00/);
@@ -105,7 +103,7 @@ test("shows the next day's activities once the date changes", async () => {
   await planActivity(technician, 'Bolt tensioning', 1);
   const phone = await launchSignedInPhone(technician);
 
-  phone.device.clock.advanceTime(Date.parse(buildTimestamp(getDate(1), '06:00', TIMEZONE)) - Date.now());
+  phone.device.clock.advanceTime(Date.parse(getTimestamp(technician.project, 1, '06:00')) - Date.now());
 
   expect(await screen.findByText('Bolt tensioning')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openTab, pressButton } from '../page-objects/controls';
 import { createInspection } from '../page-objects/inspections';
 import { launchSignedInPhone, Phone } from '../page-objects/phone';
+import { dropRequest, stallRequest } from '../services/support/network-faults';
 import { createMember, createProject } from '../support/server';
 
 /** Opens a project for the first time, with `handleRequest` in place of every request for its data. */
@@ -9,14 +10,10 @@ async function openProject(handleRequest) {
   const member = await createMember(await createProject(), 'technician');
   const phone = new Phone();
   phone.device.network.interceptRequest = (url, init, sendRequest) =>
-    url.includes(member.project.id) ? handleRequest() : sendRequest(url, init);
+    url.includes(member.project.id) ? handleRequest(url, init) : sendRequest(url, init);
   await phone.launchApp();
   await phone.signIn(member);
   await pressButton(new RegExp(`^${member.project.name},`));
-}
-
-function stallRequest() {
-  return new Promise(() => undefined);
 }
 
 test('Home does not call the day empty during the first download', async () => {
@@ -33,7 +30,7 @@ test('Home shows that the first forecast is loading', async () => {
 });
 
 test('Inspections says that the project is missing after a failed first download', async () => {
-  await openProject(() => Promise.reject(new TypeError('Network request failed')));
+  await openProject(dropRequest);
 
   await openTab('Inspections');
 

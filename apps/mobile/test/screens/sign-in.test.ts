@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { readSignInCode } from '../../../server/dev/read-sign-in-code';
 import { pressButton, typeText } from '../page-objects/controls';
-import { reportNearMiss } from '../page-objects/home';
+import { reportNearMiss } from '../page-objects/event-form';
 import { launchSignedInPhone, Phone } from '../page-objects/phone';
+import { dropRequest } from '../services/support/network-faults';
 import { createMember, createProject, server, serverDatabase } from '../support/server';
 
 async function requestCode(phone, email) {
@@ -33,7 +34,7 @@ test('says that signing in needs a connection', async () => {
 
 test('says that the service is unavailable when the server does not answer', async () => {
   const phone = new Phone();
-  phone.device.network.interceptRequest = () => Promise.reject(new TypeError('Network request failed'));
+  phone.device.network.interceptRequest = dropRequest;
 
   await requestCode(phone, 'technician@example.com');
 

@@ -2,8 +2,10 @@ import { describe, expect, test } from 'vitest';
 import { listSelectableProjects } from '../../src/database/projects';
 import { findStoredReport } from '../../src/database/stored-reports';
 import { getDownloadDirectory } from '../../src/services/attachments/storage';
+import { saveEntrySnapshot } from '../../src/services/follow-up/entries';
 import { saveDraft } from '../../src/services/reports/drafts';
 import { createMember } from '../support/server';
+import { buildEntry } from './support/follow-up';
 import { createPhoto, TIMEZONE } from './support/headless-phone';
 import { dropRequest } from './support/network-faults';
 import { launchSignedInPhone, setUpMember, sharedServer } from './support/phones';
@@ -58,6 +60,16 @@ describe('a lost project', () => {
     expect(await listSelectableProjects(phone.session.database)).toMatchObject([{ id: project.id, isMember: false }]);
   });
 
+  test('stays selectable while it holds an unfinished comment', async () => {
+    const { project, user, phone } = await setUpMember();
+    const report = await phone.submitReport(buildEvent(project));
+    await saveEntrySnapshot(phone.session, buildEntry(report, { type: 'comment', text: 'The strut was' }));
+
+    await loseProject({ project, user, phone });
+
+    expect(await listSelectableProjects(phone.session.database)).toMatchObject([{ id: project.id }]);
+  });
+
   test('keeps a draft readable, with the name of its location', async () => {
     const { project, user, phone } = await setUpMember();
     const draft = buildEvent(project);
@@ -77,7 +89,7 @@ describe('a lost project', () => {
     expect(await phone.getQueueItem(report)).toMatchObject({ state: 'failed', lastError: { code: 'not_a_member' } });
   });
 
-  test('delivers the report with its photo on Retry once the user is back', async () => {
+  test('delivers the report with its photo on Retry once the membership is restored', async () => {
     const photos = [createPhoto()];
     const { project, user, phone, report } = await loseProjectWithQueuedReport(photos);
     await phone.restartApp();

@@ -23,7 +23,7 @@ test('downloads a file after refreshing an expired token', async () => {
   expect(await phone.session.api.downloadFile(request)).toEqual(photo);
 });
 
-test("does not take a captive portal's page for the file", async () => {
+test("rejects a captive portal's page as the file", async () => {
   const { phone, request } = await sendPhoto();
   phone.injectFault(ANY_REQUEST, respondWithHtml(200));
 

@@ -96,7 +96,7 @@ describe('attachDocument', () => {
     expect(attachment).toMatchObject({ kind: 'photo', mime: 'image/jpeg', fileName: 'IMG_1.jpg' });
   });
 
-  test('leaves no file behind when its row cannot be written', async () => {
+  test('deletes the file when its row cannot be written', async () => {
     const { phone, user } = await setUpMember();
     phone.device.failWrites({ skipCount: 1 });
 

@@ -156,7 +156,7 @@ describe('a bad file on the phone', () => {
   }
 
   test.each([
-    ['is gone', (bytesByUri, uri) => bytesByUri.delete(uri)],
+    ['is missing', (bytesByUri, uri) => bytesByUri.delete(uri)],
     ['has other bytes', (bytesByUri, uri) => bytesByUri.set(uri, createPhoto())],
   ])('the item fails with a reason when its file %s', async (_name, damageFile) => {
     const { phone, report } = await submitWithDamagedFile(damageFile);

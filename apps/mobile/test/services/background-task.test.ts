@@ -90,7 +90,7 @@ describe('at expiry during an upload', () => {
     expect(await phone.getQueueItem(report)).toMatchObject({ state: 'sent' });
   });
 
-  test('the transfer goes on if the user has opened the app', async () => {
+  test('the transfer continues if the user has opened the app', async () => {
     const { phone, expiry } = await startTaskDuringUpload({ isForeground: true });
 
     expiry.abort();

@@ -75,7 +75,7 @@ describe('the events count', () => {
     expect(await countEventsOnDate(store, PROJECT, DATE)).toBe(1);
   });
 
-  test('leaves out a voided event', async () => {
+  test('omits a voided event', async () => {
     await insertSyncedReport(store, { status: 'voided' });
 
     expect(await countEventsOnDate(store, PROJECT, DATE)).toBe(0);
@@ -97,14 +97,14 @@ describe('the offered hours', () => {
     expect(await findOffer()).toMatchObject({ hoursWorked: 8 });
   });
 
-  test('leave out a draft', async () => {
+  test('exclude a draft', async () => {
     await insertLocalReport(store, 'draft', { type: 'work_log' });
 
     expect(await findOffer()).toBeNull();
   });
 
   test.each([{ status: 'voided' }, { dailyReportIds: ['other-report'] }, { date: '2026-12-09' }])(
-    'leave out a log with %o',
+    'exclude a log with %o',
     async (values) => {
       await insertSyncedReport(store, { type: 'work_log', ...values });
 
@@ -123,7 +123,7 @@ describe('the offered hours', () => {
     expect(await findOffer()).toMatchObject({ hoursWorked: 6 });
   });
 
-  test('leave out the hours of a correction that were reported with the log it replaced', async () => {
+  test('exclude the hours of a correction that were reported with the log it replaced', async () => {
     const { id } = await insertSyncedReport(store, {
       type: 'work_log',
       status: 'replaced',
@@ -134,7 +134,7 @@ describe('the offered hours', () => {
     expect(await findOffer()).toMatchObject({ hoursWorked: 1 });
   });
 
-  test('leave out the hours that were reported with the previous night’s shift', async () => {
+  test('exclude the hours that were reported with the previous night’s shift', async () => {
     const content = { startTime: '22:00', endTime: '09:00', endsNextDay: true };
     await insertSyncedReport(store, {
       type: 'work_log',

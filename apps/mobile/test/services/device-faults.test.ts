@@ -35,7 +35,7 @@ describe('a killed app', () => {
     expect(await findSnapshot(phone.session.database, input.id)).toEqual(input);
   });
 
-  test('has either the form or the queued report, at whichever call Submit was cut', async () => {
+  test('has either the form or the queued report, at whichever call Submit was interrupted', async () => {
     const { project, phone } = await setUpMember();
     await phone.setConnected(false);
 

@@ -19,7 +19,14 @@ import {
   submitEntry,
 } from './support/follow-up';
 import { createPhoto, DAY_MS, MINUTE_MS } from './support/headless-phone';
-import { dropRequest, dropResponse, ENTRY_PUT, PROJECT_LIST, respondWithError } from './support/network-faults';
+import {
+  dropRequest,
+  dropResponse,
+  ENTRY_PUT,
+  PROJECT_LIST,
+  replaceResponseWithError,
+  respondWithError,
+} from './support/network-faults';
 import { launchSignedInPhone, setUpMember, sharedServer } from './support/phones';
 import { buildEvent } from './support/report-inputs';
 import { readRevisionFiles } from './support/server-data';
@@ -35,12 +42,6 @@ function buildComment(text) {
 
 async function listServerComments(report) {
   return (await listServerEntries(sharedServer, report)).map(({ change }) => change.text);
-}
-
-/** The server records the entry, but the phone is left with a failure. */
-async function refuseAfterRecording(url, init, sendRequest) {
-  await (await sendRequest(url, init)).arrayBuffer();
-  return respondWithError(409)();
 }
 
 async function editComment(phone, entry, text) {
@@ -135,7 +136,7 @@ describe('editing a failed entry that the server has', () => {
   test('sends the new text with the same photo', async () => {
     const { project, phone, report } = await setUpReport();
     const photos = [createPhoto()];
-    phone.injectFault(ENTRY_PUT, refuseAfterRecording, 1);
+    phone.injectFault(ENTRY_PUT, replaceResponseWithError, 1);
     const entry = await submitEntry(phone, report, buildComment('First'), photos);
 
     await editComment(phone, entry, 'Edited');
@@ -147,7 +148,7 @@ describe('editing a failed entry that the server has', () => {
 
   test('adds no second entry when nothing changed', async () => {
     const { phone, report } = await setUpReport();
-    phone.injectFault(ENTRY_PUT, refuseAfterRecording, 1);
+    phone.injectFault(ENTRY_PUT, replaceResponseWithError, 1);
     const entry = await submitEntry(phone, report, buildComment('First'));
 
     await editComment(phone, entry, 'First');

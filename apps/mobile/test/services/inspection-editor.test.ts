@@ -72,6 +72,24 @@ describe('saving', () => {
     expect(await listSentAnswers(editor)).toMatchObject([{ attachmentIds: [expect.any(String)] }, { result: 'ok' }]);
   });
 
+  test('sends a photo that was started while Complete waited for another', async () => {
+    const { member, phone, inspection } = await setUpInspection();
+    const editor = await answerPoints(member, inspection, ['not_ok', 'not_ok']);
+    async function attachToPoint(point) {
+      await new Promise(setImmediate);
+      const photo = await phone.attachPhoto(editor.reportId, createPhoto());
+      editor.updateAnswer(point.id, { attachmentIds: [photo.id] });
+    }
+    void editor.runAttachmentTask(async () => {
+      await attachToPoint(inspection.points[0]);
+      void editor.runAttachmentTask(() => attachToPoint(inspection.points[1]));
+    });
+
+    await completeInspection(member, editor);
+
+    expect((await listSentAnswers(editor)).map(({ attachmentIds }) => attachmentIds.length)).toEqual([1, 1]);
+  });
+
   test('keeps a result when the app is killed during an attachment task', async () => {
     const { member, phone, inspection } = await setUpInspection();
     const editor = await openEditor(member, { inspectionId: inspection.id });

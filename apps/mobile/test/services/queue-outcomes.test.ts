@@ -93,7 +93,7 @@ describe('no connection', () => {
 });
 
 describe('after a reconnect', () => {
-  async function reconnectToDeadLink(reportCount) {
+  async function reconnectAndDropRequests(reportCount) {
     const { project, phone } = await setUpMember();
     await phone.setConnected(false);
     const reports = Array.from({ length: reportCount }, () => buildEvent(project));
@@ -104,13 +104,13 @@ describe('after a reconnect', () => {
   }
 
   test('the first network error is not counted', async () => {
-    const { phone, reports } = await reconnectToDeadLink(1);
+    const { phone, reports } = await reconnectAndDropRequests(1);
 
     expect(await phone.getQueueItem(reports[0])).toMatchObject({ state: 'pending', attempts: 0 });
   });
 
   test('every waiting item is repeated after 5 seconds', async () => {
-    const { project, phone } = await reconnectToDeadLink(3);
+    const { project, phone } = await reconnectAndDropRequests(3);
 
     phone.clearFaults();
     await phone.advanceTime(5000);
@@ -119,7 +119,7 @@ describe('after a reconnect', () => {
   });
 
   test('the second network error is counted', async () => {
-    const { phone, reports } = await reconnectToDeadLink(1);
+    const { phone, reports } = await reconnectAndDropRequests(1);
 
     await phone.advanceTime(5000);
 

@@ -41,7 +41,7 @@ describe('backoff', () => {
     expect(await phone.getQueueItem(report)).toMatchObject({ state, attempts, lastError: { code: 'unavailable' } });
   });
 
-  test('an item that ran out of attempts is still tried after 30 minutes', async () => {
+  test('an item that reached the attempt limit is still tried after 30 minutes', async () => {
     const { phone, report } = await failAttempts(9);
 
     await phone.advanceTime(30 * MINUTE_MS);

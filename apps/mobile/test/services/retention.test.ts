@@ -146,7 +146,7 @@ describe('synced rows', () => {
     expect(await phone.listSyncedItems(tableName, project)).toEqual([]);
   });
 
-  async function ageOpenAndFinishedWork() {
+  async function expireOpenAndFinishedRows() {
     const { project, user, phone } = await setUpMember();
     const openInspection = await planInspection(serverDatabase, project, [user]);
     const finishedInspection = await planInspection(serverDatabase, project, [user], getPastDate(1));
@@ -157,13 +157,13 @@ describe('synced rows', () => {
   }
 
   test('of old reports, only open ones stay', async () => {
-    const { project, phone, openEvent } = await ageOpenAndFinishedWork();
+    const { project, phone, openEvent } = await expireOpenAndFinishedRows();
 
     expect(await phone.listSyncedItems('reports', project)).toMatchObject([{ id: openEvent.id }]);
   });
 
   test('of old inspections, only open ones stay', async () => {
-    const { project, phone, openInspection } = await ageOpenAndFinishedWork();
+    const { project, phone, openInspection } = await expireOpenAndFinishedRows();
 
     expect(await phone.listSyncedItems('inspections', project)).toMatchObject([{ id: openInspection.id }]);
   });

@@ -1,33 +1,27 @@
 import { describe, expect, test } from 'vitest';
-import { setArchived } from '../../../server/src/modules/admin/archive-records';
-import { editProject } from '../../../server/src/modules/admin/transactions';
 import { findSnapshot } from '../../src/database/form-snapshots';
 import { findLocalReport, updateLocalReport } from '../../src/database/local-reports';
+import { ItemLockedError } from '../../src/services/edits';
 import {
   deleteReport,
   discardChanges,
-  ReportLockedError,
   returnToDraft,
   saveDraft,
   saveSnapshot,
 } from '../../src/services/reports/drafts';
+import { archiveInspection, archivePoint } from '../support/plan-changes';
 import { listServerReports, serverDatabase } from '../support/server';
 import { createCrew, planInspection } from './support/crew';
 import { createPhoto, TIMEZONE } from './support/headless-phone';
-import { dropRequest, REPORT_PUT, respondWithError } from './support/network-faults';
+import { dropRequest, replaceResponseWithError, REPORT_PUT, respondWithError } from './support/network-faults';
 import { launchSignedInPhone, setUpMember, sharedServer } from './support/phones';
 import { buildEvent, buildInspectionReport, buildNcr, changeContent } from './support/report-inputs';
 import { listRevisions } from './support/server-data';
 
 describe('editing a failed report that the server has', () => {
-  async function acceptButReportFailure(url, init, sendRequest) {
-    await sendRequest(url, init);
-    return respondWithError(400)();
-  }
-
   async function setUpFailedReport() {
     const { project, phone } = await setUpMember();
-    phone.injectFault(REPORT_PUT, acceptButReportFailure, 1);
+    phone.injectFault(REPORT_PUT, replaceResponseWithError, 1);
     const report = await phone.submitReport(buildEvent(project, { description: 'The first version.' }));
     return { project, phone, editedReport: changeContent(report, { description: 'The second version.' }) };
   }
@@ -54,7 +48,7 @@ describe('editing a failed report that the server has', () => {
     expect(await phone.getQueueItem(editedReport)).toMatchObject({ state: 'pending' });
   });
 
-  /** A phone that was restored from its own backup has forgotten that it sent revision 1. */
+  /** A phone that was restored from its own backup has no record that it sent revision 1. */
   async function setUpRevisionConflict() {
     const { phone, editedReport } = await setUpFailedReport();
     await updateLocalReport(phone.session.database, editedReport.id, { revision: 0 });
@@ -95,14 +89,14 @@ describe('a submitted report', () => {
     await phone.setConnected(false);
     const report = await phone.submitReport(buildEvent(project));
 
-    await expect(changeReport(phone, report)).rejects.toThrow(ReportLockedError);
+    await expect(changeReport(phone, report)).rejects.toThrow(ItemLockedError);
   });
 
   test.each(CHANGES)('cannot be %s once it is sent', async (_name, changeReport) => {
     const { project, phone } = await setUpMember();
     const report = await phone.submitReport(buildEvent(project));
 
-    await expect(changeReport(phone, report)).rejects.toThrow(ReportLockedError);
+    await expect(changeReport(phone, report)).rejects.toThrow(ItemLockedError);
   });
 
   test('ignores a late autosave', async () => {
@@ -149,14 +143,8 @@ describe('changes on the server while the phone is offline', () => {
     await phone.runSync();
     await phone.setConnected(false);
     const ncr = await phone.submitReport(buildNcr(project, inspection));
-    await editProject(serverDatabase, project.id, async (write) => {
-      await write.transaction
-        .updateTable('inspectionPoints')
-        .set({ isArchived: true })
-        .where('inspectionId', '=', inspection.id)
-        .execute();
-      await setArchived(write, 'inspections', { ids: [inspection.id], isArchived: true });
-    });
+    await archivePoint(inspection, inspection.points[0]);
+    await archiveInspection(inspection);
 
     await phone.setConnected(true);
 

@@ -65,7 +65,7 @@ describe('an expired access token', () => {
     ['a 500', respondWithError(500)],
     ['a 429', respondWithError(429)],
     ["a captive portal's 401", respondWithHtml(401)],
-  ])('does not end the session when the refresh meets %s', async (_name, fault) => {
+  ])('does not end the session when the refresh fails with %s', async (_name, fault) => {
     const { project, phone } = await setUpExpiredToken();
     phone.injectFault(TOKEN_REFRESH, fault);
 

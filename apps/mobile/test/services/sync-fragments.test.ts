@@ -1,8 +1,6 @@
 import { expect, test } from 'vitest';
-import { FakeSqlite } from '../../dev/fake-sqlite';
-import { openDatabase } from '../../src/database/open-database';
 import { savePage } from '../../src/database/synced-rows';
-import { USER_MIGRATIONS } from '../../src/database/user-migrations';
+import { createReportStore } from './support/report-store';
 
 const ITEM_JSON = JSON.stringify({ id: 'member', displayName: 'Test señal 🔧', role: 'technician' });
 const FIRST = { text: ITEM_JSON.slice(0, 10), isFirst: true, isLast: false };
@@ -11,7 +9,7 @@ const LAST = { text: ITEM_JSON.slice(50), isFirst: false, isLast: true };
 
 /** Returns the rows that the phone holds afterwards. */
 async function saveFragments(fragments) {
-  const database = await openDatabase(await new FakeSqlite().openConnection('user.db'), USER_MIGRATIONS);
+  const { database } = await createReportStore();
   for (const fragment of fragments) {
     const page = { items: [], removedIds: [], fragment, cursor: 'cursor', hasMore: true };
     await savePage(database, { projectId: 'project', listName: 'members' }, page, false);

@@ -90,6 +90,14 @@ describe('requests', () => {
     await phone.runSync();
 
     expect(await phone.listSyncedItems('locations', projects[1])).toHaveLength(2);
+  });
+
+  test('one failing project marks the sync as failed', async () => {
+    const { projects, phone } = await setUpTwoChangedProjects();
+    phone.injectFault(new RegExp(projects[0].id), respondWithError(500));
+
+    await phone.runSync();
+
     expect(phone.session.sync.status.getValue()).toBe('failed');
   });
 });

@@ -6,14 +6,14 @@ import { runBackgroundTask } from '../../src/services/background-task';
 import { deleteReport, returnToDraft, saveDraft, submitReport } from '../../src/services/reports/drafts';
 import { createPhoto, MINUTE_MS, TIMEZONE } from '../services/support/headless-phone';
 import { ModelReport } from './model';
-import { pickItem } from './world';
+import { pickItem } from './simulation-run';
 
 /** 60 values, which `pickItem` spreads evenly over up to six items. */
 const index = fc.nat(59);
 const photoCount = fc.nat(2);
 const NEW_REPORT = { typeIndex: index, isSerious: fc.boolean(), photoCount };
 
-function startReport(world, phone, { typeIndex, isSerious }) {
+function startReport(simulation, phone, { typeIndex, isSerious }) {
   const types = REPORT_TYPES.filter((type) => canSubmitReport(phone.user.role, type));
   const report = new ModelReport({
     phone,
@@ -22,7 +22,7 @@ function startReport(world, phone, { typeIndex, isSerious }) {
     type: pickItem(types, typeIndex),
     isSerious,
   });
-  world.reports.push(report);
+  simulation.reports.push(report);
   return report;
 }
 
@@ -55,8 +55,8 @@ async function editAndSubmit(phone, report, changes) {
   if (version) report.recordSubmit(version);
 }
 
-function listFailedReports(world, phone) {
-  return world.listReports(phone, 'submitted').filter((report) => phone.readDelivery(report)?.state === 'failed');
+function listFailedReports(simulation, phone) {
+  return simulation.listReports(phone, 'submitted').filter((report) => phone.readDelivery(report)?.state === 'failed');
 }
 
 async function editFailedReport(phone, report, changes) {
@@ -70,35 +70,36 @@ export const ACTIONS = {
   submitNewReport: {
     weight: 8,
     parameters: NEW_REPORT,
-    run: (world, phone, parameters) => editAndSubmit(phone, startReport(world, phone, parameters), parameters),
+    run: (simulation, phone, parameters) =>
+      editAndSubmit(phone, startReport(simulation, phone, parameters), parameters),
   },
   saveNewDraft: {
     weight: 3,
     parameters: NEW_REPORT,
-    run: (world, phone, parameters) => editAndSave(phone, startReport(world, phone, parameters), parameters),
+    run: (simulation, phone, parameters) => editAndSave(phone, startReport(simulation, phone, parameters), parameters),
   },
   editDraft: {
     weight: 2,
     parameters: { index, photoCount, removesPhoto: fc.boolean() },
-    async run(world, phone, { index, ...changes }) {
-      const report = pickItem(world.listReports(phone, 'draft'), index);
+    async run(simulation, phone, { index, ...changes }) {
+      const report = pickItem(simulation.listReports(phone, 'draft'), index);
       if (report) await editAndSave(phone, report, changes);
     },
   },
   submitDraft: {
     weight: 3,
     parameters: { index },
-    async run(world, phone, { index }) {
-      const report = pickItem(world.listReports(phone, 'draft'), index);
+    async run(simulation, phone, { index }) {
+      const report = pickItem(simulation.listReports(phone, 'draft'), index);
       if (report) await editAndSubmit(phone, report, { photoCount: 0 });
     },
   },
-  // Leaves under Failed a report that the server has, which single faults seldom add up to.
+  // Leaves under Failed a report that the server has, which single faults seldom produce.
   submitWithoutResponses: {
     weight: 2,
     parameters: { typeIndex: index, isSerious: fc.boolean(), editsAfterwards: fc.boolean(), photoCount },
-    async run(world, phone, parameters) {
-      const report = startReport(world, phone, parameters);
+    async run(simulation, phone, parameters) {
+      const report = startReport(simulation, phone, parameters);
       await phone.exhaustAttempts(() => editAndSubmit(phone, report, { photoCount: 0 }));
       if (parameters.editsAfterwards && report.state === 'submitted') await editFailedReport(phone, report, parameters);
     },
@@ -106,24 +107,29 @@ export const ACTIONS = {
   retryAll: {
     weight: 2,
     parameters: {},
-    async run(world, phone) {
-      const itemIds = [...world.listReports(phone, 'submitted'), ...world.listEntries(phone)].map(({ id }) => id);
+    async run(simulation, phone) {
+      const itemIds = [...simulation.listReports(phone, 'submitted'), ...simulation.listEntries(phone)].map(
+        ({ id }) => id,
+      );
       await phone.performAction((session) => session.uploadQueue.retryItems(itemIds));
     },
   },
   editAfterFailure: {
     weight: 3,
     parameters: { index, photoCount, removesPhoto: fc.boolean() },
-    async run(world, phone, { index, ...changes }) {
-      const report = pickItem(listFailedReports(world, phone), index);
+    async run(simulation, phone, { index, ...changes }) {
+      const report = pickItem(listFailedReports(simulation, phone), index);
       if (report) await editFailedReport(phone, report, changes);
     },
   },
   deleteReport: {
     weight: 2,
     parameters: { index },
-    async run(world, phone, { index }) {
-      const report = pickItem([...listFailedReports(world, phone), ...world.listReports(phone, 'draft')], index);
+    async run(simulation, phone, { index }) {
+      const report = pickItem(
+        [...listFailedReports(simulation, phone), ...simulation.listReports(phone, 'draft')],
+        index,
+      );
       if (report && (await phone.performAction((session) => deleteReport(session, report.id))))
         report.state = 'deleted';
     },
@@ -131,8 +137,8 @@ export const ACTIONS = {
   switchProject: {
     weight: 2,
     parameters: { index },
-    async run(world, phone, { index }) {
-      const project = pickItem(world.projects, index);
+    async run(simulation, phone, { index }) {
+      const project = pickItem(simulation.projects, index);
       if (await phone.performAction((session) => saveCurrentProjectId(session.database, project.id)))
         phone.project = project;
     },
@@ -141,16 +147,16 @@ export const ACTIONS = {
   switchUser: {
     weight: 3,
     parameters: { index, signsOutFirst: fc.boolean() },
-    async run(world, phone, { index, signsOutFirst }) {
+    async run(simulation, phone, { index, signsOutFirst }) {
       phone.device.isKeychainLocked = false;
       if (signsOutFirst) await phone.performAction(() => phone.services.auth.signOut());
-      await phone.signInAs(pickItem(world.users, index));
+      await phone.signInAs(pickItem(simulation.users, index));
     },
   },
   reconnect: {
     weight: 2,
     parameters: {},
-    run(_world, phone) {
+    run(_simulation, phone) {
       phone.device.network.setConnected(false);
       phone.device.network.setConnected(true);
     },
@@ -159,7 +165,7 @@ export const ACTIONS = {
   advanceTime: {
     weight: 2,
     parameters: { minuteCount: fc.constantFrom(1, 5, 30) },
-    run(_world, phone, { minuteCount }) {
+    run(_simulation, phone, { minuteCount }) {
       phone.device.isKeychainLocked = false;
       phone.device.clock.advanceTime(minuteCount * MINUTE_MS);
     },
@@ -167,7 +173,7 @@ export const ACTIONS = {
   runInBackground: {
     weight: 1,
     parameters: { expiryMs: fc.nat(30) },
-    async run(_world, phone, { expiryMs }) {
+    async run(_simulation, phone, { expiryMs }) {
       phone.device.isForeground.setValue(false);
       await phone.performAction(() => runBackgroundTask(phone.loadServices, AbortSignal.timeout(expiryMs)));
       phone.device.isForeground.setValue(true);

@@ -19,13 +19,13 @@ function isRevisionOf({ input }, { content, attachments }) {
 }
 
 /** The guarantee at any moment: a submitted report is on the server if it shows as sent, and otherwise in the queue. */
-export async function checkDeliveryStates(world, phone) {
-  for (const report of world.listReports(phone, 'submitted')) {
+export async function checkDeliveryStates(simulation, phone) {
+  for (const report of simulation.listReports(phone, 'submitted')) {
     const delivery = phone.readDelivery(report);
     assert(delivery, `${describeReport(report)} was submitted but has no queue item`);
     if (delivery.state === 'failed') assert(delivery.errorCode, `${describeReport(report)} failed without a reason`);
     if (delivery.state !== 'sent') continue;
-    const revision = (await listRevisions(world.server, report)).at(-1);
+    const revision = (await listRevisions(simulation.server, report)).at(-1);
     assert(revision, `${describeReport(report)} shows as sent but is not on the server`);
     assert(
       isRevisionOf(report.savedVersion, revision),
@@ -34,8 +34,8 @@ export async function checkDeliveryStates(world, phone) {
   }
 }
 
-function hasCompetingDailyReport(world, report) {
-  const dailyReports = world.reports.filter(
+function hasCompetingDailyReport(simulation, report) {
+  const dailyReports = simulation.reports.filter(
     ({ type, submittedVersions }) => type === 'daily_hse' && submittedVersions.length > 0,
   );
   return dailyReports.some(
@@ -44,19 +44,20 @@ function hasCompetingDailyReport(world, report) {
 }
 
 /** Without faults, only a second daily report for one date may stay unsent. */
-export function checkQueueIsDrained(world, phone) {
-  for (const report of world.listReports(phone, 'submitted')) {
+export function checkQueueIsDrained(simulation, phone) {
+  for (const report of simulation.listReports(phone, 'submitted')) {
     const { state, errorCode } = phone.readDelivery(report);
-    if (state === 'failed' && errorCode === 'daily_report_exists' && hasCompetingDailyReport(world, report)) continue;
+    if (state === 'failed' && errorCode === 'daily_report_exists' && hasCompetingDailyReport(simulation, report))
+      continue;
     assert(state === 'sent', `${describeReport(report)} is still ${state}, with errorCode ${errorCode}`);
   }
 }
 
 /** The user's database holds exactly what they saved on this phone, with every photo. */
-export async function checkLocalWork(world, phone) {
+export async function checkLocalWork(simulation, phone) {
   const { database } = phone.session;
   const { files } = phone.device;
-  const reports = world.listReports(phone, 'draft', 'submitted');
+  const reports = simulation.listReports(phone, 'draft', 'submitted');
   assert.deepEqual(
     new Set(phone.readRows(phone.user, 'select id from local_reports').flat()),
     new Set(reports.map(({ id }) => id)),
@@ -71,7 +72,7 @@ export async function checkLocalWork(world, phone) {
 }
 
 /** What the phone collected through every fault equals what the server lists from scratch. */
-export async function checkSyncedData(world, phone) {
+export async function checkSyncedData(simulation, phone) {
   const listNames = SYNC_LIST_NAMES.filter(
     (name) => name !== 'event-summaries' || hasPermission(phone.user.role, 'readEventSummaries'),
   );
@@ -85,7 +86,9 @@ export async function checkSyncedData(world, phone) {
     const syncedItems = await phone.listSyncedItems(listName.replaceAll('-', '_'), project);
     assert.deepEqual(indexById(syncedItems), indexById(page.items));
   }
-  await Promise.all(world.projects.flatMap((project) => listNames.map((listName) => checkList(project, listName))));
+  await Promise.all(
+    simulation.projects.flatMap((project) => listNames.map((listName) => checkList(project, listName))),
+  );
 }
 
 async function checkRevisions({ server }, report) {
@@ -103,20 +106,20 @@ async function checkRevisions({ server }, report) {
 }
 
 /** The server holds only what was submitted, once, under its author, with every file byte for byte. */
-export async function checkServerReports(world) {
-  const projectIds = world.projects.map(({ id }) => id);
-  const rows = await world.server.database
+export async function checkServerReports(simulation) {
+  const projectIds = simulation.projects.map(({ id }) => id);
+  const rows = await simulation.server.database
     .selectFrom('reports')
     .selectAll()
     .where('projectId', 'in', projectIds)
     .execute();
-  const reportById = indexById(world.reports);
+  const reportById = indexById(simulation.reports);
   for (const row of rows) {
     const report = reportById.get(row.id);
     assert(report, `The server has report ${row.id}, which nobody wrote`);
     assert(row.authorId === report.author.id, `${describeReport(report)} is stored with authorId ${row.authorId}`);
     assert(row.projectId === report.project.id, `${describeReport(report)} is stored with projectId ${row.projectId}`);
-    await checkRevisions(world, report);
+    await checkRevisions(simulation, report);
   }
   const reportNumbers = new Set(rows.map((row) => `${row.projectId} ${row.reportNumber}`));
   assert(reportNumbers.size === rows.length, `${rows.length} reports share ${reportNumbers.size} report numbers`);

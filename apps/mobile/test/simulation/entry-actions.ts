@@ -9,7 +9,7 @@ import { beginEntryEdit, deleteEntry, submitEntries } from '../../src/services/f
 import { buildAssignment, buildEntry } from '../services/support/follow-up';
 import { createPhoto } from '../services/support/headless-phone';
 import { ACTIONS } from './actions';
-import { pickItem } from './world';
+import { pickItem } from './simulation-run';
 
 const index = fc.nat(59);
 const NEW_ENTRY = { index, isDecision: fc.boolean(), photoCount: fc.nat(2) };
@@ -44,11 +44,11 @@ function listOfferedChanges(phone) {
 }
 
 /** Returns the model's entry, or null when nothing was offered or the app refused. */
-async function submitNewEntry(world, phone, { index, isDecision, photoCount }) {
+async function submitNewEntry(simulation, phone, { index, isDecision, photoCount }) {
   const offers = listOfferedChanges(phone).filter(({ change }) => (change.type !== 'comment') === isDecision);
   const offer = pickItem(offers, index);
   if (!offer) return null;
-  const report = world.reports.find(({ id }) => id === offer.reportId);
+  const report = simulation.reports.find(({ id }) => id === offer.reportId);
   const input = buildEntry(
     { id: report.id, projectId: report.project.id },
     replaceChangeText(offer.change, randomUUID()),
@@ -64,11 +64,11 @@ async function submitNewEntry(world, phone, { index, isDecision, photoCount }) {
     await submitEntries(session, [{ ...input, attachmentIds }]);
   });
   if (!isAcknowledged) return null;
-  world.entries.push(entry);
+  simulation.entries.push(entry);
   return entry;
 }
 
-async function editFailedEntry(world, phone, entry) {
+async function editFailedEntry(simulation, phone, entry) {
   if (getChangeText(entry.change) === null) return;
   const text = randomUUID();
   const change = replaceChangeText(entry.change, text);
@@ -78,7 +78,7 @@ async function editFailedEntry(world, phone, entry) {
     if (!findEditedId()) await submitEntries(session, [{ ...(await beginEntryEdit(session, entry.id)), change }]);
   });
   if (isAcknowledged) {
-    world.entries.splice(world.entries.indexOf(entry) + 1, 0, { ...entry, id: findEditedId(), change });
+    simulation.entries.splice(simulation.entries.indexOf(entry) + 1, 0, { ...entry, id: findEditedId(), change });
     entry.state = 'deleted';
   } else {
     entry.hasAbandonedEdit = true;
@@ -86,19 +86,19 @@ async function editFailedEntry(world, phone, entry) {
 }
 
 /** Does what QHSSE staff do in the console. */
-async function assignAction(world, report, { adviser, owner }) {
-  const member = { userId: adviser.id, orgId: adviser.orgId, role: adviser.role, projectId: report.project.id };
+async function assignAction(simulation, report, { qhsseUser, owner }) {
+  const member = { userId: qhsseUser.id, orgId: qhsseUser.orgId, role: qhsseUser.role, projectId: report.project.id };
   const change = buildAssignment(owner);
   const submission = { reportId: report.id, submittedAt: new Date().toISOString(), change, attachments: [] };
-  await recordEntry(world.server, member, randomUUID(), submission).catch((error) => {
+  await recordEntry(simulation.server, member, randomUUID(), submission).catch((error) => {
     // A fault may have kept the report from arriving.
     if (!(error instanceof ApiError)) throw error;
   });
 }
 
-function pickFailedEntry(world, phone, index) {
+function pickFailedEntry(simulation, phone, index) {
   return pickItem(
-    world.listEntries(phone).filter((entry) => phone.readDelivery(entry).state === 'failed'),
+    simulation.listEntries(phone).filter((entry) => phone.readDelivery(entry).state === 'failed'),
     index,
   );
 }
@@ -109,42 +109,45 @@ export const ENTRY_ACTIONS = {
   submitEntryWithoutResponses: {
     weight: 2,
     parameters: { ...NEW_ENTRY, editsAfterwards: fc.boolean() },
-    async run(world, phone, parameters) {
-      const entry = await phone.exhaustAttempts(() => submitNewEntry(world, phone, parameters));
-      if (entry && parameters.editsAfterwards) await editFailedEntry(world, phone, entry);
+    async run(simulation, phone, parameters) {
+      const entry = await phone.exhaustAttempts(() => submitNewEntry(simulation, phone, parameters));
+      if (entry && parameters.editsAfterwards) await editFailedEntry(simulation, phone, entry);
     },
   },
   editFailedEntry: {
     weight: 1,
     parameters: { index },
-    async run(world, phone, { index }) {
-      const entry = pickFailedEntry(world, phone, index);
-      if (entry) await editFailedEntry(world, phone, entry);
+    async run(simulation, phone, { index }) {
+      const entry = pickFailedEntry(simulation, phone, index);
+      if (entry) await editFailedEntry(simulation, phone, entry);
     },
   },
   deleteFailedEntry: {
     weight: 1,
     parameters: { index },
-    async run(world, phone, { index }) {
-      const entry = pickFailedEntry(world, phone, index);
+    async run(simulation, phone, { index }) {
+      const entry = pickFailedEntry(simulation, phone, index);
       if (entry && (await phone.performAction((session) => deleteEntry(session, entry.id)))) entry.state = 'deleted';
     },
   },
-  // Gets as far as a verification, which single actions seldom add up to.
+  // Reaches a verification, which single actions seldom produce.
   completeNewAction: {
     weight: 4,
     parameters: { index, photoCount: fc.nat(2), isSerious: fc.boolean(), reviewsAfterwards: fc.boolean() },
-    async run(world, phone, { index, photoCount, isSerious, reviewsAfterwards }) {
-      const adviser = world.users.find(({ role }) => role === 'qhsse');
-      await ACTIONS.submitNewReport.run(world, phone, { typeIndex: 0, isSerious, photoCount: 0 });
+    async run(simulation, phone, { index, photoCount, isSerious, reviewsAfterwards }) {
+      const qhsseUser = simulation.users.find(({ role }) => role === 'qhsse');
+      await ACTIONS.submitNewReport.run(simulation, phone, { typeIndex: 0, isSerious, photoCount: 0 });
       await phone.performAction(() => phone.waitUntilIdle());
-      await assignAction(world, world.reports.at(-1), { adviser, owner: phone.user });
+      await assignAction(simulation, simulation.reports.at(-1), { qhsseUser, owner: phone.user });
       await phone.performAction((session) => session.sync.run());
-      await submitNewEntry(world, phone, { index: 0, isDecision: true, photoCount });
+      await submitNewEntry(simulation, phone, { index: 0, isDecision: true, photoCount });
       if (!reviewsAfterwards) return;
       await phone.performAction(() => phone.waitUntilIdle());
-      await ACTIONS.switchUser.run(world, phone, { index: world.users.indexOf(adviser), signsOutFirst: false });
-      await submitNewEntry(world, phone, { index: index % 2, isDecision: true, photoCount });
+      await ACTIONS.switchUser.run(simulation, phone, {
+        index: simulation.users.indexOf(qhsseUser),
+        signsOutFirst: false,
+      });
+      await submitNewEntry(simulation, phone, { index: index % 2, isDecision: true, photoCount });
     },
   },
 };

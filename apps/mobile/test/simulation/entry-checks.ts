@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { listServerAlerts, listServerEntries } from '../services/support/follow-up';
 import { readRevisionFiles } from '../services/support/server-data';
 
-/** The refusals of a decision that another decision or revision has overtaken. */
+/** The refusals of a decision that another decision or revision has superseded. */
 const CONFLICT_CODES = ['report_revised', 'status_conflict', 'actions_unfinished', 'action_changed', 'action_finished'];
 
 function describeEntry({ id, author, change }) {
@@ -11,21 +11,21 @@ function describeEntry({ id, author, change }) {
 }
 
 /** A submitted entry is on the server if it shows as sent, and otherwise in the queue. */
-export async function checkEntryStates(world, phone) {
-  for (const entry of world.listEntries(phone)) {
+export async function checkEntryStates(simulation, phone) {
+  for (const entry of simulation.listEntries(phone)) {
     const delivery = phone.readDelivery(entry);
     assert(delivery, `${describeEntry(entry)} was submitted but has no queue item`);
     if (delivery.state === 'failed') assert(delivery.errorCode, `${describeEntry(entry)} failed without a reason`);
     if (delivery.state !== 'sent') continue;
-    const storedIds = (await listServerEntries(world.server, entry.report)).map(({ id }) => id);
+    const storedIds = (await listServerEntries(simulation.server, entry.report)).map(({ id }) => id);
     assert(storedIds.includes(entry.id), `${describeEntry(entry)} shows as sent but is not on the server`);
   }
 }
 
 /** Without faults, only a conflicting decision and the entries behind it may stay unsent. */
-export function checkEntriesAreDrained(world, phone) {
+export function checkEntriesAreDrained(simulation, phone) {
   const blockedReports = new Set();
-  for (const entry of world.listEntries(phone)) {
+  for (const entry of simulation.listEntries(phone)) {
     const { state, errorCode } = phone.readDelivery(entry);
     if (state === 'failed' && CONFLICT_CODES.includes(errorCode)) blockedReports.add(entry.report);
     if (blockedReports.has(entry.report)) continue;
@@ -33,35 +33,37 @@ export function checkEntriesAreDrained(world, phone) {
   }
 }
 
-async function checkHistory(world, report) {
-  const entries = world.entries.filter((entry) => entry.report === report);
+async function checkHistory(simulation, report) {
+  const entries = simulation.entries.filter((entry) => entry.report === report);
   const arrivedEntries = [];
-  for (const row of await listServerEntries(world.server, report)) {
+  for (const row of await listServerEntries(simulation.server, report)) {
     if (row.change.type === 'assign_action') continue;
     const entry = entries.find(({ id }) => id === row.id);
     assert(entry, `The server has entry ${row.id}, which nobody submitted`);
     assert.deepEqual([row.authorId, row.change], [entry.author.id, entry.change]);
-    const storedFiles = await readRevisionFiles(world.server, report.project, row, row);
+    const storedFiles = await readRevisionFiles(simulation.server, report.project, row, row);
     assert(isDeepStrictEqual(storedFiles, entry.photos), `${describeEntry(entry)} has a corrupt file on the server`);
 
-    const overtakenEntry = entries
+    const skippedEntry = entries
       .slice(0, entries.indexOf(entry))
       .filter(({ phone, author, state }) => phone === entry.phone && author === entry.author && state === 'submitted')
       .find((earlierEntry) => !arrivedEntries.includes(earlierEntry));
-    assert(!overtakenEntry, `${describeEntry(entry)} overtook entry ${overtakenEntry?.id}`);
+    assert(!skippedEntry, `${describeEntry(entry)} arrived before entry ${skippedEntry?.id}`);
     arrivedEntries.push(entry);
   }
 }
 
 /** The server holds only submitted entries, under their author, in their order and with every file byte for byte. */
-export async function checkServerEntries(world) {
-  for (const report of world.reports) await checkHistory(world, report);
+export async function checkServerEntries(simulation) {
+  for (const report of simulation.reports) await checkHistory(simulation, report);
 }
 
 /** Only a submitted serious event has an alert, and each has one once its phone shows it or its alert as sent. */
-export async function checkServerAlerts(world) {
-  const alerts = (await Promise.all(world.projects.map((project) => listServerAlerts(world.server, project)))).flat();
-  for (const report of world.reports) {
+export async function checkServerAlerts(simulation) {
+  const alerts = (
+    await Promise.all(simulation.projects.map((project) => listServerAlerts(simulation.server, project)))
+  ).flat();
+  for (const report of simulation.reports) {
     const hasAlert = alerts.some(({ reportId }) => reportId === report.id);
     if (report.type === 'qhsse_event' && report.isSerious && report.submittedVersions.length > 0) {
       const delivery = report.phone.readDelivery(report);

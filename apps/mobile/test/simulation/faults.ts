@@ -31,25 +31,25 @@ export const FAULTS = {
   loseRequests: {
     weight: 2,
     parameters: AFFECTED_REQUESTS,
-    run: (_world, phone, { pattern, count }) => phone.injectFault(pattern, dropRequest, count),
+    run: (_simulation, phone, { pattern, count }) => phone.injectFault(pattern, dropRequest, count),
   },
   loseResponses: {
     weight: 3,
     parameters: AFFECTED_REQUESTS,
-    run: (_world, phone, { pattern, count }) => phone.injectFault(pattern, dropResponse, count),
+    run: (_simulation, phone, { pattern, count }) => phone.injectFault(pattern, dropResponse, count),
   },
   duplicateRequests: {
     weight: 3,
     parameters: AFFECTED_REQUESTS,
-    run: (_world, phone, { pattern, count }) => phone.injectFault(pattern, duplicateRequest, count),
+    run: (_simulation, phone, { pattern, count }) => phone.injectFault(pattern, duplicateRequest, count),
   },
-  // The phone gives up on the request, which reaches the server some steps later.
+  // The phone sees an error, but the request reaches the server some steps later.
   delayRequests: {
     weight: 3,
     parameters: { ...AFFECTED_REQUESTS, stepCount: fc.integer({ min: 1, max: 8 }) },
-    run(world, phone, { pattern, count, stepCount }) {
+    run(simulation, phone, { pattern, count, stepCount }) {
       function delayRequest(url, init, sendRequest) {
-        world.delayedRequests.push({
+        simulation.delayedRequests.push({
           remainingStepCount: stepCount,
           sendRequest: () => sendRequest(url, { ...init, signal: null }),
         });
@@ -61,37 +61,38 @@ export const FAULTS = {
   interruptUploads: {
     weight: 3,
     parameters: { percent: fc.nat(99), count },
-    run: (_world, phone, { percent, count }) => phone.injectFault(UPLOAD_PUT, interruptBody(percent / 100), count),
+    run: (_simulation, phone, { percent, count }) => phone.injectFault(UPLOAD_PUT, interruptBody(percent / 100), count),
   },
   answerAsCaptivePortal: {
     weight: 4,
     parameters: { ...AFFECTED_REQUESTS, status: fc.constantFrom(200, 302, 401, 403) },
-    run: (_world, phone, { pattern, count, status }) => phone.injectFault(pattern, respondWithHtml(status), count),
+    run: (_simulation, phone, { pattern, count, status }) => phone.injectFault(pattern, respondWithHtml(status), count),
   },
   answerWithServerError: {
     weight: 2,
     parameters: { ...AFFECTED_REQUESTS, status: fc.constantFrom(500, 503, 429) },
-    run: (_world, phone, { pattern, count, status }) => phone.injectFault(pattern, respondWithError(status), count),
+    run: (_simulation, phone, { pattern, count, status }) =>
+      phone.injectFault(pattern, respondWithError(status), count),
   },
   disconnectPhone: {
     weight: 2,
     parameters: {},
-    run: (_world, phone) => phone.device.network.setConnected(false),
+    run: (_simulation, phone) => phone.device.network.setConnected(false),
   },
   killApp: {
     weight: 6,
     parameters: { callCount: fc.nat(50) },
-    run: (_world, phone, { callCount }) => phone.device.process.killAfterCalls(callCount),
+    run: (_simulation, phone, { callCount }) => phone.device.process.killAfterCalls(callCount),
   },
   failWrites: {
     weight: 4,
     parameters: { skipCount: fc.nat(20), failureCount: count },
-    run: (_world, phone, parameters) => phone.device.failWrites(parameters),
+    run: (_simulation, phone, parameters) => phone.device.failWrites(parameters),
   },
   lockKeychain: {
     weight: 1,
     parameters: {},
-    run(_world, phone) {
+    run(_simulation, phone) {
       phone.device.isKeychainLocked = true;
     },
   },
@@ -124,17 +125,17 @@ export const FAULTS = {
   moveClock: {
     weight: 2,
     parameters: { offsetMs: fc.constantFrom(0, -10 * MINUTE_MS, -DAY_MS, DAY_MS, 400 * DAY_MS) },
-    run(_world, phone, { offsetMs }) {
+    run(_simulation, phone, { offsetMs }) {
       phone.device.clock.offsetMs = offsetMs;
     },
   },
   toggleMembership: {
     weight: 2,
     parameters: {},
-    async run(world, { project, user }) {
-      if (world.removedMemberships.length > 0) return world.restoreMemberships();
-      await removeFromProject(world.server, project, user);
-      world.removedMemberships.push({ project, user });
+    async run(simulation, { project, user }) {
+      if (simulation.removedMemberships.length > 0) return simulation.restoreMemberships();
+      await removeFromProject(simulation.server, project, user);
+      simulation.removedMemberships.push({ project, user });
     },
   },
 };

@@ -30,11 +30,11 @@ function parseOptions() {
   };
 }
 
-/** Hands seeds to one child process until `takeSeed` returns undefined. */
-async function runWorker(takeSeed, recordOutcome) {
+/** Sends seeds to one child process until `getNextSeed` returns undefined. */
+async function runWorker(getNextSeed, recordOutcome) {
   const worker = fork(path.join(__dirname, 'worker.ts'));
   const exit = once(worker, 'exit');
-  for (let seed = takeSeed(); seed !== undefined; seed = takeSeed()) {
+  for (let seed = getNextSeed(); seed !== undefined; seed = getNextSeed()) {
     worker.send(seed);
     const crash = exit.then(([exitCode]) => [
       { violation: `The worker exited with code ${exitCode} during seed ${seed}` },
@@ -52,7 +52,7 @@ async function runSimulation() {
   let startedCount = 0;
   process.on('SIGINT', () => (process.exitCode = 130));
 
-  function takeSeed() {
+  function getNextSeed() {
     return startedCount < runCount && !process.exitCode ? firstSeed + startedCount++ : undefined;
   }
 
@@ -69,7 +69,9 @@ async function runSimulation() {
   }
 
   console.log(`Simulating seeds ${firstSeed} to ${firstSeed + runCount - 1}`);
-  await Promise.all(Array.from({ length: Math.min(workerCount, runCount) }, () => runWorker(takeSeed, recordOutcome)));
+  await Promise.all(
+    Array.from({ length: Math.min(workerCount, runCount) }, () => runWorker(getNextSeed, recordOutcome)),
+  );
   console.log(
     `${process.exitCode ? 'Stopped after' : 'No violation in'} ${totals.runCount} passed runs: ` +
       `${totals.stepCount} steps, ${totals.submissionCount} submissions, ${Math.round(process.uptime())} s`,

@@ -13,7 +13,7 @@ import {
 import { ENTRY_ACTIONS } from './entry-actions';
 import { checkEntriesAreDrained, checkEntryStates, checkServerAlerts, checkServerEntries } from './entry-checks';
 import { FAULTS } from './faults';
-import { PHONE_COUNT, World } from './world';
+import { PHONE_COUNT, SimulationRun } from './simulation-run';
 
 const MAX_STEP_COUNT = 30;
 const ALL_ACTIONS = { ...ACTIONS, ...ENTRY_ACTIONS };
@@ -42,62 +42,62 @@ function formatStep({ phoneIndex, fault, action, pauseMs }) {
   return `  phone ${phoneIndex}: ${calls.join(', ')}, then wait ${pauseMs === null ? 'until idle' : `${pauseMs} ms`}`;
 }
 
-async function runStep(world, { phoneIndex, fault, action, pauseMs }) {
-  const phone = world.phones[phoneIndex];
+async function runStep(simulation, { phoneIndex, fault, action, pauseMs }) {
+  const phone = simulation.phones[phoneIndex];
   await phone.relaunchIfKilled();
-  if (fault) await FAULTS[fault.name].run(world, phone, fault.parameters);
-  await ALL_ACTIONS[action.name].run(world, phone, action.parameters);
+  if (fault) await FAULTS[fault.name].run(simulation, phone, fault.parameters);
+  await ALL_ACTIONS[action.name].run(simulation, phone, action.parameters);
   if (pauseMs === null) await phone.performAction(() => phone.waitUntilIdle());
   else await setTimeout(pauseMs);
-  await world.deliverDelayedRequests(1);
-  await checkDeliveryStates(world, phone);
-  await checkEntryStates(world, phone);
+  await simulation.deliverDelayedRequests(1);
+  await checkDeliveryStates(simulation, phone);
+  await checkEntryStates(simulation, phone);
 }
 
 /**
  * The user only signs in when asked, and taps Retry after regaining a project or abandoning an entry's edit.
  * The rest must happen by itself.
  */
-async function drainQueue(world, phone, user) {
+async function drainQueue(simulation, phone, user) {
   if (phone.user !== user) await phone.signInAs(user);
   await phone.advanceTime(30 * MINUTE_MS);
   // A clock that was set back during the longest retry delay can double that delay.
   await phone.advanceTime(30 * MINUTE_MS);
   if (phone.session.needsSignIn.getValue()) await phone.signInAs(user);
-  for (const item of [...world.listReports(phone, 'submitted'), ...world.listEntries(phone)]) {
+  for (const item of [...simulation.listReports(phone, 'submitted'), ...simulation.listEntries(phone)]) {
     if (item.hasAbandonedEdit || phone.readDelivery(item)?.errorCode === 'not_a_member') await phone.retryReport(item);
   }
 }
 
-async function drainAndCheck(world) {
-  await world.removeFaults();
-  for (const phone of world.phones) {
+async function drainAndCheck(simulation) {
+  await simulation.removeFaults();
+  for (const phone of simulation.phones) {
     for (const user of new Set([phone.user, ...phone.knownUsers])) {
-      await drainQueue(world, phone, user);
-      await checkDeliveryStates(world, phone);
-      await checkEntryStates(world, phone);
-      checkQueueIsDrained(world, phone);
-      checkEntriesAreDrained(world, phone);
-      await checkLocalWork(world, phone);
-      await checkSyncedData(world, phone);
+      await drainQueue(simulation, phone, user);
+      await checkDeliveryStates(simulation, phone);
+      await checkEntryStates(simulation, phone);
+      checkQueueIsDrained(simulation, phone);
+      checkEntriesAreDrained(simulation, phone);
+      await checkLocalWork(simulation, phone);
+      await checkSyncedData(simulation, phone);
     }
     if (phone.unexpectedErrors.length > 0) throw phone.unexpectedErrors[0];
   }
-  await checkServerReports(world);
-  await checkServerEntries(world);
-  await checkServerAlerts(world);
+  await checkServerReports(simulation);
+  await checkServerEntries(simulation);
+  await checkServerAlerts(simulation);
 }
 
 /** Returns how many submissions the steps made. */
 async function runSteps(server, steps) {
-  const world = new World(server);
+  const simulation = new SimulationRun(server);
   try {
-    await world.setUp();
-    for (const step of steps) await runStep(world, step);
-    await drainAndCheck(world);
-    return world.reports.flatMap((report) => report.submittedVersions).length + world.entries.length;
+    await simulation.setUp();
+    for (const step of steps) await runStep(simulation, step);
+    await drainAndCheck(simulation);
+    return simulation.reports.flatMap((report) => report.submittedVersions).length + simulation.entries.length;
   } finally {
-    for (const phone of world.phones) phone.disposeDevice();
+    for (const phone of simulation.phones) phone.disposeDevice();
   }
 }
 

@@ -1,6 +1,6 @@
 import { DiskFullError } from '../../dev/fake-device';
 import { NetworkError } from '../../src/api/errors';
-import { ReportLockedError } from '../../src/services/reports/drafts';
+import { ItemLockedError } from '../../src/services/edits';
 import { HeadlessPhone, MINUTE_MS } from '../services/support/headless-phone';
 import { dropResponse } from '../services/support/network-faults';
 import { SESSION_REQUEST } from './faults';
@@ -8,7 +8,7 @@ import { SESSION_REQUEST } from './faults';
 const MAX_ATTEMPT_COUNT = 8;
 const MAX_SIGN_IN_ATTEMPTS = 10;
 /** The errors that the app shows to its user as "this did not work". */
-const REFUSALS = [DiskFullError, ReportLockedError, NetworkError];
+const REFUSALS = [DiskFullError, ItemLockedError, NetworkError];
 
 /** A phone whose process can be killed, or whose writes can fail, in the middle of any action. */
 export class SimulatedPhone extends HeadlessPhone {

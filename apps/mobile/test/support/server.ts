@@ -1,3 +1,4 @@
+import { getProjectDate } from '@field-reporting/domain/time';
 import {
   insertLocation,
   insertMembership,
@@ -11,9 +12,20 @@ import { connectDatabase } from '../../../server/src/database/database';
 export const server = JSON.parse(process.env.TEMPORARY_SERVER);
 export const serverDatabase = connectDatabase(server.databaseUrl);
 
+/** Returns a time zone in which it is about noon, so that the project's date cannot change during a test. */
+function getMiddayTimezone() {
+  const hoursAfterNoon = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursAfterNoon < 0 ? '' : '+'}${hoursAfterNoon}`;
+}
+
+export function getToday(project) {
+  return getProjectDate(new Date().toISOString(), project.timezone);
+}
+
 /** Creates a project with one turbine, T1, in a new organisation unless `values.orgId` is given. */
 export async function createProject(values = {}) {
   const project = await insertProject(serverDatabase, {
+    timezone: getMiddayTimezone(),
     ...values,
     orgId: values.orgId ?? (await insertOrganisation(serverDatabase)),
   });

@@ -2,10 +2,10 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { createFormTasks } from '../../services/form-tasks';
 import { useAdapters } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';
 import { useAutosave } from './use-autosave';
-import { useFormTasks } from './use-form-tasks';
 
 interface FormLifecycleOptions {
   /** The form opened with autosaved input, so leaving it asks even before a change. */
@@ -46,7 +46,7 @@ export function useFormLifecycle<Values extends FieldValues>(
   const [hasChanges, setHasChanges] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const isClosingRef = useRef(false);
-  const { trackTask, waitForTasks } = useFormTasks();
+  const [{ trackTask, waitForTasks }] = useState(createFormTasks);
   const autosave = useAutosave(saveSnapshot);
 
   function markChanged(): void {

@@ -1,13 +1,13 @@
 import { FollowUpChangeSchema } from '@field-reporting/domain/follow-up/change';
 import { type PhoneChange, replaceChangeText } from '@field-reporting/domain/follow-up/phone-change';
 import * as v from 'valibot';
-import { deleteAttachmentsExcept } from '../../database/attachments';
+import { deleteAttachmentsExcept, reassignAttachment } from '../../database/attachments';
 import { deleteEntrySnapshot, listEntrySnapshots, upsertEntrySnapshot } from '../../database/entry-snapshots';
-import { deleteLocalEntry, findLocalEntry, insertLocalEntry, reassignAttachment } from '../../database/local-entries';
+import { deleteLocalEntry, findLocalEntry, insertLocalEntry } from '../../database/local-entries';
 import { deleteQueueItem, findQueueItem, insertQueueItem, suspendRetries } from '../../database/queue-items';
 import type { Database, EntryInput } from '../../database/user-database';
 import { getCurrentTimestamp } from '../current-time';
-import { commitAndDeleteFiles, isLocked, requireUnlockedItem } from '../reports/drafts';
+import { commitAndDeleteFiles, isLocked, requireUnlockedItem } from '../edits';
 import type { UserContext } from '../user-context';
 import type { UserSession } from '../user-session';
 import { getEntryTitle } from './entry-inputs';

@@ -7,17 +7,17 @@ import {
   mergePlanWithDraft,
 } from '@field-reporting/domain/reports/checklist';
 import type { InspectionHeader } from '../../database/inspection-headers';
+import { listInspections } from '../../database/inspections';
 import {
   listUnsyncedInspectionReports,
   listUnsyncedNcrs,
   type LocalInspectionReport,
   type LocalNcr,
 } from '../../database/local-inspection-work';
-import { listInspections } from '../../database/reference-data';
 import type { QueueState } from '../../database/user-database';
 import type { UserContext } from '../user-context';
 
-/** A synced inspection with this phone's work laid over it. */
+/** A synced inspection merged with this phone's draft and unsynced reports. */
 export interface Checklist extends InspectionHeader {
   /** False once the inspection has left the phone, so that only a local report describes it. */
   isPlanned: boolean;

@@ -1,7 +1,7 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
 import type { Finding } from '@field-reporting/domain/plans';
 import { listAttachments } from '../../database/attachments';
-import { listSyncedAttachments } from '../../database/reference-data';
+import { listSyncedAttachments } from '../../database/stored-reports';
 import type { Database } from '../../database/user-database';
 
 /** Returns none when the user cannot read the finding's report, as a technician cannot read another inspector's. */

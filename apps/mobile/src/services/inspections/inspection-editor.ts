@@ -15,6 +15,7 @@ import { findOpenPickerTarget } from '../../database/open-pickers';
 import type { LocalProject } from '../../database/projects';
 import { findQueueItem } from '../../database/queue-items';
 import type { Database, ReportInput } from '../../database/user-database';
+import { createFormTasks } from '../form-tasks';
 import { createObservable, type Observable } from '../observable';
 import { deleteReport, saveDraft, saveSnapshot, submitReport } from '../reports/drafts';
 import { createSerialRunner } from '../serial-runner';
@@ -30,7 +31,7 @@ export type EditorChecklist = Omit<Checklist, 'draft'>;
  */
 type CompletionOutcome = 'queued' | 'pending' | 'unanswered' | 'attachmentFailed';
 
-/** One user's draft of one inspection. Answers live in memory, and each save writes all of them, so a failed save loses none. */
+/** One user's draft of one inspection. Answers are held in memory, and each save writes all of them, so a failed save loses none. */
 export interface InspectionEditor {
   reportId: string;
   /** The point, perhaps of another inspection, whose photo picker was open when Android ended the app. */
@@ -67,7 +68,7 @@ function createInspectionEditor(
   const answers = createObservable(indexAnswers(storedAnswers));
   const hasSaveFailed = createObservable(false);
   const attachmentTaskCount = createObservable(0);
-  const attachmentTasks = new Set<Promise<void>>();
+  const { trackTask, waitForTasks: waitForAttachments } = createFormTasks();
   let hasUnsavedChanges = false;
   let isSubmitted = false;
   // The screen reloads the checklist after each write, so a save need not read it again.
@@ -134,23 +135,18 @@ function createInspectionEditor(
     answers.setValue({ ...answers.getValue(), [pointId]: { ...getAnswer(answers.getValue(), pointId), ...changes } });
   }
 
-  /** Also saves, since the count decides between a snapshot and a draft. */
-  function addToTaskCount(difference: number): Promise<void> {
+  /** The count decides whether a save writes a snapshot or a draft. */
+  function changeTaskCountAndSave(difference: number): Promise<void> {
     attachmentTaskCount.setValue(attachmentTaskCount.getValue() + difference);
     hasUnsavedChanges = true;
     return saveAnswers();
   }
 
   function runAttachmentTask(runTask: () => Promise<void>): Promise<void> {
-    const task = addToTaskCount(1)
+    const task = changeTaskCountAndSave(1)
       .then(runTask)
-      .finally(() => addToTaskCount(-1));
-    attachmentTasks.add(task);
-    return task.finally(() => attachmentTasks.delete(task));
-  }
-
-  async function waitForAttachments(): Promise<boolean> {
-    return (await Promise.allSettled(attachmentTasks)).every(({ status }) => status === 'fulfilled');
+      .finally(() => changeTaskCountAndSave(-1));
+    return trackTask(task);
   }
 
   async function completeInspection(points: ChecklistPoint[]): Promise<CompletionOutcome> {

@@ -8,7 +8,7 @@ import {
 } from '@field-reporting/domain/reports/checklist';
 import { findWorstFinding, type PointResult } from '@field-reporting/domain/reports/inspection-report';
 import { type InspectionHeader, listInspectionIdsAtLocation } from '../../database/inspection-headers';
-import { findInspectionByPoint } from '../../database/reference-data';
+import { findInspectionByPoint } from '../../database/inspections';
 import { type Checklist, type ChecklistContext, loadChecklists, loadLocalWork } from './checklists';
 
 export type Evidence = Pick<Finding, 'reportId' | 'comment' | 'attachmentIds'>;

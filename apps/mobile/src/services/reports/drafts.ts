@@ -4,41 +4,17 @@ import * as v from 'valibot';
 import { deleteAttachmentsExcept } from '../../database/attachments';
 import { deleteSnapshot, upsertSnapshot } from '../../database/form-snapshots';
 import { deleteLocalReport, findLocalReport, incrementRevision, upsertLocalReport } from '../../database/local-reports';
-import { deleteQueueItem, findQueueItem, insertQueueItem, type QueueItem } from '../../database/queue-items';
+import { deleteQueueItem, findQueueItem, insertQueueItem } from '../../database/queue-items';
 import type { Database, ReportInput } from '../../database/user-database';
 import { getCurrentTimestamp } from '../current-time';
+import { commitAndDeleteFiles, isLocked, requireUnlockedItem } from '../edits';
 import type { UserContext } from '../user-context';
 import type { UserSession } from '../user-session';
 import { buildReportListing } from './report-listing';
 
-/** The report or follow-up entry is on its way or on the server, so the phone can no longer change it. */
-export class ReportLockedError extends Error {}
-
-export function isLocked(item: QueueItem | null): boolean {
-  return item !== null && item.state !== 'failed';
-}
-
-/** Returns the failed item with `id`, or null when there is no item. Refuses an item in any other state. */
-export async function requireUnlockedItem(transaction: Database, id: string): Promise<QueueItem | null> {
-  const item = await findQueueItem(transaction, id);
-  if (isLocked(item)) throw new ReportLockedError(`Queue item ${id} has state ${item?.state}`);
-  return item;
-}
-
 /** Makes a failed report a draft again, and refuses any other report that has been submitted. */
 async function removeFromQueue(transaction: Database, reportId: string): Promise<void> {
   if (await requireUnlockedItem(transaction, reportId)) await deleteQueueItem(transaction, reportId);
-}
-
-/** Runs `writeRows` in a transaction, and then deletes the files whose paths it returns. */
-export async function commitAndDeleteFiles(
-  { database, adapters, notifyChange }: UserContext,
-  writeRows: (transaction: Database) => Promise<string[]>,
-): Promise<void> {
-  const unusedPaths = await database.transaction().execute(writeRows);
-  notifyChange();
-  // The edit is committed, so a file that cannot be deleted is no reason to report a failed save.
-  for (const path of unusedPaths) await adapters.files.deleteFile(path).catch(adapters.logError);
 }
 
 /**

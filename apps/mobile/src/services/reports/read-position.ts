@@ -2,12 +2,12 @@ import type { Position } from '@field-reporting/domain/reports/qhsse-event';
 import type { Adapters } from '../../platform/adapters';
 import { awaitWithTimeout } from '../attachments/await-with-timeout';
 
-/** Inside a tower a fix never comes, and the system does not give up by itself. */
+/** Inside a tower there is no GPS signal, and the system's request has no timeout. */
 export const GPS_TIMEOUT_MS = 30_000;
 
 export type PositionFailure = 'denied' | 'unavailable';
 
-/** Asks for permission if need be, and reads the position once. Never rejects. */
+/** Asks for permission if necessary, and reads the position once. Never rejects. */
 export async function readPosition({
   gps,
   clock,

@@ -1,8 +1,7 @@
 import type { Report } from '@field-reporting/domain/reports/report';
-import { sql } from 'kysely';
-import { parseJson } from '../../database/json-column';
 import { findLocalReport, type LocalReport } from '../../database/local-reports';
 import { requeueItems } from '../../database/queue-items';
+import { listSyncedCopiesOfUnsentReports, listUnsyncedReportIds } from '../../database/reconciliation';
 import type { Database } from '../../database/user-database';
 import { saveReceipt } from '../upload-queue/send-report';
 
@@ -16,17 +15,7 @@ function isSameRevision(local: LocalReport, synced: Report): boolean {
 
 /** Marks as sent the queued reports that arrived by sync, whose response was lost. */
 export async function confirmSyncedReports(transaction: Database, projectId: string): Promise<void> {
-  const rows = await transaction
-    .selectFrom('reports')
-    .select('data')
-    .where('projectId', '=', projectId)
-    .where(
-      'id',
-      'in',
-      transaction.selectFrom('queueItems').select('id').where('state', 'in', ['pending', 'uploading', 'failed']),
-    )
-    .execute();
-  for (const synced of rows.map((row) => parseJson(row.data))) {
+  for (const synced of await listSyncedCopiesOfUnsentReports(transaction, projectId)) {
     const local = await findLocalReport(transaction, synced.id);
     if (local && isSameRevision(local, synced)) await saveReceipt(transaction, synced);
   }
@@ -34,18 +23,5 @@ export async function confirmSyncedReports(transaction: Database, projectId: str
 
 /** Queues again the sent reports that a complete listing lacks, as it does after a restore from backup. */
 export async function requeueMissingReports(transaction: Database, projectId: string): Promise<void> {
-  const rows = await transaction
-    .selectFrom('localReports')
-    .leftJoin('reports', (join) =>
-      join.onRef('reports.projectId', '=', 'localReports.projectId').onRef('reports.id', '=', 'localReports.id'),
-    )
-    .select('localReports.id')
-    .where('localReports.projectId', '=', projectId)
-    .where('localReports.revision', '>', sql<number>`coalesce(reports.data ->> 'revision', 0)`)
-    .execute();
-  await requeueItems(
-    transaction,
-    rows.map((row) => row.id),
-    ['sent'],
-  );
+  await requeueItems(transaction, await listUnsyncedReportIds(transaction, projectId), ['sent']);
 }

@@ -123,7 +123,7 @@ async function syncProject(context: UserContext, project: Project, signal: Abort
 
 /**
  * Brings every project of the user up to date, the current one first. When nothing changed, this is one
- * request. A project that fails does not hold up the others: its error is thrown at the end.
+ * request. A project that fails does not block the others: its error is thrown at the end.
  */
 export async function syncProjects(context: UserContext, signal: AbortSignal): Promise<void> {
   // Only an entry that was sent before this sync began is sure to be reflected in the rows that it brings.

@@ -44,7 +44,7 @@ export function createSync(
     if (!isRequestFailure(error)) logError(error);
   }
 
-  /** In the background the timer lapses, and the return to the foreground starts the next run. */
+  /** In the background the timer starts no run, and the return to the foreground starts the next run. */
   function scheduleRun(delayMs: number): void {
     if (isPaused()) return;
     cancelTimer = clock.setTimer(() => {

@@ -20,7 +20,7 @@ import { sendEntry } from './send-entry';
 import { sendReport } from './send-report';
 import { selectUnblockedItems } from './sending-order';
 
-export interface UploadProgress {
+interface UploadProgress {
   itemId: string;
   sentBytes: number;
   totalBytes: number;

@@ -30,12 +30,12 @@ export async function createCrew(database, projectCount = 1) {
   const orgId = await insertOrganisation(database);
   const users = await Promise.all(ROLES.map(async (role) => ({ ...(await insertUser(database, { orgId })), role })));
 
-  async function createSite() {
+  async function createStaffedProject() {
     const row = await insertProject(database, { orgId });
     const location = await insertLocation(database, { projectId: row.id, name: 'T1' });
     const project = { ...row, locationId: location.id };
     for (const { id, role } of users) await insertMembership(database, { projectId: project.id, userId: id, role });
     return { ...project, inspection: await planInspection(database, project, users) };
   }
-  return { users, projects: await Promise.all(Array.from({ length: projectCount }, createSite)) };
+  return { users, projects: await Promise.all(Array.from({ length: projectCount }, createStaffedProject)) };
 }

@@ -10,7 +10,7 @@ export const TOKEN_REFRESH = /^POST \/auth\/refresh$/;
 export const PROJECT_LIST = /^GET \/me\/projects$/;
 export const SYNC_PAGE = /^GET \/projects\//;
 
-// A fault takes the place of one request, with the parameters of `FakeNetwork.interceptRequest`.
+// A fault replaces one request, with the parameters of `FakeNetwork.interceptRequest`.
 
 export async function dropRequest() {
   throw new TypeError('Network request failed');
@@ -51,4 +51,10 @@ export function respondWithHtml(status) {
 /** Answers in our server's error format. */
 export function respondWithError(status, code = 'injected_error') {
   return async () => Response.json({ error: { code, message: code, userMessage: `Text of ${code}` } }, { status });
+}
+
+/** The server stores the item, but the phone sees a permanent failure. */
+export async function replaceResponseWithError(url, init, sendRequest) {
+  await (await sendRequest(url, init)).arrayBuffer();
+  return respondWithError(409)();
 }

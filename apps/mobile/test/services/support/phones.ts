@@ -1,7 +1,7 @@
 import { afterAll, expect, onTestFinished } from 'vitest';
 import { readSignInCode } from '../../../../server/dev/read-sign-in-code';
 import { createMember, createProject, server, serverDatabase } from '../../support/server';
-import { createPhoto, HeadlessPhone } from './headless-phone';
+import { createPhoto, HeadlessPhone, TIMEZONE } from './headless-phone';
 import { stallRequest, UPLOAD_PUT } from './network-faults';
 
 export const sharedServer = {
@@ -40,7 +40,7 @@ export async function launchSignedInPhone(user, targetServer = sharedServer) {
 
 /** Creates a project with one member, who is signed in on a phone. */
 export async function setUpMember(role = 'technician') {
-  const project = await createProject();
+  const project = await createProject({ timezone: TIMEZONE });
   const user = await createMember(project, role);
   return { project, user, phone: await launchSignedInPhone(user) };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 const THREE_DAYS_MS = 3 * 24 * 60 * 60_000;
 
-export function buildInput(project, type, content) {
+function buildInput(project, type, content) {
   return { id: randomUUID(), projectId: project.id, type, content, attachmentIds: [], replacesReportId: null };
 }
 

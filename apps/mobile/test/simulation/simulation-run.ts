@@ -11,13 +11,13 @@ export function pickItem(items, index) {
 }
 
 /** One run's organisation, phones and model. */
-export class World {
+export class SimulationRun {
   phones = [];
   /** Every `ModelReport` that a user has started. */
   reports = [];
   /** `{ id, phone, author, report, change, photos, state }` for each submitted follow-up entry, in queue order. */
   entries = [];
-  /** `{ remainingStepCount, sendRequest }` for each request that the network is holding back. */
+  /** `{ remainingStepCount, sendRequest }` for each request that the network is delaying. */
   delayedRequests = [];
   /** `{ project, user }` for each membership that a fault has removed. */
   removedMemberships = [];

@@ -1,14 +1,12 @@
-import { useState } from 'react';
-
 interface FormTasks {
   trackTask: (task: Promise<void>) => Promise<void>;
   /** Waits for the running tasks, and returns false if one failed. Whoever started that one tells the user. */
   waitForTasks: () => Promise<boolean>;
 }
 
-/** Keeps track of work that will still change a form, such as a photo that is being stored. */
-export function useFormTasks(): FormTasks {
-  const [runningTasks] = useState(() => new Set<Promise<void>>());
+/** Tracks work that will still change a form, such as a photo that is being stored. */
+export function createFormTasks(): FormTasks {
+  const runningTasks = new Set<Promise<void>>();
 
   async function trackTask(task: Promise<void>): Promise<void> {
     runningTasks.add(task);
