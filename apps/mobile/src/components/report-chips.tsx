@@ -22,13 +22,13 @@ const STATUS_APPEARANCES: Record<ReportStatus, ChipAppearance> = {
   voided: { icon: 'cancel', tone: 'textSecondary' },
 };
 
-/** How far a report has got from this phone to the server. */
+/** A report's delivery state. */
 export function StateChip({ state }: { state: ReportState }): ReactElement {
   const { t } = useTranslation();
   return <Chip label={t(`reports.state.${state}`)} {...STATE_APPEARANCES[state]} />;
 }
 
-/** What became of a report on the server. */
+/** A report's follow-up status on the server. */
 export function StatusChip({ status }: { status: ReportStatus }): ReactElement {
   const { t } = useTranslation();
   return <Chip label={t(`labels.reportStatus.${status}`)} {...STATUS_APPEARANCES[status]} />;

@@ -2,8 +2,9 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { unsentItemsAtom } from '../state/atoms';
-import { useAdapters, useServices } from '../state/contexts';
+import { useServices } from '../state/contexts';
 import { useActionRunner } from '../state/use-action-runner';
+import { useDialogs } from '../state/use-dialogs';
 import { Button } from '../ui/button';
 import { useQueueItemLabel } from './use-queue-item-label';
 
@@ -12,7 +13,7 @@ const MAX_LISTED_ITEM_COUNT = 5;
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { auth } = useServices();
-  const { dialogs } = useAdapters();
+  const { confirmDestructiveAction } = useDialogs();
   const runAction = useActionRunner();
   const getItemLabel = useQueueItemLabel();
   const unsentItems = useAtomValue(unsentItemsAtom);
@@ -30,14 +31,13 @@ export function SignOutButton(): ReactElement {
   }
 
   async function confirmSignOut(): Promise<void> {
-    const choice = await dialogs.showDialog({
+    const isConfirmed = await confirmDestructiveAction({
       ...(unsentItems.length > 0
         ? describeUnsentItems()
         : { title: t('settings.signOutTitle'), message: t('settings.signOutMessage') }),
-      choices: [{ value: 'signOut', label: t('settings.signOut'), isDestructive: true }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('settings.signOut'),
     });
-    if (choice) await auth.signOut();
+    if (isConfirmed) await auth.signOut();
   }
 
   return <Button tone="danger" icon="logout" label={t('settings.signOut')} onPress={() => runAction(confirmSignOut)} />;

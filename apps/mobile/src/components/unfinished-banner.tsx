@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../state/contexts';
 import { useActionRunner } from '../state/use-action-runner';
+import { useDialogs } from '../state/use-dialogs';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
 
@@ -23,17 +23,16 @@ export function UnfinishedBanner({
   discardInput,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { dialogs } = useAdapters();
+  const { confirmDestructiveAction } = useDialogs();
   const runAction = useActionRunner();
 
   async function confirmAndDiscard(): Promise<void> {
-    const choice = await dialogs.showDialog({
+    const isConfirmed = await confirmDestructiveAction({
       title: t('forms.discardTitle'),
       message: discardMessage,
-      choices: [{ value: 'discard', label: t('forms.discard'), isDestructive: true }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('forms.discard'),
     });
-    if (choice === 'discard') await discardInput();
+    if (isConfirmed) await discardInput();
   }
 
   return (

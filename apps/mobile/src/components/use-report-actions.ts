@@ -2,8 +2,9 @@ import type { ReportType } from '@field-reporting/domain/reports/report-content'
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { deleteReport, returnToDraft } from '../services/reports/drafts';
-import { useAdapters, useSession } from '../state/contexts';
+import { useSession } from '../state/contexts';
 import { useActionRunner } from '../state/use-action-runner';
+import { useDialogs } from '../state/use-dialogs';
 import { FORM_ROUTE_BY_TYPE } from './form-routes';
 import { useReportSharing } from './use-report-sharing';
 
@@ -30,7 +31,7 @@ export function useReportActions(): ReportActions {
   const navigation = useNavigation();
   const route = useRoute();
   const session = useSession();
-  const { dialogs } = useAdapters();
+  const { confirmDestructiveAction } = useDialogs();
   const runAction = useActionRunner();
   const shareReport = useReportSharing();
 
@@ -49,13 +50,12 @@ export function useReportActions(): ReportActions {
   }
 
   async function confirmAndDelete({ id }: ReportKey, onDeleted?: () => void): Promise<void> {
-    const choice = await dialogs.showDialog({
+    const isConfirmed = await confirmDestructiveAction({
       title: t('reports.deleteTitle'),
       message: t('reports.deleteMessage'),
-      choices: [{ value: 'delete', label: t('common.delete'), isDestructive: true }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('common.delete'),
     });
-    if (choice !== 'delete') return;
+    if (!isConfirmed) return;
     await deleteReport(session, id);
     onDeleted?.();
   }

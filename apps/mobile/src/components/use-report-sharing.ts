@@ -4,14 +4,16 @@ import { listAttachments } from '../database/attachments';
 import { findStoredReport, type StoredReport } from '../database/stored-reports';
 import { useLocale } from '../i18n/use-locale';
 import { useAdapters, useProject, useSession } from '../state/contexts';
+import { useDialogs } from '../state/use-dialogs';
 
-/** Returns a function that hands a report to the share sheet, which works for one that cannot be sent too. */
+/** Returns a function that passes a report to the share sheet, which works for one that cannot be sent too. */
 export function useReportSharing(): (reportId: string) => void {
   const { t } = useTranslation();
   const locale = useLocale();
   const session = useSession();
   const project = useProject();
   const { dialogs, files, logError, sharing } = useAdapters();
+  const { showMessage } = useDialogs();
 
   function formatReportText(report: StoredReport): string {
     return [
@@ -49,7 +51,7 @@ export function useReportSharing(): (reportId: string) => void {
       await shareFiles(report.attachmentIds);
     } catch (error) {
       logError(error);
-      await dialogs.showDialog({ title: t('reports.shareFailed'), choices: [], cancelLabel: t('common.close') });
+      await showMessage({ title: t('reports.shareFailed') });
     }
   }
 

@@ -8,7 +8,7 @@ import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
-/** Room for the back button, and as much again to keep the title centred. */
+/** Twice the back button's width, which keeps the title centred. */
 const HEADER_MARGINS = 128;
 
 // A native header has a fixed height, so its text can neither wrap nor grow much.

@@ -41,7 +41,7 @@ export interface Sharing {
   openFile(uri: string, mime: string, fileName: string): Promise<void>;
 }
 
-/** Every device function of the app. An entry point hands them to `<App>`. */
+/** Every device function of the app. An entry point passes them to `<App>`. */
 export interface Adapters extends ServiceAdapters {
   /** As `1.0.0 (12)`: the version and the build number. */
   appVersion: string;

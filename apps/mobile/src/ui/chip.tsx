@@ -10,8 +10,12 @@ export interface ChipAppearance {
   tone: Tone;
 }
 
+export interface ChipProps extends ChipAppearance {
+  label: string;
+}
+
 /** A state, shown by icon, word and colour together. */
-export function Chip({ label, icon, tone }: ChipAppearance & { label: string }): ReactElement {
+export function Chip({ label, icon, tone }: ChipProps): ReactElement {
   const { tints } = useTheme();
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: tints[tone] }]}>

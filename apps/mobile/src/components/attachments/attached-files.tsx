@@ -2,7 +2,7 @@ import { MAX_ATTACHMENT_COUNT } from '@field-reporting/domain/attachments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useAdapters } from '../../state/contexts';
+import { useDialogs } from '../../state/use-dialogs';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -14,17 +14,16 @@ import { useLocalAttachments } from './use-local-attachments';
 export function AttachedFiles({ controller }: { controller: AttachmentController }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { dialogs } = useAdapters();
+  const { confirmDestructiveAction } = useDialogs();
   const attachments = useLocalAttachments(controller.attachmentIds);
 
   // A photo from the camera exists nowhere else, and a glove easily hits the wrong button.
   async function confirmRemoval(attachmentId: string, name: string): Promise<void> {
-    const choice = await dialogs.showDialog({
+    const isConfirmed = await confirmDestructiveAction({
       title: t('attachments.removeQuestion', { name }),
-      choices: [{ value: 'remove', label: t('attachments.remove'), isDestructive: true }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('attachments.remove'),
     });
-    if (choice === 'remove') controller.removeAttachment(attachmentId);
+    if (isConfirmed) controller.removeAttachment(attachmentId);
   }
 
   return (

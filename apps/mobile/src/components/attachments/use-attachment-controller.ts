@@ -9,11 +9,11 @@ import { PICKABLE_MIMES } from '../../services/attachments/file-rules';
 import { pickPhotos, recoverPickedPhotos } from '../../services/attachments/pick-photos';
 import { useAdapters, useProject, useSession } from '../../state/contexts';
 import { useAttachmentIds } from './use-attachment-ids';
-import { type FileProblem, FileProblemsError, useProblemDialog } from './use-problem-dialog';
+import { type FileFailure, FilesNotAttachedError, useFailureDialog } from './use-failure-dialog';
 
 export interface AttachmentEditorProps {
   reportId: string;
-  /** Tells apart the editors of one inspection. */
+  /** Distinguishes the editors of one inspection. */
   pointId?: string;
   attachmentIds: string[];
   /** Called once per file, as soon as that file is stored. */
@@ -43,15 +43,15 @@ export function useAttachmentController(props: AttachmentEditorProps): Attachmen
   const session = useSession();
   const { timezone } = useProject();
   const { clock, filePicker, imageResizer, logError } = useAdapters();
-  const showProblem = useProblemDialog();
+  const showFailure = useFailureDialog();
   const { getIds, addId, removeId } = useAttachmentIds(attachmentIds, onChange);
   const [pendingCount, setPendingCount] = useState(0);
-  const lastFileRef = useRef<Promise<FileProblem | null>>(Promise.resolve(null));
+  const lastFileRef = useRef<Promise<FileFailure | null>>(Promise.resolve(null));
   const isPickerOpenRef = useRef(false);
   const targetId = pointId ?? reportId;
   const totalCount = Math.min(attachmentIds.length + pendingCount, MAX_ATTACHMENT_COUNT);
 
-  async function addFile(file: PickedFile, attachFile: AttachFile): Promise<FileProblem | null> {
+  async function addFile(file: PickedFile, attachFile: AttachFile): Promise<FileFailure | null> {
     try {
       if (getIds().length >= MAX_ATTACHMENT_COUNT) return { code: 'too_many', fileName: file.fileName };
       addId((await attachFile(session, imageResizer, reportId, file)).id);
@@ -66,7 +66,7 @@ export function useAttachmentController(props: AttachmentEditorProps): Attachmen
   }
 
   /** Adds the file after all earlier ones, so that only one decoded photo is in memory. */
-  function enqueueFile(file: PickedFile, attachFile: AttachFile): Promise<FileProblem | null> {
+  function enqueueFile(file: PickedFile, attachFile: AttachFile): Promise<FileFailure | null> {
     setPendingCount((count) => count + 1);
     lastFileRef.current = lastFileRef.current.then(() => addFile(file, attachFile));
     return lastFileRef.current;
@@ -75,9 +75,9 @@ export function useAttachmentController(props: AttachmentEditorProps): Attachmen
   function startTask(getFiles: () => Promise<PickedFile[]>, attachFile: AttachFile): void {
     runTask(async () => {
       const results = await Promise.all((await getFiles()).map((file) => enqueueFile(file, attachFile)));
-      const problems = results.filter((problem) => problem !== null);
-      if (problems.length > 0) throw new FileProblemsError(problems);
-    }).catch(showProblem);
+      const failures = results.filter((failure) => failure !== null);
+      if (failures.length > 0) throw new FilesNotAttachedError(failures);
+    }).catch(showFailure);
   }
 
   /** Ignores a double tap: iOS never answers the first of two picker calls, and Submit would wait for it. */

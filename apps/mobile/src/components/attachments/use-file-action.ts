@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ApiError, NetworkError, SessionEndedError } from '../../api/errors';
 import { loadAttachmentUri } from '../../services/attachments/downloads';
 import { useAdapters, useProject, useSession } from '../../state/contexts';
+import { useDialogs } from '../../state/use-dialogs';
 
-/** Hands an attachment to another app, after downloading it if the phone lacks it. */
+/** Passes an attachment to another app, after downloading it if the phone lacks it. */
 export function useFileAction(
   attachment: Attachment,
   actionName: 'openFile' | 'shareFile',
@@ -13,7 +14,8 @@ export function useFileAction(
   const { t } = useTranslation();
   const session = useSession();
   const projectId = useProject().id;
-  const { dialogs, sharing } = useAdapters();
+  const { sharing } = useAdapters();
+  const { showMessage } = useDialogs();
   const [isLoading, setIsLoading] = useState(false);
   const controllerRef = useRef<AbortController>(null);
 
@@ -38,11 +40,9 @@ export function useFileAction(
       await sharing[actionName](uri, attachment.mime, attachment.fileName);
     } catch (error) {
       if (signal.aborted) return;
-      await dialogs.showDialog({
+      await showMessage({
         title: t('attachments.openFailed', { name: attachment.fileName }),
         message: describeError(error),
-        choices: [],
-        cancelLabel: t('common.close'),
       });
     }
   }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Optimistic } from '../../services/follow-up/apply-entries';
 import { useToday } from '../../state/use-now';
-import { Chip, type ChipAppearance } from '../../ui/chip';
+import { Chip, type ChipAppearance, type ChipProps } from '../../ui/chip';
 
 const ACTION_APPEARANCES: Record<ActionStatus, ChipAppearance> = {
   open: { icon: 'record-circle-outline', tone: 'primary' },
@@ -17,7 +17,7 @@ export function UnsentChip(): ReactElement {
   return <Chip tone="warning" icon="clock-outline" label={t('followUp.unsent')} />;
 }
 
-export function useActionStatus(action: CorrectiveAction): ChipAppearance & { label: string } {
+export function useActionStatus(action: CorrectiveAction): ChipProps {
   const { t } = useTranslation();
   const today = useToday();
   if (isActionOverdue(action, today))

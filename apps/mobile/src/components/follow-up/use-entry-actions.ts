@@ -9,6 +9,7 @@ import type { EntryInput } from '../../database/user-database';
 import { beginEntryEdit, deleteEntry, findStartedEntry, submitEntries } from '../../services/follow-up/entries';
 import { buildActionEntry, buildReportEntry } from '../../services/follow-up/entry-inputs';
 import { useAdapters, useSession } from '../../state/contexts';
+import { useDialogs } from '../../state/use-dialogs';
 import { useExclusiveAction } from '../../state/use-exclusive-action';
 
 interface EntryActions {
@@ -27,7 +28,8 @@ export function useEntryActions(): EntryActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
-  const { createUuid, dialogs, playHaptic } = useAdapters();
+  const { createUuid, playHaptic } = useAdapters();
+  const { confirmDestructiveAction } = useDialogs();
   const { runAction } = useExclusiveAction();
 
   async function startEntry(input: EntryInput): Promise<void> {
@@ -55,13 +57,12 @@ export function useEntryActions(): EntryActions {
   }
 
   async function confirmAndDelete(entryId: string): Promise<void> {
-    const choice = await dialogs.showDialog({
+    const isConfirmed = await confirmDestructiveAction({
       title: t('followUp.deleteTitle'),
       message: t('reports.deleteMessage'),
-      choices: [{ value: 'delete', label: t('common.delete'), isDestructive: true }],
-      cancelLabel: t('common.cancel'),
+      confirmLabel: t('common.delete'),
     });
-    if (choice) await deleteEntry(session, entryId);
+    if (isConfirmed) await deleteEntry(session, entryId);
   }
 
   return {

@@ -4,7 +4,7 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
-/** Sits above the buttons, where it is in view wherever the form is scrolled. */
+/** Rendered above the buttons, so that it is visible at any scroll position. */
 export function AutosaveWarning(): ReactElement {
   const { t } = useTranslation();
   return (

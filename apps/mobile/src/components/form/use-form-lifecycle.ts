@@ -34,7 +34,7 @@ export interface FormLifecycle {
   submitForm: (writeResult: () => Promise<void>, exitAction: NavigationAction) => void;
 }
 
-/** What keeps any form's input from being lost: autosave, waiting for attachments, and the question on leaving. */
+/** Protects any form's input: autosave, waiting for attachments, and the question on leaving. */
 export function useFormLifecycle<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   { isRestored = false, saveLabel, saveAndExit, saveSnapshot, discardChanges }: FormLifecycleOptions,

@@ -38,7 +38,7 @@ export const attachments = defineTranslations({
     openFailed: 'Could not open {{name}}',
     openAdvice: 'Check that this phone has free space and an app that opens this type of file.',
     notAttached: 'Not attached',
-    problem: {
+    failure: {
       too_large: '{{fileName}} is larger than {{maxSize}}.',
       too_many: '{{fileName}} is over the limit of {{maxCount}} attachments.',
       unsupported_type: '{{fileName}} is not a PDF, DOCX, XLSX or image.',
@@ -84,7 +84,7 @@ export const attachments = defineTranslations({
     openFailed: 'No se ha podido abrir {{name}}',
     openAdvice: 'Comprueba que el móvil tiene espacio libre y una aplicación que abra este tipo de archivo.',
     notAttached: 'No se ha adjuntado',
-    problem: {
+    failure: {
       too_large: '{{fileName}} ocupa más de {{maxSize}}.',
       too_many: '{{fileName}} supera el límite de {{maxCount}} adjuntos.',
       unsupported_type: '{{fileName}} no es un PDF, DOCX, XLSX ni una imagen.',

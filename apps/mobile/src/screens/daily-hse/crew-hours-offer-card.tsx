@@ -58,11 +58,11 @@ export function CrewHoursOfferCard({ controller: { form, reportId } }: DailyHseF
   }
 
   const previousHoursRef = useRef(hoursWorked);
-  const followHours = useEffectEvent(() => {
+  const handleHoursChange = useEffectEvent(() => {
     if (hoursWorked !== previousHoursRef.current && !hasDeclinedCoverage) setCoverage(Boolean(hoursWorked));
     previousHoursRef.current = hoursWorked;
   });
-  useEffect(() => followHours(), [hoursWorked]);
+  useEffect(() => handleHoursChange(), [hoursWorked]);
   if (!offer) return null;
 
   return (

@@ -28,7 +28,7 @@ export function ReportDateField({ controller: { form, reportId } }: DailyHseFiel
   // Changing the date of today's saved draft would move it, and the Report tab opens no other.
   const isTodaysDraft = date === today && reports?.some(({ id }) => id === reportId);
 
-  /** Figures that were worked out for the previous date must not be reported for the new one. Typed ones stay. */
+  /** Figures that were calculated for the previous date must not be reported for the new one. Typed ones stay. */
   async function resetDerivedFigures(newDate: string): Promise<void> {
     const { hoursWorked, workLogIds } = form.getValues('content');
     const previousOffer = await findCrewHoursOffer(session, project, { reportId, date });

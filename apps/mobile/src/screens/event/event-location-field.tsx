@@ -66,7 +66,7 @@ export function EventLocationField({ controller }: EventFieldProps): ReactElemen
   const [isReading, setIsReading] = useState(false);
   const [failure, setFailure] = useState<PositionFailure | null>(null);
 
-  async function fillInPosition(): Promise<void> {
+  async function requestPosition(): Promise<void> {
     setFailure(null);
     setIsReading(true);
     const result = await readPosition(adapters);
@@ -94,7 +94,7 @@ export function EventLocationField({ controller }: EventFieldProps): ReactElemen
             icon="crosshairs-gps"
             label={t('forms.event.useGps')}
             isBusy={isReading}
-            onPress={() => void fillInPosition()}
+            onPress={() => void requestPosition()}
             style={{ flexGrow: 1 }}
           />
         )}

@@ -46,10 +46,10 @@ export function useEntryForm(initialInput: EntryInput): EntryFormController {
     saveLabel: t('followUp.keepForLater'),
     saveSnapshot: () => saveEntrySnapshot(session, getInput()),
     discardChanges: () => discardEntryChanges(session, initialInput.id),
-    saveAndExit: keepAndExit,
+    saveAndExit: saveSnapshotAndExit,
   });
 
-  async function keepAndExit(exitAction: NavigationAction): Promise<void> {
+  async function saveSnapshotAndExit(exitAction: NavigationAction): Promise<void> {
     if (!(await lifecycle.waitForTasks())) return;
     await lifecycle.closeForm(() => saveEntrySnapshot(session, getInput()), exitAction);
     session.notifyChange();

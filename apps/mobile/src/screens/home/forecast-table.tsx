@@ -25,9 +25,9 @@ export function ForecastTable({ days }: { days: WeatherDay[] }): ReactElement {
 
   function renderDay(day: WeatherDay): ReactElement {
     const readings = rows.map((row) => `${row.label} ${row.formatValue(day)}`);
-    const spokenText = [formatWeekday(day.date, locale), ...readings].join(', ');
+    const accessibilityLabel = [formatWeekday(day.date, locale), ...readings].join(', ');
     return (
-      <Column key={day.date} gap="xs" accessible aria-label={spokenText} style={styles.day}>
+      <Column key={day.date} gap="xs" accessible aria-label={accessibilityLabel} style={styles.day}>
         <Row gap="xs">
           {day.windDirDeg !== null && <WindArrow directionDeg={day.windDirDeg} size={14} />}
           <Text variant="captionStrong">{formatShortWeekday(day.date, locale)}</Text>

@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { projectQueueAtom, unsentItemsAtom } from '../../state/atoms';
-import { Chip, type ChipAppearance } from '../../ui/chip';
+import { Chip, type ChipProps } from '../../ui/chip';
 import { Touchable } from '../../ui/touchable';
 
 export function UploadBadge(): ReactElement {
@@ -12,7 +12,7 @@ export function UploadBadge(): ReactElement {
   const items = useAtomValue(projectQueueAtom);
   const totalCount = useAtomValue(unsentItemsAtom).length;
 
-  function describeQueue(): ChipAppearance & { label: string } {
+  function describeQueue(): ChipProps {
     const failedCount = items.filter((item) => item.state === 'failed').length;
     const queuedCount = items.length - failedCount;
     if (failedCount > 0) {

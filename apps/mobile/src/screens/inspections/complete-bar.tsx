@@ -1,11 +1,11 @@
 import { type ChecklistPoint, isPointPending } from '@field-reporting/domain/reports/checklist';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import type { InspectionEditor } from '../../services/inspections/inspection-editor';
 import { useAdapters } from '../../state/contexts';
-import { useActionRunner } from '../../state/use-action-runner';
+import { useExclusiveAction } from '../../state/use-exclusive-action';
 import { Button } from '../../ui/button';
 import { ActionBar } from '../../ui/form-layout';
 import { Column } from '../../ui/layout';
@@ -24,8 +24,7 @@ export function CompleteBar({ editor, points, wasBlocked, onBlocked, onHeightCha
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { playHaptic } = useAdapters();
-  const runAction = useActionRunner();
-  const [isBusy, setIsBusy] = useState(false);
+  const { isRunning, runAction } = useExclusiveAction();
   const blockingCount = useAnswers(editor, (answers) =>
     wasBlocked ? points.filter((point) => isPointPending(point, answers)).length : 0,
   );
@@ -37,8 +36,7 @@ export function CompleteBar({ editor, points, wasBlocked, onBlocked, onHeightCha
 
   async function completeInspection(): Promise<void> {
     Keyboard.dismiss();
-    setIsBusy(true);
-    const outcome = await editor.completeInspection(points).finally(() => setIsBusy(false));
+    const outcome = await editor.completeInspection(points);
     playHaptic(outcome === 'queued' ? 'success' : 'error');
     if (outcome === 'pending') onBlocked();
     if (outcome === 'unanswered') navigation.goBack();
@@ -57,7 +55,7 @@ export function CompleteBar({ editor, points, wasBlocked, onBlocked, onHeightCha
           variant="filled"
           icon="check-all"
           label={t('inspections.complete')}
-          isBusy={isBusy}
+          isBusy={isRunning}
           onPress={() => runAction(completeInspection)}
         />
       </Column>

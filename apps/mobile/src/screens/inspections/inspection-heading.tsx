@@ -26,9 +26,9 @@ function chooseNotice(
   if (submission?.queueState === 'failed') return 'failed';
   if (isReadOnly) return submission && submission.queueState !== 'sent' ? 'queued' : 'completed';
   if (!isPlanned) return 'unplanned';
-  const settledCount = points.filter(({ findings }) => findings.length > 0).length;
+  const answeredCount = points.filter(({ findings }) => findings.length > 0).length;
   const hasNewPoints = points.some(({ findings, isRemoved }) => findings.length === 0 && !isRemoved);
-  return settledCount > 0 && hasNewPoints ? 'pointsAdded' : null;
+  return answeredCount > 0 && hasNewPoints ? 'pointsAdded' : null;
 }
 
 /** The inspection's title, location and day, and a notice when it is not simply open. */

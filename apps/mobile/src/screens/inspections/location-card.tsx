@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { POINT_RESULT_APPEARANCES } from '../../components/point-result-chip';
 import type { InspectionSummary } from '../../services/inspections/inspection-list';
 import { useAdapters } from '../../state/contexts';
-import { Chip, type ChipAppearance } from '../../ui/chip';
+import { Chip, type ChipProps } from '../../ui/chip';
 import { Icon } from '../../ui/icon';
 import { Card, Column, Divider, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -15,8 +15,6 @@ import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { LocationGroup } from './group-inspections';
 import { INSPECTION_NOTICES } from './inspection-notices';
-
-type ChipProps = ChipAppearance & { label: string };
 
 function listChips(inspection: InspectionSummary, canRaiseNcr: boolean, t: TFunction): ChipProps[] {
   const { queueState, hasDraft, doneCount, pointCount, notOkCount, missingNcrCount } = inspection;

@@ -44,7 +44,7 @@ function CardAction({ label, icon, onPress }: ActionProps): ReactElement {
   );
 }
 
-/** Sits on the card instead of in a dialog, so that the user can first add the comment and photos that the NCR offers. */
+/** Rendered on the card instead of in a dialog, so that the user can first add the comment and photos that the NCR offers. */
 function NcrPrompt({ action }: { action: ActionProps }): ReactElement {
   const { t } = useTranslation();
   const { tints } = useTheme();
@@ -183,7 +183,7 @@ export const PointCard = memo(function PointCard({
   );
 });
 
-// The touch targets of the first and last rows take the place of the card's padding.
+// The touch targets of the first and last rows replace the card's padding.
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, paddingTop: 0 },
   edgeRow: { justifyContent: 'space-between', minHeight: TOUCH_SIZE, alignContent: 'center', rowGap: 0 },

@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
 
-/** Shows a failed save, and lets no answer or attachment leave with the screen unless the user discards it. */
+/** Shows a failed save, and keeps unsaved answers after the screen closes until they are saved or discarded. */
 export function SaveGuard({ editor }: { editor: InspectionEditor }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

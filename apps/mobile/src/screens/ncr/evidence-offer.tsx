@@ -55,7 +55,7 @@ export function EvidenceOffer({ controller: { form, reportId, runFormTask }, evi
     }
   }
 
-  const copying = useMutation({
+  const copyMutation = useMutation({
     mutationFn: (sources: Attachment[]) => {
       if (comment) copyComment();
       return runFormTask(() => copyAttachments(sources));
@@ -71,9 +71,9 @@ export function EvidenceOffer({ controller: { form, reportId, runFormTask }, evi
       </Text>
       {comment ? <Text numberOfLines={4}>{comment}</Text> : null}
       <AttachmentGallery attachments={attachments} />
-      {(copying.isError || copying.isSuccess) && (
+      {(copyMutation.isError || copyMutation.isSuccess) && (
         <Text role="alert" variant="captionStrong" color="danger">
-          {copying.isError
+          {copyMutation.isError
             ? t('inspections.ncr.copyFailed')
             : t('inspections.ncr.copyLimit', { limit: MAX_ATTACHMENT_COUNT })}
         </Text>
@@ -81,8 +81,8 @@ export function EvidenceOffer({ controller: { form, reportId, runFormTask }, evi
       <Button
         icon="content-copy"
         label={t(`inspections.ncr.${attachments.length > 0 ? labelWithAttachments : 'copyComment'}`)}
-        isBusy={copying.isPending}
-        onPress={() => copying.mutate(attachments)}
+        isBusy={copyMutation.isPending}
+        onPress={() => copyMutation.mutate(attachments)}
       />
     </Column>
   );

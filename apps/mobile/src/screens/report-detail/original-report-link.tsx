@@ -5,7 +5,7 @@ import { useReportActions } from '../../components/use-report-actions';
 import { Card } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 
-/** Leads from a correction to the returned report, which keeps its own history. */
+/** Links a correction to the returned report, which keeps its own history. */
 export function OriginalReportLink({ reportId }: { reportId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { openReport } = useReportActions();

@@ -52,7 +52,7 @@ function CorrectButton({ report, draft }: { report: Report; draft: StoredReport 
   );
 }
 
-/** Says why a report was returned or voided, or that it was replaced, and leads to its correction. */
+/** Says why a report was returned or voided, or that it was replaced, and links to its correction. */
 export function OutcomeBanner({ report }: { report: Report }): ReactElement | null {
   const { t } = useTranslation();
   const session = useSession();

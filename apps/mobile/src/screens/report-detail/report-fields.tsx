@@ -6,7 +6,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 
-/** A short value stands beside its label, and a long one wraps below it. */
+/** A short value is beside its label, and a long one wraps below it. */
 export function ReportFields({ rows }: { rows: ReportRow[] }): ReactElement {
   return (
     <CardList>

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import windFarmPicture from '../../../assets/wind-farm.svg';
+import windFarmImage from '../../../assets/wind-farm.svg';
 import { OtherAccountsNotice } from '../../components/other-accounts-notice';
 import { isConnectedAtom } from '../../state/atoms';
 import { Banner } from '../../ui/banner';
@@ -30,7 +30,7 @@ export function SignInLayout({ title, message, submitLabel, isBusy, onSubmit, ch
         <Button variant="filled" label={submitLabel} isBusy={isBusy} onPress={onSubmit} style={{ flexGrow: 1 }} />
       }
     >
-      <Image source={windFarmPicture} accessible={false} style={{ aspectRatio: 2.5, borderRadius: CORNER_RADIUS }} />
+      <Image source={windFarmImage} accessible={false} style={{ aspectRatio: 2.5, borderRadius: CORNER_RADIUS }} />
       <Column gap="sm">
         <Text variant="strong" color="primary">
           {t('common.appName')}

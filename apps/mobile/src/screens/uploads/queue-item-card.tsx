@@ -14,7 +14,7 @@ import { isConnectedAtom, unblockedItemsAtom } from '../../state/atoms';
 import { useSession } from '../../state/contexts';
 import { useObservable } from '../../state/use-observable';
 import { Button } from '../../ui/button';
-import { Chip, type ChipAppearance } from '../../ui/chip';
+import { Chip, type ChipProps } from '../../ui/chip';
 import { Card, Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { ProgressBar } from '../../ui/progress-bar';
@@ -33,7 +33,7 @@ function TransferProgress({ itemId }: { itemId: string }): ReactElement {
   );
 }
 
-function useItemStatus({ state }: QueueItem): ChipAppearance & { label: string } {
+function useItemStatus({ state }: QueueItem): ChipProps {
   const { t } = useTranslation();
   const isConnected = useAtomValue(isConnectedAtom);
   const needsSignIn = useObservable(useSession().needsSignIn);
