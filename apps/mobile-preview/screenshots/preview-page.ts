@@ -36,6 +36,11 @@ export class PreviewPage {
     await this.page.locator('[aria-modal]').waitFor({ state: 'detached' });
   }
 
+  async scrollContent(distancePx: number): Promise<void> {
+    await this.page.mouse.move(8, 400);
+    await this.page.mouse.wheel(0, distancePx);
+  }
+
   async openTab(routeName: string): Promise<void> {
     await this.page.getByTestId(`tab-${routeName}`).click();
   }

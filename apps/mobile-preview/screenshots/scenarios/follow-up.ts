@@ -7,11 +7,6 @@ async function scrollToHeading({ page }: PreviewPage, name: string): Promise<voi
   await page.getByRole('heading', { name, exact: true }).evaluate((heading) => heading.scrollIntoView());
 }
 
-async function scrollToEnd({ page }: PreviewPage): Promise<void> {
-  await page.mouse.move(8, 400);
-  await page.mouse.wheel(0, 10_000);
-}
-
 async function captureActionCompletion(preview: PreviewPage): Promise<void> {
   const { page, t } = preview;
   await preview.openDemoProject('technician');
@@ -69,7 +64,7 @@ async function captureInvestigation(preview: PreviewPage): Promise<void> {
   await takePhotos(preview, 1);
   await preview.pressButton(t('followUp.send'));
   await scrollToHeading(preview, t('reports.history'));
-  await scrollToEnd(preview);
+  await preview.scrollContent(10_000);
   await preview.saveScreenshot('accident-history');
   await preview.pressButton(t('common.done'));
   await preview.saveScreenshot('report-list-unsent-entry');

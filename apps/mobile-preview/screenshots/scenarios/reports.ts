@@ -1,11 +1,6 @@
 import { REPORT_TYPES } from '@field-reporting/domain/reports/report-content';
 import type { PreviewPage } from '../preview-page';
 
-async function scrollBy({ page }: PreviewPage, distance: number): Promise<void> {
-  await page.mouse.move(8, 400);
-  await page.mouse.wheel(0, distance);
-}
-
 async function pickTime(preview: PreviewPage, label: string, time: string): Promise<void> {
   await preview.pressButton(label);
   await preview.page.getByTestId('date-time-picker').fill(time);
@@ -49,7 +44,7 @@ async function captureWorkLogForm(preview: PreviewPage): Promise<void> {
   await pickTime(preview, t('labels.field.startTime'), '07:00');
   await pickTime(preview, t('labels.field.endTime'), '15:45');
   await preview.typeText(t('labels.field.breakMinutes'), '30');
-  await scrollBy(preview, 2000);
+  await preview.scrollContent(2000);
   await preview.saveScreenshot('work-log-form-times');
   await preview.setConnected(false);
   await preview.pressButton(t('forms.submit'));
@@ -80,7 +75,7 @@ async function captureProjectReports(preview: PreviewPage): Promise<void> {
   await preview.openDemoProject('qhsse');
   await preview.openTab('Report');
   await preview.chooseOption(t('reports.project'));
-  await scrollBy(preview, 260);
+  await preview.scrollContent(260);
   await preview.saveScreenshot('report-list');
   for (const type of REPORT_TYPES) {
     await preview.pressButton(t('labels.field.type'));

@@ -6,7 +6,7 @@ import { useServices } from '../state/contexts';
 import { useActionRunner } from '../state/use-action-runner';
 import { useDialogs } from '../state/use-dialogs';
 import { Button } from '../ui/button';
-import { useQueueItemLabel } from './use-queue-item-label';
+import { useQueueItemLabel } from './upload-queue/use-queue-item-label';
 
 const MAX_LISTED_ITEM_COUNT = 5;
 

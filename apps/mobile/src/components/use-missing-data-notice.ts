@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { findSyncedAt } from '../database/projects';
+import { findSyncedAt } from '../database/synced/projects';
 import { useProject, useSession } from '../state/contexts';
 import { useObservable } from '../state/use-observable';
 import { useProjectQuery } from '../state/use-project-query';

@@ -1,8 +1,8 @@
 import type { Draft } from '@field-reporting/domain/reports/draft-content';
 import { listReferences } from '@field-reporting/domain/reports/references';
 import type { WorkLog } from '@field-reporting/domain/reports/work-log';
-import { listRecentActivities } from './schedule';
 import { listStoredReports, type ReportStore } from './stored-reports';
+import { listRecentActivities } from './synced/schedule';
 
 const RECENT_REPORT_COUNT = 10;
 const MAX_SUGGESTED_LOCATION_COUNT = 5;

@@ -1,7 +1,7 @@
 import type { Report } from '@field-reporting/domain/reports/report';
 import { sql } from 'kysely';
 import { parseJson } from './json-column';
-import { UNSENT_STATES } from './queue-items';
+import { UNSENT_STATES } from './local/queue-items';
 import type { Database, QueueState } from './user-database';
 
 interface QueuedEntry {
@@ -17,11 +17,7 @@ const RECEIVED_AT = sql<string | null>`(
   where reports.project_id = queue_items.project_id and reports.id = queue_items.report_id
     and entry.value ->> 'id' = queue_items.id)`;
 
-export function listQueuedEntries(
-  database: Database,
-  projectId: string,
-  states: QueueState[],
-): Promise<QueuedEntry[]> {
+export function listQueuedEntries(database: Database, projectId: string, states: QueueState[]): Promise<QueuedEntry[]> {
   return database
     .selectFrom('queueItems')
     .select(['id', 'reportId', RECEIVED_AT.as('receivedAt'), sql<string | null>`last_error ->> 'code'`.as('errorCode')])

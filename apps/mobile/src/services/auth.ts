@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { isRequestFailure } from '../api/errors';
 import { createTokenStore } from '../api/token-store';
 import { findSignedInUser, recordSignIn, recordSignOut } from '../database/device-database';
-import { listUnsentItems } from '../database/queue-items';
+import { listUnsentItems } from '../database/local/queue-items';
 import type { DeviceContext } from './device-context';
 import { createObservable, type Observable } from './observable';
 import { openUserSession, type UserSession } from './user-session';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { findQueueItem, type QueueItem } from '../database/queue-items';
+import { findQueueItem, type QueueItem } from '../database/local/queue-items';
 import type { Database } from '../database/user-database';
 import type { UserContext } from './user-context';
 

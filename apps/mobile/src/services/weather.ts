@@ -1,5 +1,5 @@
 import { WeatherSchema } from '@field-reporting/domain/weather/weather';
-import { findWeatherCache, saveWeatherCache } from '../database/weather-cache';
+import { findWeatherCache, saveWeatherCache } from '../database/synced/weather-cache';
 import type { UserContext } from './user-context';
 
 const CACHE_LIFETIME_MS = 60 * 60_000;

@@ -1,13 +1,13 @@
 import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import { createStore } from 'jotai';
-import { listSelectableProjects } from '../database/projects';
-import { listUnsentItems } from '../database/queue-items';
+import { listUnsentItems } from '../database/local/queue-items';
+import { listSelectableProjects } from '../database/synced/projects';
 import { createI18n } from '../i18n/create-i18n';
 import type { Adapters } from '../platform/adapters';
 import type { Unsubscribe } from '../platform/service-adapters';
 import type { AppServices } from '../services/app-services';
-import { createSerialRunner } from '../services/serial-runner';
+import { createSerialRunner } from '../services/concurrency/serial-runner';
 import { isConnectedAtom, themeAtom, userStateAtom } from './atoms';
 import { LOCAL_QUERY_KEY } from './local-query-key';
 

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import type { Preferences } from '../database/device-database';
-import type { LocalProject } from '../database/projects';
-import type { QueueItem } from '../database/queue-items';
+import type { QueueItem } from '../database/local/queue-items';
+import type { LocalProject } from '../database/synced/projects';
 import { selectUnblockedItems } from '../services/upload-queue/sending-order';
 import type { UserSession } from '../services/user-session';
 

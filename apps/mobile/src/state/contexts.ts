@@ -1,5 +1,5 @@
 import { createContext, type Context, useContext } from 'react';
-import type { LocalProject } from '../database/projects';
+import type { LocalProject } from '../database/synced/projects';
 import type { Adapters } from '../platform/adapters';
 import type { AppServices } from '../services/app-services';
 import type { UserSession } from '../services/user-session';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { listUnsentItems } from '../../src/database/queue-items';
+import { listUnsentItems } from '../../src/database/local/queue-items';
 import { LIGHT_THEME, SPACING } from '../../src/ui/theme';
 import { pressButton } from '../page-objects/controls';
 import {

@@ -3,15 +3,14 @@ import { Settings } from 'luxon';
 import { View } from 'react-native';
 import { insertLocation } from '../../../server/dev/factories/accounts';
 import { writeToProject } from '../../../server/src/database/change-sequence';
-import { listSnapshots } from '../../src/database/form-snapshots';
+import { listSnapshots } from '../../src/database/local/form-snapshots';
 import { listStoredReports } from '../../src/database/stored-reports';
 import { GPS_TIMEOUT_MS } from '../../src/services/reports/read-position';
 import { chooseOption, pickDateOrTime, pressButton, pressDialogButton, typeText } from '../page-objects/controls';
 import { fillInNearMiss } from '../page-objects/event-form';
 import { launchSignedInPhone } from '../page-objects/phone';
 import { openListedReport, saveDraft, submitAndWaitUntilSent } from '../page-objects/report-tab';
-import { createMember, createProject, serverDatabase } from '../support/server';
-import { getServerContent } from '../support/server-contents';
+import { createMember, createProject, getServerContent, serverDatabase } from '../support/server';
 
 const DESCRIPTION = 'A spanner fell from the nacelle.';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSampleJpeg } from '../../dev/sample-files';
-import { listUnsyncedInspectionReports } from '../../src/database/local-inspection-work';
+import { listUnsyncedInspectionReports } from '../../src/database/local/local-inspection-work';
 import { saveDraft } from '../../src/services/reports/drafts';
 import { openAttachmentSheet, pressSheetButton } from '../page-objects/attachments';
 import { pressButton, pressDialogButton } from '../page-objects/controls';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { listSelectableProjects } from '../../src/database/projects';
 import { findStoredReport } from '../../src/database/stored-reports';
+import { listSelectableProjects } from '../../src/database/synced/projects';
 import { getDownloadDirectory } from '../../src/services/attachments/storage';
 import { saveEntrySnapshot } from '../../src/services/follow-up/entries';
 import { saveDraft } from '../../src/services/reports/drafts';

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { upsertSnapshot } from '../../src/database/form-snapshots';
+import { upsertSnapshot } from '../../src/database/local/form-snapshots';
 import {
   countEventsOnDate,
   findCrewHoursOffer,

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { DiskFullError, FakeDevice } from '../../dev/fake-device';
-import { findSnapshot } from '../../src/database/form-snapshots';
-import { findLocalReport } from '../../src/database/local-reports';
+import { findSnapshot } from '../../src/database/local/form-snapshots';
+import { findLocalReport } from '../../src/database/local/local-reports';
 import { openDatabase } from '../../src/database/open-database';
 import { saveDraft, saveSnapshot, submitReport } from '../../src/services/reports/drafts';
 import { createPhoto, MINUTE_MS, TIMEZONE } from './support/headless-phone';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findLocalEntry } from '../../src/database/local-entries';
+import { findLocalEntry } from '../../src/database/local/local-entries';
 import {
   beginEntryEdit,
   deleteEntry,

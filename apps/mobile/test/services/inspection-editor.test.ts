@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findLocalReport } from '../../src/database/local-reports';
+import { findLocalReport } from '../../src/database/local/local-reports';
 import { addPoint, archiveInspection, archivePoint } from '../support/plan-changes';
 import { createMember, serverDatabase } from '../support/server';
 import { createPhoto } from './support/headless-phone';

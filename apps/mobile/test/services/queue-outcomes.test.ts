@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { findLocalReport } from '../../src/database/local-reports';
+import { findLocalReport } from '../../src/database/local/local-reports';
 import { listServerReports } from '../support/server';
 import { createPhoto, MINUTE_MS } from './support/headless-phone';
 import {

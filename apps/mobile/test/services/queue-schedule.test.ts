@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { saveCurrentProjectId } from '../../src/database/projects';
+import { saveCurrentProjectId } from '../../src/database/synced/projects';
 import { listServerReports, serverDatabase } from '../support/server';
 import { createCrew } from './support/crew';
 import { DAY_MS, MINUTE_MS } from './support/headless-phone';

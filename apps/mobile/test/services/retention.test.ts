@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { insertActivity, insertManifest } from '../../../server/dev/factories/plans';
-import { findLocalReport } from '../../src/database/local-reports';
+import { findLocalReport } from '../../src/database/local/local-reports';
 import { findStoredReport } from '../../src/database/stored-reports';
 import { getAttachmentDirectory } from '../../src/services/attachments/storage';
 import { saveDraft, saveSnapshot } from '../../src/services/reports/drafts';

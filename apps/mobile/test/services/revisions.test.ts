@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { findSnapshot } from '../../src/database/form-snapshots';
-import { findLocalReport, updateLocalReport } from '../../src/database/local-reports';
+import { findSnapshot } from '../../src/database/local/form-snapshots';
+import { findLocalReport, updateLocalReport } from '../../src/database/local/local-reports';
 import { ItemLockedError } from '../../src/services/edits';
 import {
   deleteReport,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { countSignedOutUnsentItems } from '../../src/database/device-database';
-import { findLocalReport } from '../../src/database/local-reports';
+import { findLocalReport } from '../../src/database/local/local-reports';
 import { createMember, listServerReports, serverDatabase } from '../support/server';
 import { DAY_MS, MINUTE_MS } from './support/headless-phone';
 import {

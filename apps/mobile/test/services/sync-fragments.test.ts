@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { savePage } from '../../src/database/synced-rows';
+import { savePage } from '../../src/database/synced/synced-rows';
 import { createReportStore } from './support/report-store';
 
 const ITEM_JSON = JSON.stringify({ id: 'member', displayName: 'Test señal 🔧', role: 'technician' });

@@ -5,7 +5,7 @@ import { insertLocation } from '../../../server/dev/factories/accounts';
 import { insertInspection } from '../../../server/dev/factories/plans';
 import { setArchived } from '../../../server/src/modules/admin/archive-records';
 import { editProject } from '../../../server/src/modules/admin/transactions';
-import { findSyncedAt, saveCurrentProjectId } from '../../src/database/projects';
+import { findSyncedAt, saveCurrentProjectId } from '../../src/database/synced/projects';
 import { createMember, serverDatabase } from '../support/server';
 import { createCrew, getPastDate } from './support/crew';
 import { MINUTE_MS } from './support/headless-phone';

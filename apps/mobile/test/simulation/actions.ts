@@ -1,7 +1,7 @@
 import { canSubmitReport } from '@field-reporting/domain/permissions';
 import { REPORT_TYPES } from '@field-reporting/domain/reports/report-content';
 import fc from 'fast-check';
-import { saveCurrentProjectId } from '../../src/database/projects';
+import { saveCurrentProjectId } from '../../src/database/synced/projects';
 import { runBackgroundTask } from '../../src/services/background-task';
 import { deleteReport, returnToDraft, saveDraft, submitReport } from '../../src/services/reports/drafts';
 import { createPhoto, MINUTE_MS, TIMEZONE } from '../services/support/headless-phone';

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { hasPermission } from '@field-reporting/domain/permissions';
 import { createSyncPageSchema, SYNC_LIST_NAMES } from '@field-reporting/domain/sync';
-import { listAttachments } from '../../src/database/attachments';
-import { findLocalReport } from '../../src/database/local-reports';
+import { listAttachments } from '../../src/database/local/attachments';
+import { findLocalReport } from '../../src/database/local/local-reports';
 import { listRevisions, readRevisionFiles } from '../services/support/server-data';
 
 function describeReport({ type, id, author }) {

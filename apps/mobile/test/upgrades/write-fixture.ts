@@ -4,7 +4,7 @@ import path from 'node:path';
 import { SYNC_LIST_NAMES } from '@field-reporting/domain/sync';
 import { insertActivity, insertManifest } from '../../../server/dev/factories/plans';
 import { createTokenStore } from '../../src/api/token-store';
-import { saveCurrentProjectId } from '../../src/database/projects';
+import { saveCurrentProjectId } from '../../src/database/synced/projects';
 import { saveEntrySnapshot } from '../../src/services/follow-up/entries';
 import { saveDraft, saveSnapshot } from '../../src/services/reports/drafts';
 import { createCrew, planInspection } from '../services/support/crew';

@@ -2,7 +2,7 @@ import { MAX_ATTACHMENT_COUNT } from '@field-reporting/domain/attachments';
 import { useQuery } from '@tanstack/react-query';
 import { DateTime } from 'luxon';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { findOpenPickerTarget } from '../../database/open-pickers';
+import { findOpenPickerTarget } from '../../database/local/open-pickers';
 import type { PickedFile } from '../../platform/media-adapters';
 import { attachDocument, attachPhoto, FileRejectedError } from '../../services/attachments/attach-file';
 import { PICKABLE_MIMES } from '../../services/attachments/file-rules';

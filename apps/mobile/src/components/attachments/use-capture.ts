@@ -1,6 +1,6 @@
 import { type RefObject, useRef, useState } from 'react';
 import type { ViewfinderHandle } from '../../platform/media-adapters';
-import { awaitWithTimeout } from '../../services/attachments/await-with-timeout';
+import { awaitWithTimeout } from '../../services/concurrency/await-with-timeout';
 import { useAdapters } from '../../state/contexts';
 
 export const CAPTURE_TIMEOUT_MS = 15_000;

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { listAttachments } from '../../database/attachments';
+import { listAttachments } from '../../database/local/attachments';
 import type { LocalAttachment } from '../../database/user-database';
 import { useSession } from '../../state/contexts';
 

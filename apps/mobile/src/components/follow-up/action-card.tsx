@@ -9,7 +9,7 @@ import { Banner } from '../../ui/banner';
 import { Card, Column, Divider, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { AttachmentGallery } from '../attachments/attachment-gallery';
-import { useDayFormatter } from '../use-day-formatter';
+import { useDayFormatter } from '../dates/use-day-formatter';
 import { ActionChips } from './follow-up-chips';
 
 function CompletionDetails({ completion }: { completion: Completion }): ReactElement {

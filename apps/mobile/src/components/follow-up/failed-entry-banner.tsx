@@ -1,10 +1,10 @@
 import { getChangeText } from '@field-reporting/domain/follow-up/phone-change';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UnsyncedEntry } from '../../database/local-entries';
+import type { UnsyncedEntry } from '../../database/local/local-entries';
 import { Banner } from '../../ui/banner';
-import { RecoveryButtons } from '../recovery-buttons';
-import { useQueueErrorText } from '../use-queue-error-text';
+import { RecoveryButtons } from '../upload-queue/recovery-buttons';
+import { useQueueErrorText } from '../upload-queue/use-queue-error-text';
 import { useEntryActions } from './use-entry-actions';
 
 export function FailedEntryBanner({ entry: { id, change, lastError } }: { entry: UnsyncedEntry }): ReactElement {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listEntrySnapshots } from '../../database/entry-snapshots';
+import { listEntrySnapshots } from '../../database/local/entry-snapshots';
 import { discardEntryChanges } from '../../services/follow-up/entries';
 import { getEntryTitle } from '../../services/follow-up/entry-inputs';
 import { useSession } from '../../state/contexts';

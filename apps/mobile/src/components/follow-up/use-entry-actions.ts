@@ -4,7 +4,7 @@ import type { Report } from '@field-reporting/domain/reports/report';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { listOwnActions } from '../../database/follow-up-lists';
-import { findLocalEntry } from '../../database/local-entries';
+import { findLocalEntry } from '../../database/local/local-entries';
 import type { EntryInput } from '../../database/user-database';
 import { beginEntryEdit, deleteEntry, findStartedEntry, submitEntries } from '../../services/follow-up/entries';
 import { buildActionEntry, buildReportEntry } from '../../services/follow-up/entry-inputs';

@@ -1,5 +1,5 @@
 import type { Report } from '@field-reporting/domain/reports/report';
-import type { UnsyncedEntry } from '../../database/local-entries';
+import type { UnsyncedEntry } from '../../database/local/local-entries';
 import { applyEntriesToReport, type Optimistic, selectReportEntries } from '../../services/follow-up/apply-entries';
 import { useUnsyncedEntries } from './use-unsynced-entries';
 

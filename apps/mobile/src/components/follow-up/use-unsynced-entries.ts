@@ -1,4 +1,4 @@
-import { listUnsyncedEntries, type UnsyncedEntry } from '../../database/local-entries';
+import { listUnsyncedEntries, type UnsyncedEntry } from '../../database/local/local-entries';
 import { useProjectQuery } from '../../state/use-project-query';
 
 /** The user's follow-up entries that the project's synced rows may not show yet. */

@@ -6,7 +6,7 @@ import { useToday } from '../../state/use-now';
 import type { IconName } from '../../ui/icon';
 import { PickerButton } from '../../ui/input';
 import { Row } from '../../ui/layout';
-import { useDayFormatter } from '../use-day-formatter';
+import { useDayFormatter } from '../dates/use-day-formatter';
 
 /** Values are `YYYY-MM-DD` or `HH:mm` in the project's time zone. */
 interface DateTimeInput {

@@ -2,7 +2,7 @@ import type { Location } from '@field-reporting/domain/projects';
 import type { Labels } from '@field-reporting/domain/reports/references';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listLocations } from '../../database/reference-data';
+import { listLocations } from '../../database/synced/reference-data';
 import { useProjectQuery } from '../../state/use-project-query';
 import { PickerButton } from '../../ui/input';
 import { PageModal } from '../../ui/page-modal';

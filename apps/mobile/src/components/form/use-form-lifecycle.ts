@@ -2,7 +2,7 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { createFormTasks } from '../../services/form-tasks';
+import { createFormTasks } from '../../services/concurrency/form-tasks';
 import { useAdapters } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';
 import { useAutosave } from './use-autosave';

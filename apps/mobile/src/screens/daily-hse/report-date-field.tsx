@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AnotherDayButton } from '../../components/another-day-button';
 import { DateField } from '../../components/form/date-field';
-import { useReportActions } from '../../components/use-report-actions';
+import { AnotherDayButton } from '../../components/reports/another-day-button';
+import { useReportActions } from '../../components/reports/use-report-actions';
 import { countEventsOnDate, findCrewHoursOffer, listDailyReports } from '../../services/reports/daily-reports';
 import { useProject, useSession } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';

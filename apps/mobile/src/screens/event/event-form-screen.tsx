@@ -2,13 +2,13 @@ import { EVENT_TYPES, isSeriousEvent } from '@field-reporting/domain/reports/qhs
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EmergencyNotice } from '../../components/emergency-notice';
 import { ChoiceField } from '../../components/form/choice-field';
 import { NumberField } from '../../components/form/number-field';
 import { ReportForm } from '../../components/form/report-form';
 import { TextField } from '../../components/form/text-field';
 import { useReportForm } from '../../components/form/use-report-form';
-import { EVENT_TYPE_ICONS } from '../../components/report-icons';
+import { EmergencyNotice } from '../../components/reports/emergency-notice';
+import { EVENT_TYPE_ICONS } from '../../components/reports/report-icons';
 import { getCurrentTimestamp } from '../../services/current-time';
 import { useAdapters } from '../../state/contexts';
 import type { ScreenProps } from '../route-params';

@@ -2,7 +2,7 @@ import type { Report } from '@field-reporting/domain/reports/report';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { DayHeading } from '../../components/day-heading';
+import { DayHeading } from '../../components/dates/day-heading';
 import { listUnreviewedLogs } from '../../database/follow-up-lists';
 import { submitEntries } from '../../services/follow-up/entries';
 import { buildReportEntry } from '../../services/follow-up/entry-inputs';

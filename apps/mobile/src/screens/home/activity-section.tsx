@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { listRecentActivities } from '../../database/schedule';
+import { listRecentActivities } from '../../database/synced/schedule';
 import { useAdapters, useProject } from '../../state/contexts';
 import { useNow, useToday } from '../../state/use-now';
 import { useProjectQuery } from '../../state/use-project-query';

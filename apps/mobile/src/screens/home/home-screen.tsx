@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTimeFormatter } from '../../components/dates/use-time-formatter';
 import { UnfinishedEntries } from '../../components/follow-up/unfinished-entries';
-import { UnfinishedForms } from '../../components/unfinished-forms';
+import { UnfinishedForms } from '../../components/reports/unfinished-forms';
 import { useMissingDataNotice } from '../../components/use-missing-data-notice';
-import { useMomentFormatter } from '../../components/use-moment-formatter';
-import { findSyncedAt } from '../../database/projects';
+import { findSyncedAt } from '../../database/synced/projects';
 import { useLocale } from '../../i18n/use-locale';
 import { refreshWeather } from '../../services/weather';
 import { useAdapters, useProject, useSession } from '../../state/contexts';
@@ -34,7 +34,7 @@ export function HomeScreen(): ReactElement {
   const project = useProject();
   const { createUuid, logError } = useAdapters();
   const today = useToday();
-  const formatMoment = useMomentFormatter();
+  const formatTime = useTimeFormatter();
   const syncedAt = useProjectQuery(['synced-at'], findSyncedAt);
   const refreshControl = useRefreshControl(() =>
     Promise.all([session.sync.run(), refreshWeather(session, project.id).catch(logError)]),
@@ -50,7 +50,7 @@ export function HomeScreen(): ReactElement {
               {`${capitalizeFirstLetter(formatShortWeekday(today, locale))} ${formatDayAndMonth(today, locale)}`}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {syncedAt && t('home.lastUpdated', { time: formatMoment(syncedAt) })}
+              {syncedAt && t('home.lastUpdated', { time: formatTime(syncedAt) })}
               {syncedAt === null && t('home.notDownloaded')}
             </Text>
           </Column>

@@ -6,8 +6,8 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useMomentFormatter } from '../../components/use-moment-formatter';
-import { findWeatherCache } from '../../database/weather-cache';
+import { useTimeFormatter } from '../../components/dates/use-time-formatter';
+import { findWeatherCache } from '../../database/synced/weather-cache';
 import { useLocale } from '../../i18n/use-locale';
 import { isConnectedAtom } from '../../state/atoms';
 import { useProject } from '../../state/contexts';
@@ -85,7 +85,7 @@ export function WeatherCard(): ReactElement | null {
   const locale = useLocale();
   const { timezone } = useProject();
   const today = useToday();
-  const formatMoment = useMomentFormatter();
+  const formatTime = useTimeFormatter();
   const cache = useProjectQuery(['weather'], findWeatherCache);
   const isConnected = useAtomValue(isConnectedAtom);
   const { isFirstCheckRunning } = useWeatherRefresh();
@@ -108,11 +108,11 @@ export function WeatherCard(): ReactElement | null {
           {todayForecast?.conditions ? translateConditions(todayForecast.conditions, locale) : t('home.weather')}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('home.weatherAsOf', { time: formatMoment(fetchedAt) })}
+          {t('home.weatherAsOf', { time: formatTime(fetchedAt) })}
         </Text>
         {issuedAt !== null && getProjectDate(issuedAt, timezone) < getProjectDate(fetchedAt, timezone) && (
           <Text variant="caption" color="textSecondary">
-            {t('home.forecastIssued', { time: formatMoment(issuedAt) })}
+            {t('home.forecastIssued', { time: formatTime(issuedAt) })}
           </Text>
         )}
       </Column>

@@ -2,7 +2,7 @@ import { hasPermission } from '@field-reporting/domain/permissions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { InspectionView } from '../../database/inspection-headers';
+import type { InspectionView } from '../../database/synced/inspection-headers';
 import type { InspectionQuery } from '../../services/inspections/inspection-list';
 import { useProject } from '../../state/contexts';
 import { Column, Row } from '../../ui/layout';

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDayFormatter } from '../../components/dates/use-day-formatter';
 import { CorrectionNotice } from '../../components/follow-up/correction-notice';
-import { useDayFormatter } from '../../components/use-day-formatter';
 import type { EditorChecklist } from '../../services/inspections/inspection-editor';
 import { useSession } from '../../state/contexts';
 import { Banner } from '../../ui/banner';

@@ -2,7 +2,7 @@ import { calculateProgress, type ChecklistPoint } from '@field-reporting/domain/
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { POINT_RESULT_APPEARANCES } from '../../components/point-result-chip';
+import { POINT_RESULT_APPEARANCES } from '../../components/reports/point-result-chip';
 import type { InspectionEditor } from '../../services/inspections/inspection-editor';
 import { IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chip';

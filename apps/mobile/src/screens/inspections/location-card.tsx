@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { POINT_RESULT_APPEARANCES } from '../../components/point-result-chip';
+import { POINT_RESULT_APPEARANCES } from '../../components/reports/point-result-chip';
 import type { InspectionSummary } from '../../services/inspections/inspection-list';
 import { useAdapters } from '../../state/contexts';
 import { Chip, type ChipProps } from '../../ui/chip';

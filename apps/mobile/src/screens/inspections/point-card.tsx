@@ -11,7 +11,7 @@ import { createMessage } from '@field-reporting/domain/validation/messages';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PointResultChip } from '../../components/point-result-chip';
+import { PointResultChip } from '../../components/reports/point-result-chip';
 import { useLocale } from '../../i18n/use-locale';
 import type { InspectionEditor } from '../../services/inspections/inspection-editor';
 import { useAdapters, useSession } from '../../state/contexts';

@@ -2,7 +2,7 @@ import type { Finding } from '@field-reporting/domain/plans';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttachmentGallery } from '../../components/attachments/attachment-gallery';
-import { PointResultChip } from '../../components/point-result-chip';
+import { PointResultChip } from '../../components/reports/point-result-chip';
 import { listFindingAttachments } from '../../services/inspections/finding-attachments';
 import { useSession } from '../../state/contexts';
 import { useProjectQuery } from '../../state/use-project-query';

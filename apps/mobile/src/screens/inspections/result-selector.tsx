@@ -2,7 +2,7 @@ import type { PointResult } from '@field-reporting/domain/reports/inspection-rep
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { POINT_RESULT_APPEARANCES } from '../../components/point-result-chip';
+import { POINT_RESULT_APPEARANCES } from '../../components/reports/point-result-chip';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';

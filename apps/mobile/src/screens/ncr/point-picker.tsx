@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDayFormatter } from '../../components/dates/use-day-formatter';
 import { OptionList } from '../../components/form/option-list';
-import { useDayFormatter } from '../../components/use-day-formatter';
-import { type InspectionHeader, listInspectedLocations } from '../../database/inspection-headers';
+import { type InspectionHeader, listInspectedLocations } from '../../database/synced/inspection-headers';
 import { listPointsAtLocation } from '../../services/inspections/ncr-points';
 import { useSession } from '../../state/contexts';
 import { useToday } from '../../state/use-now';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SignOutButton } from '../../components/sign-out-button';
-import { type LocalProject, saveCurrentProjectId } from '../../database/projects';
+import { type LocalProject, saveCurrentProjectId } from '../../database/synced/projects';
 import { currentProjectAtom, projectsAtom, unsentItemsAtom } from '../../state/atoms';
 import { useSession } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecoveryButtons } from '../../components/recovery-buttons';
-import { useQueueErrorText } from '../../components/use-queue-error-text';
-import { useReportActions } from '../../components/use-report-actions';
+import { useReportActions } from '../../components/reports/use-report-actions';
+import { RecoveryButtons } from '../../components/upload-queue/recovery-buttons';
+import { useQueueErrorText } from '../../components/upload-queue/use-queue-error-text';
 import type { StoredReport } from '../../database/stored-reports';
 import { unsentItemsAtom } from '../../state/atoms';
 import { useSession } from '../../state/contexts';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AttachmentGallery } from '../../components/attachments/attachment-gallery';
 import { UnsentChip } from '../../components/follow-up/follow-up-chips';
-import { StateChip } from '../../components/report-chips';
+import { StateChip } from '../../components/reports/report-chips';
 import type { QueueState } from '../../database/user-database';
 import { useLocale } from '../../i18n/use-locale';
 import { useProject } from '../../state/contexts';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOriginalReport } from '../../components/follow-up/use-original-report';
-import { useReportActions } from '../../components/use-report-actions';
+import { useReportActions } from '../../components/reports/use-report-actions';
 import { Card } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 

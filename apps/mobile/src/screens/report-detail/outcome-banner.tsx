@@ -4,7 +4,7 @@ import type { Report } from '@field-reporting/domain/reports/report';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReportActions } from '../../components/use-report-actions';
+import { useReportActions } from '../../components/reports/use-report-actions';
 import type { StoredReport } from '../../database/stored-reports';
 import { createCorrection, downloadAttachments, findCorrection } from '../../services/follow-up/corrections';
 import { useAdapters, useProject, useSession } from '../../state/contexts';

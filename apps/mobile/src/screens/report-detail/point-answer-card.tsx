@@ -3,7 +3,7 @@ import type { PointAnswer } from '@field-reporting/domain/reports/inspection-rep
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AttachmentGallery } from '../../components/attachments/attachment-gallery';
-import { PointResultChip } from '../../components/point-result-chip';
+import { PointResultChip } from '../../components/reports/point-result-chip';
 import { Card, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';

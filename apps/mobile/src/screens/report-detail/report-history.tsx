@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_ICONS } from '../../components/follow-up/entry-icons';
 import { useEntryActions } from '../../components/follow-up/use-entry-actions';
-import type { UnsyncedEntry } from '../../database/local-entries';
+import type { UnsyncedEntry } from '../../database/local/local-entries';
 import type { StoredReport } from '../../database/stored-reports';
 import { useLocale } from '../../i18n/use-locale';
 import { useSession } from '../../state/contexts';

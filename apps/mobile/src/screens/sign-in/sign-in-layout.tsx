@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import windFarmImage from '../../../assets/wind-farm.svg';
-import { OtherAccountsNotice } from '../../components/other-accounts-notice';
+import { OtherAccountsNotice } from '../../components/upload-queue/other-accounts-notice';
 import { isConnectedAtom } from '../../state/atoms';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';

@@ -3,13 +3,13 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTimeFormatter } from '../../components/dates/use-time-formatter';
 import { ENTRY_ICONS } from '../../components/follow-up/entry-icons';
-import { RecoveryButtons } from '../../components/recovery-buttons';
-import { REPORT_TYPE_ICONS } from '../../components/report-icons';
-import { useMomentFormatter } from '../../components/use-moment-formatter';
-import { useQueueErrorText } from '../../components/use-queue-error-text';
-import { useQueueItemLabel } from '../../components/use-queue-item-label';
-import type { QueueItem } from '../../database/queue-items';
+import { REPORT_TYPE_ICONS } from '../../components/reports/report-icons';
+import { RecoveryButtons } from '../../components/upload-queue/recovery-buttons';
+import { useQueueErrorText } from '../../components/upload-queue/use-queue-error-text';
+import { useQueueItemLabel } from '../../components/upload-queue/use-queue-item-label';
+import type { QueueItem } from '../../database/local/queue-items';
 import { isConnectedAtom, unblockedItemsAtom } from '../../state/atoms';
 import { useSession } from '../../state/contexts';
 import { useObservable } from '../../state/use-observable';
@@ -50,7 +50,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
   const { openItem, retryItem, editItem, deleteItem } = useQueueItemActions(item);
   const getItemLabel = useQueueItemLabel();
   const getErrorText = useQueueErrorText();
-  const formatMoment = useMomentFormatter();
+  const formatTime = useTimeFormatter();
   const isConnected = useAtomValue(isConnectedAtom);
   const needsSignIn = useObservable(useSession().needsSignIn);
   const isBlocked = !useAtomValue(unblockedItemsAtom).some(({ id }) => id === item.id);
@@ -79,7 +79,7 @@ export function QueueItemCard({ item }: { item: QueueItem }): ReactElement {
             <Text color={state === 'failed' ? 'danger' : 'text'}>{getErrorText(lastError)}</Text>
             {isConnected && !needsSignIn && nextTryAtMs ? (
               <Text variant="caption" color="textSecondary">
-                {t('uploads.nextAttempt', { time: formatMoment(new Date(nextTryAtMs).toISOString()) })}
+                {t('uploads.nextAttempt', { time: formatTime(new Date(nextTryAtMs).toISOString()) })}
               </Text>
             ) : null}
           </Column>

@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
-import { OtherAccountsNotice } from '../../components/other-accounts-notice';
+import { OtherAccountsNotice } from '../../components/upload-queue/other-accounts-notice';
 import { projectQueueAtom, unsentItemsAtom } from '../../state/atoms';
 import { useSession } from '../../state/contexts';
 import { useActionRunner } from '../../state/use-action-runner';

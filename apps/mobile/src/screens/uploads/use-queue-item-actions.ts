@@ -1,8 +1,8 @@
 import { getChangeText, isPhoneChangeType } from '@field-reporting/domain/follow-up/phone-change';
 import { useEntryActions } from '../../components/follow-up/use-entry-actions';
 import { useUnsyncedEntries } from '../../components/follow-up/use-unsynced-entries';
-import { useReportActions } from '../../components/use-report-actions';
-import type { QueueItem } from '../../database/queue-items';
+import { useReportActions } from '../../components/reports/use-report-actions';
+import type { QueueItem } from '../../database/local/queue-items';
 
 interface QueueItemActions {
   openItem: () => void;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type Option, OptionList } from '../../components/form/option-list';
 import { useSuggestions } from '../../components/form/use-suggestions';
 import { findPreviousWorkLog } from '../../database/form-suggestions';
-import { listMembers } from '../../database/reference-data';
+import { listMembers } from '../../database/synced/reference-data';
 import { useSession } from '../../state/contexts';
 import { useProjectQuery } from '../../state/use-project-query';
 import { Button } from '../../ui/button';

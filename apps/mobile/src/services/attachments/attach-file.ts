@@ -4,11 +4,11 @@ import {
   EXTENSION_BY_MIME,
   MAX_ATTACHMENT_BYTES,
 } from '@field-reporting/domain/attachments';
-import { insertAttachment } from '../../database/attachments';
+import { insertAttachment } from '../../database/local/attachments';
 import type { LocalAttachment } from '../../database/user-database';
 import type { ImageResizer, PickedFile } from '../../platform/media-adapters';
+import { awaitWithTimeout } from '../concurrency/await-with-timeout';
 import type { UserContext } from '../user-context';
-import { awaitWithTimeout } from './await-with-timeout';
 import { loadAttachmentPath } from './downloads';
 import { type AllowedMime, calculatePhotoSize, findAllowedMime, isImageFile, normalizeFileName } from './file-rules';
 import { getAttachmentDirectory } from './storage';

@@ -1,6 +1,6 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
 import { NetworkError } from '../../api/errors';
-import { listAttachments } from '../../database/attachments';
+import { listAttachments } from '../../database/local/attachments';
 import type { FileStore } from '../../platform/service-adapters';
 import type { UserContext } from '../user-context';
 import { getDownloadDirectory } from './storage';

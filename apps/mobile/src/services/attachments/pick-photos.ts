@@ -1,4 +1,4 @@
-import { clearOpenPicker, recordOpenPicker } from '../../database/open-pickers';
+import { clearOpenPicker, recordOpenPicker } from '../../database/local/open-pickers';
 import type { FilePicker, PickedFile } from '../../platform/media-adapters';
 import type { UserContext } from '../user-context';
 

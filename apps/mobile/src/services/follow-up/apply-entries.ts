@@ -2,7 +2,7 @@ import type { CorrectiveAction } from '@field-reporting/domain/follow-up/action'
 import { isActionChangeApplicable, isReportChangeApplicable } from '@field-reporting/domain/follow-up/rules';
 import { ACTION_STATUS_BY_CHANGE, getStatusAfterChange } from '@field-reporting/domain/follow-up/status';
 import type { Report } from '@field-reporting/domain/reports/report';
-import type { UnsyncedEntry } from '../../database/local-entries';
+import type { UnsyncedEntry } from '../../database/local/local-entries';
 
 /** A synced row as it will be once the user's entries have arrived. */
 export type Optimistic<Row> = Row & {

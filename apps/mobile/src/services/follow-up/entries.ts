@@ -1,10 +1,10 @@
 import { FollowUpChangeSchema } from '@field-reporting/domain/follow-up/change';
 import { type PhoneChange, replaceChangeText } from '@field-reporting/domain/follow-up/phone-change';
 import * as v from 'valibot';
-import { deleteAttachmentsExcept, reassignAttachment } from '../../database/attachments';
-import { deleteEntrySnapshot, listEntrySnapshots, upsertEntrySnapshot } from '../../database/entry-snapshots';
-import { deleteLocalEntry, findLocalEntry, insertLocalEntry } from '../../database/local-entries';
-import { deleteQueueItem, findQueueItem, insertQueueItem, suspendRetries } from '../../database/queue-items';
+import { deleteAttachmentsExcept, reassignAttachment } from '../../database/local/attachments';
+import { deleteEntrySnapshot, listEntrySnapshots, upsertEntrySnapshot } from '../../database/local/entry-snapshots';
+import { deleteLocalEntry, findLocalEntry, insertLocalEntry } from '../../database/local/local-entries';
+import { deleteQueueItem, findQueueItem, insertQueueItem, suspendRetries } from '../../database/local/queue-items';
 import type { Database, EntryInput } from '../../database/user-database';
 import { getCurrentTimestamp } from '../current-time';
 import { commitAndDeleteFiles, isLocked, requireUnlockedItem } from '../edits';

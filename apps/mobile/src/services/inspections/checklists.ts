@@ -6,14 +6,14 @@ import {
   indexAnswers,
   mergePlanWithDraft,
 } from '@field-reporting/domain/reports/checklist';
-import type { InspectionHeader } from '../../database/inspection-headers';
-import { listInspections } from '../../database/inspections';
 import {
   listUnsyncedInspectionReports,
   listUnsyncedNcrs,
   type LocalInspectionReport,
   type LocalNcr,
-} from '../../database/local-inspection-work';
+} from '../../database/local/local-inspection-work';
+import type { InspectionHeader } from '../../database/synced/inspection-headers';
+import { listInspections } from '../../database/synced/inspections';
 import type { QueueState } from '../../database/user-database';
 import type { UserContext } from '../user-context';
 

@@ -1,6 +1,6 @@
 import type { Attachment } from '@field-reporting/domain/attachments';
 import type { Finding } from '@field-reporting/domain/plans';
-import { listAttachments } from '../../database/attachments';
+import { listAttachments } from '../../database/local/attachments';
 import { listSyncedAttachments } from '../../database/stored-reports';
 import type { Database } from '../../database/user-database';
 

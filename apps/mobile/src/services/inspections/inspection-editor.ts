@@ -8,17 +8,17 @@ import {
   isPointPending,
 } from '@field-reporting/domain/reports/checklist';
 import type { PointAnswer } from '@field-reporting/domain/reports/inspection-report';
-import { findSnapshot, listSnapshots } from '../../database/form-snapshots';
-import { listUnsyncedInspectionReports } from '../../database/local-inspection-work';
-import { findLocalReport } from '../../database/local-reports';
-import { findOpenPickerTarget } from '../../database/open-pickers';
-import type { LocalProject } from '../../database/projects';
-import { findQueueItem } from '../../database/queue-items';
+import { findSnapshot, listSnapshots } from '../../database/local/form-snapshots';
+import { listUnsyncedInspectionReports } from '../../database/local/local-inspection-work';
+import { findLocalReport } from '../../database/local/local-reports';
+import { findOpenPickerTarget } from '../../database/local/open-pickers';
+import { findQueueItem } from '../../database/local/queue-items';
+import type { LocalProject } from '../../database/synced/projects';
 import type { Database, ReportInput } from '../../database/user-database';
-import { createFormTasks } from '../form-tasks';
+import { createFormTasks } from '../concurrency/form-tasks';
+import { createSerialRunner } from '../concurrency/serial-runner';
 import { createObservable, type Observable } from '../observable';
 import { deleteReport, saveDraft, saveSnapshot, submitReport } from '../reports/drafts';
-import { createSerialRunner } from '../serial-runner';
 import type { UserSession } from '../user-session';
 import { type Checklist, loadChecklists, loadLocalWork } from './checklists';
 

@@ -8,7 +8,7 @@ import {
   type InspectionHeader,
   type InspectionView,
   listFirstHeaders,
-} from '../../database/inspection-headers';
+} from '../../database/synced/inspection-headers';
 import type { QueueState } from '../../database/user-database';
 import { type Checklist, type ChecklistContext, listNcrPointIds, loadChecklists, loadLocalWork } from './checklists';
 

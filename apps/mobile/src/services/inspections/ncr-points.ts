@@ -7,8 +7,8 @@ import {
   isNcrMissing,
 } from '@field-reporting/domain/reports/checklist';
 import { findWorstFinding, type PointResult } from '@field-reporting/domain/reports/inspection-report';
-import { type InspectionHeader, listInspectionIdsAtLocation } from '../../database/inspection-headers';
-import { findInspectionByPoint } from '../../database/inspections';
+import { type InspectionHeader, listInspectionIdsAtLocation } from '../../database/synced/inspection-headers';
+import { findInspectionByPoint } from '../../database/synced/inspections';
 import { type Checklist, type ChecklistContext, loadChecklists, loadLocalWork } from './checklists';
 
 export type Evidence = Pick<Finding, 'reportId' | 'comment' | 'attachmentIds'>;

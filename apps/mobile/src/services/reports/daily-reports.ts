@@ -2,11 +2,11 @@ import { calculateCrewHours, type CrewHours } from '@field-reporting/domain/repo
 import { WITHDRAWN_STATUSES } from '@field-reporting/domain/reports/report';
 import type { WorkLog } from '@field-reporting/domain/reports/work-log';
 import { addDays } from '@field-reporting/domain/time';
-import { listEventIdsOnDate } from '../../database/event-summaries';
 import { loadCorrectionIds } from '../../database/follow-up-lists';
-import { listSnapshots } from '../../database/form-snapshots';
-import type { LocalProject } from '../../database/projects';
+import { listSnapshots } from '../../database/local/form-snapshots';
 import { listStoredReports, type ReportStore, type StoredReport } from '../../database/stored-reports';
+import { listEventIdsOnDate } from '../../database/synced/event-summaries';
+import type { LocalProject } from '../../database/synced/projects';
 
 type Project = Pick<LocalProject, 'id' | 'timezone'>;
 

@@ -1,10 +1,15 @@
 import { createContentRules } from '@field-reporting/domain/reports/report-content';
 import { isSeriousReport } from '@field-reporting/domain/reports/report-summary';
 import * as v from 'valibot';
-import { deleteAttachmentsExcept } from '../../database/attachments';
-import { deleteSnapshot, upsertSnapshot } from '../../database/form-snapshots';
-import { deleteLocalReport, findLocalReport, incrementRevision, upsertLocalReport } from '../../database/local-reports';
-import { deleteQueueItem, findQueueItem, insertQueueItem } from '../../database/queue-items';
+import { deleteAttachmentsExcept } from '../../database/local/attachments';
+import { deleteSnapshot, upsertSnapshot } from '../../database/local/form-snapshots';
+import {
+  deleteLocalReport,
+  findLocalReport,
+  incrementRevision,
+  upsertLocalReport,
+} from '../../database/local/local-reports';
+import { deleteQueueItem, findQueueItem, insertQueueItem } from '../../database/local/queue-items';
 import type { Database, ReportInput } from '../../database/user-database';
 import { getCurrentTimestamp } from '../current-time';
 import { commitAndDeleteFiles, isLocked, requireUnlockedItem } from '../edits';

@@ -1,9 +1,9 @@
 import type { Draft } from '@field-reporting/domain/reports/draft-content';
 import { crossesMidnight, type WorkLog } from '@field-reporting/domain/reports/work-log';
 import { findPreviousWorkLog } from '../../database/form-suggestions';
-import { listMembers } from '../../database/reference-data';
-import { findActivity } from '../../database/schedule';
 import type { ReportStore } from '../../database/stored-reports';
+import { listMembers } from '../../database/synced/reference-data';
+import { findActivity } from '../../database/synced/schedule';
 
 /** Starts a work log in the previous log's phase, and from the plan of the activity if there is one. */
 export async function createWorkLogDraft(

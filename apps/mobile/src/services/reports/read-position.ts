@@ -1,6 +1,6 @@
 import type { Position } from '@field-reporting/domain/reports/qhsse-event';
 import type { Adapters } from '../../platform/adapters';
-import { awaitWithTimeout } from '../attachments/await-with-timeout';
+import { awaitWithTimeout } from '../concurrency/await-with-timeout';
 
 /** Inside a tower there is no GPS signal, and the system's request has no timeout. */
 export const GPS_TIMEOUT_MS = 30_000;

@@ -2,9 +2,9 @@ import type { Inspection } from '@field-reporting/domain/plans';
 import { type Labels, listReferences, type References } from '@field-reporting/domain/reports/references';
 import { getReportDate, getReportTitle } from '@field-reporting/domain/reports/report-summary';
 import type { ValidationContext } from '@field-reporting/domain/reports/validation-context';
-import { findInspection, findInspectionByPoint } from '../../database/inspections';
-import { findLocalReport, type ReportListing } from '../../database/local-reports';
-import { findLocation, listMembers } from '../../database/reference-data';
+import { findLocalReport, type ReportListing } from '../../database/local/local-reports';
+import { findInspection, findInspectionByPoint } from '../../database/synced/inspections';
+import { findLocation, listMembers } from '../../database/synced/reference-data';
 import type { Database, ReportInput } from '../../database/user-database';
 
 async function findReferencedInspection(

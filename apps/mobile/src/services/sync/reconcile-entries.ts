@@ -1,4 +1,4 @@
-import { markSent, requeueItems, UNSENT_STATES } from '../../database/queue-items';
+import { markSent, requeueItems, UNSENT_STATES } from '../../database/local/queue-items';
 import { listQueuedEntries } from '../../database/reconciliation';
 import type { Database } from '../../database/user-database';
 

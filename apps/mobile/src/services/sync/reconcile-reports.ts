@@ -1,6 +1,6 @@
 import type { Report } from '@field-reporting/domain/reports/report';
-import { findLocalReport, type LocalReport } from '../../database/local-reports';
-import { requeueItems } from '../../database/queue-items';
+import { findLocalReport, type LocalReport } from '../../database/local/local-reports';
+import { requeueItems } from '../../database/local/queue-items';
 import { listSyncedCopiesOfUnsentReports, listUnsyncedReportIds } from '../../database/reconciliation';
 import type { Database } from '../../database/user-database';
 import { saveReceipt } from '../upload-queue/send-report';

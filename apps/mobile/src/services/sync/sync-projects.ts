@@ -2,7 +2,7 @@ import { hasPermission } from '@field-reporting/domain/permissions';
 import { type Project, ProjectListSchema } from '@field-reporting/domain/projects';
 import { createSyncPageSchema, type SyncListName, type SyncPage } from '@field-reporting/domain/sync';
 import { NetworkError } from '../../api/errors';
-import { listEntriesAwaitingSync, markEntriesSynced } from '../../database/local-entries';
+import { listEntriesAwaitingSync, markEntriesSynced } from '../../database/local/local-entries';
 import {
   findCurrentProjectId,
   listChangedListNames,
@@ -10,7 +10,7 @@ import {
   markProjectLost,
   markProjectSynced,
   upsertProject,
-} from '../../database/projects';
+} from '../../database/synced/projects';
 import {
   beginFullSync,
   deleteList,
@@ -18,7 +18,7 @@ import {
   findCursor,
   type ListKey,
   savePage,
-} from '../../database/synced-rows';
+} from '../../database/synced/synced-rows';
 import { deleteProjectDownloads } from '../attachments/downloads';
 import { getCurrentTimestamp } from '../current-time';
 import type { UserContext } from '../user-context';

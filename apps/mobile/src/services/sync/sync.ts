@@ -1,10 +1,10 @@
 import { isRequestFailure, SessionEndedError } from '../../api/errors';
 import type { Unsubscribe } from '../../platform/service-adapters';
+import type { RunTracker } from '../concurrency/run-tracker';
+import { createSerialRunner } from '../concurrency/serial-runner';
 import type { DeviceContext } from '../device-context';
 import { createObservable, type Observable } from '../observable';
 import { deleteExpiredData } from '../retention';
-import type { RunTracker } from '../run-tracker';
-import { createSerialRunner } from '../serial-runner';
 import type { UserContext } from '../user-context';
 import { sendLocale } from './send-locale';
 import { syncProjects } from './sync-projects';

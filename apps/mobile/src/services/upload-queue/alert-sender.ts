@@ -1,9 +1,9 @@
 import { AlertReceiptSchema } from '@field-reporting/domain/follow-up/alert';
 import { isRequestFailure, NetworkError } from '../../api/errors';
-import { findLocalReport, type LocalReport } from '../../database/local-reports';
-import { listUnalertedItemIds, markAlertSent } from '../../database/queue-items';
+import { findLocalReport, type LocalReport } from '../../database/local/local-reports';
+import { listUnalertedItemIds, markAlertSent } from '../../database/local/queue-items';
 import type { Unsubscribe } from '../../platform/service-adapters';
-import type { RunTracker } from '../run-tracker';
+import type { RunTracker } from '../concurrency/run-tracker';
 import type { UserContext } from '../user-context';
 import { isPermanentFailure } from './retry-policy';
 

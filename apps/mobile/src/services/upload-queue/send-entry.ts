@@ -1,7 +1,7 @@
 import { FollowUpReceiptSchema } from '@field-reporting/domain/follow-up/entry';
 import { NetworkError } from '../../api/errors';
-import { findLocalEntry } from '../../database/local-entries';
-import { markSent } from '../../database/queue-items';
+import { findLocalEntry } from '../../database/local/local-entries';
+import { markSent } from '../../database/local/queue-items';
 import type { UserContext } from '../user-context';
 import { sendWithAttachments, type Transfer } from './upload-attachments';
 

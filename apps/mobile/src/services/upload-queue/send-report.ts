@@ -1,7 +1,7 @@
 import { type Receipt, ReceiptSchema } from '@field-reporting/domain/reports/submission';
 import { ApiError, NetworkError } from '../../api/errors';
-import { findLocalReport, type LocalReport, updateLocalReport } from '../../database/local-reports';
-import { markSent } from '../../database/queue-items';
+import { findLocalReport, type LocalReport, updateLocalReport } from '../../database/local/local-reports';
+import { markSent } from '../../database/local/queue-items';
 import type { Database } from '../../database/user-database';
 import type { UserContext } from '../user-context';
 import { sendWithAttachments, type Transfer } from './upload-attachments';

@@ -1,4 +1,4 @@
-import type { QueueItem } from '../../database/queue-items';
+import type { QueueItem } from '../../database/local/queue-items';
 
 /**
  * Omits each follow-up entry that has an item of the same report before it, even a failed one, because the server

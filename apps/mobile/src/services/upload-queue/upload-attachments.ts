@@ -1,7 +1,7 @@
 import { type UploadTarget, UploadTargetSchema } from '@field-reporting/domain/attachments';
 import type { SubmittedAttachment } from '@field-reporting/domain/reports/submission';
 import { hasErrorCode } from '../../api/errors';
-import { clearRemoteKeys, listAttachments, saveRemoteKey } from '../../database/attachments';
+import { clearRemoteKeys, listAttachments, saveRemoteKey } from '../../database/local/attachments';
 import type { LocalAttachment } from '../../database/user-database';
 import type { UserContext } from '../user-context';
 import { FileMissingError, isResumableFailure } from './retry-policy';

@@ -8,11 +8,11 @@ import {
   recoverUploadingItems,
   requeueItems,
   saveFailedAttempt,
-} from '../../database/queue-items';
+} from '../../database/local/queue-items';
 import type { Unsubscribe } from '../../platform/service-adapters';
+import type { RunTracker } from '../concurrency/run-tracker';
+import { createSerialRunner } from '../concurrency/serial-runner';
 import { createObservable, type Observable } from '../observable';
-import type { RunTracker } from '../run-tracker';
-import { createSerialRunner } from '../serial-runner';
 import type { UserContext } from '../user-context';
 import { createAlertSender } from './alert-sender';
 import { calculateWaitMs, decideDelivery, FileMissingError, STORAGE_RETRY_DELAY_MS } from './retry-policy';

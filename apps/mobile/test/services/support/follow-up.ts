@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FollowUpReceiptSchema } from '@field-reporting/domain/follow-up/entry';
 import { listOwnActions } from '../../../src/database/follow-up-lists';
-import { listUnsyncedEntries } from '../../../src/database/local-entries';
+import { listUnsyncedEntries } from '../../../src/database/local/local-entries';
 import { findStoredReport } from '../../../src/database/stored-reports';
 import { applyEntriesToAction, applyEntriesToReport } from '../../../src/services/follow-up/apply-entries';
 import { submitEntries } from '../../../src/services/follow-up/entries';

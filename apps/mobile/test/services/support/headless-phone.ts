@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { DiskFullError, FakeDevice } from '../../../dev/fake-device';
 import { createSampleJpeg } from '../../../dev/sample-files';
 import { TokenStoreError } from '../../../src/api/errors';
-import { findQueueItem } from '../../../src/database/queue-items';
+import { findQueueItem } from '../../../src/database/local/queue-items';
 import { createServiceLoader } from '../../../src/services/app-services';
 import { attachPhoto } from '../../../src/services/attachments/attach-file';
 import { submitReport } from '../../../src/services/reports/drafts';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { FakeSqlite } from '../../../dev/fake-sqlite';
-import { updateLocalReport, upsertLocalReport } from '../../../src/database/local-reports';
+import { updateLocalReport, upsertLocalReport } from '../../../src/database/local/local-reports';
+import { insertQueueItem } from '../../../src/database/local/queue-items';
 import { openDatabase } from '../../../src/database/open-database';
-import { insertQueueItem } from '../../../src/database/queue-items';
-import { savePage } from '../../../src/database/synced-rows';
+import { savePage } from '../../../src/database/synced/synced-rows';
 import { USER_MIGRATIONS } from '../../../src/database/user-migrations';
 
 export const PROJECT = { id: 'project', timezone: 'Europe/Madrid' };
