@@ -1,15 +1,17 @@
-import { DateTime } from 'luxon';
 import * as v from 'valibot';
 import { createMessage } from './messages';
 
 const DATE_PATTERN = /^[12]\d{3}-\d\d-\d\d$/;
-const TIMESTAMP_PATTERN = /^[12]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):\d\d:\d\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
+const TIMESTAMP_PATTERN =
+  /^[12]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
 // PostgreSQL stores neither NUL nor an unpaired surrogate. The `u` flag leaves pairs unmatched.
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
+/** `Date` turns 31 February into a day in March, or into NaN. */
 function isValidIsoDate(isoText: string): boolean {
-  return DateTime.fromISO(isoText, { zone: 'utc' }).isValid;
+  const date = isoText.slice(0, 'YYYY-MM-DD'.length);
+  return new Date(date).getUTCDate() === Number(date.slice(-2));
 }
 
 export const UuidSchema = v.pipe(
