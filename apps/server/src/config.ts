@@ -119,7 +119,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     },
     tlsFiles,
     trustedProxies: variables.TRUSTED_PROXIES,
-    // Unencrypted HTTP stays on this host unless the operator says otherwise.
+    // Unencrypted HTTP listens on loopback unless HOST is set.
     host: variables.HOST ?? (tlsFiles ? '0.0.0.0' : '127.0.0.1'),
     port: Number(variables.PORT),
     logLevel: variables.LOG_LEVEL,

@@ -29,13 +29,14 @@ export async function insertReports(
   const reportRows: Insertable<Tables['reports']>[] = [];
   for (const report of reports) {
     const { id, type, revision, date, locationId, author, outcome } = report;
-    reportCounts[type] = (reportCounts[type] ?? 0) + 1;
+    const reportCount = (reportCounts[type] ?? 0) + 1;
+    reportCounts[type] = reportCount;
     reportRows.push({
       id,
       projectId,
       authorId: author.userId,
       type,
-      reportNumber: formatReportNumber(type, reportCounts[type]),
+      reportNumber: formatReportNumber(type, reportCount),
       revision,
       date,
       locationId,

@@ -11,7 +11,7 @@ export interface ResetSyncOptions {
 export function resetSync(database: Database, { signOutEveryone = false }: ResetSyncOptions = {}): Promise<number> {
   return database.transaction().execute(async (transaction) => {
     const projects = await transaction.selectFrom('projects').select('id').orderBy('id').execute();
-    // A phone reads a project's lists, and so meets the new epoch, only when the counter differs from its own.
+    // A phone reads a project's lists, and so detects the new epoch, only when the counter differs from its own.
     for (const project of projects) await advanceChangeSequence(transaction, project.id);
     await transaction
       .updateTable('projects')

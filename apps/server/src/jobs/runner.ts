@@ -27,8 +27,8 @@ export function buildRunnerOptions(
 }
 
 /**
- * Runs jobs until `stopSignal` aborts, then waits for the running ones. graphile-worker stops for
- * good when it loses its connection while it records a job's result, so it is started again.
+ * Runs jobs until `stopSignal` aborts, then waits for the running ones. graphile-worker stops
+ * permanently when it loses its connection while it records a job's result, so it is started again.
  */
 export async function runJobs(options: RunnerOptions, log: FastifyBaseLogger, stopSignal: AbortSignal): Promise<void> {
   const stopRequest = once(stopSignal, 'abort').then(() => 'stop');

@@ -61,15 +61,19 @@ function listDailyHseValues(daily: Draft<DailyHse>, { locale }: Context): FieldV
   ];
 }
 
+/** A category that is not one of `NCR_CATEGORIES` is returned unchanged. */
+export function formatNcrCategory(category: string, locale: Locale): string {
+  const knownCategory = NCR_CATEGORIES.find((candidate) => candidate === category);
+  return knownCategory ? LABELS[locale].ncrCategory[knownCategory] : category;
+}
+
 function listNcrValues(ncr: Draft<Ncr>, { locale, labels, locationName }: Context): FieldValue[] {
-  const { ncrCategory, ncrSeverity } = LABELS[locale];
-  const knownCategory = NCR_CATEGORIES.find((category) => category === ncr.category);
   return [
     ['title', ncr.title],
     ['location', locationName],
     ['inspectionPoint', ncr.inspectionPointId && labels[ncr.inspectionPointId]],
-    ['category', knownCategory ? ncrCategory[knownCategory] : ncr.category],
-    ['severity', ncr.severity && ncrSeverity[ncr.severity]],
+    ['category', ncr.category && formatNcrCategory(ncr.category, locale)],
+    ['severity', ncr.severity && LABELS[locale].ncrSeverity[ncr.severity]],
     ['description', ncr.description],
     ['proposedCorrection', ncr.proposedCorrection],
   ];

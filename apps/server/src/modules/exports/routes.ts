@@ -1,9 +1,8 @@
-import type { Readable } from 'node:stream';
 import { resolveLocale } from '@field-reporting/domain/locale';
 import { ReportFilterSchema } from '@field-reporting/domain/reports/report-filter';
 import { StatisticsQuerySchema } from '@field-reporting/domain/statistics/statistics';
-import type { FastifyReply } from 'fastify';
 import { ProjectParamsSchema, ReportParamsSchema } from '../../http/params';
+import { CSV_MIME, PDF_MIME, sendFile, XLSX_MIME } from '../../http/send-file';
 import type { App } from '../../http/validation';
 import { requirePermission } from '../auth/caller';
 import type { Dependencies } from '../dependencies';
@@ -13,15 +12,7 @@ import { streamCsv } from './list/csv';
 import { buildXlsx, checkXlsxReportCount } from './list/xlsx';
 import { buildReportPdf } from './pdf/report-pdf';
 import { buildStatisticsPdf } from './pdf/statistics-pdf';
-import { createRenderQueue } from './renderers/run-renderer';
-
-const CSV_MIME = 'text/csv; charset=utf-8';
-const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-const PDF_MIME = 'application/pdf';
-
-function sendFile(reply: FastifyReply, mime: string, fileName: string, body: Buffer | Readable): FastifyReply {
-  return reply.type(mime).header('Content-Disposition', `attachment; filename="${fileName}"`).send(body);
-}
+import { createRenderQueue } from './renderers/render-queue';
 
 function registerListRoutes(app: App, { database }: Dependencies): void {
   const enqueueRender = createRenderQueue();

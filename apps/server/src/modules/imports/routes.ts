@@ -13,6 +13,7 @@ import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Database } from '../../database/database';
 import { ApiError } from '../../http/api-error';
+import { sendFile, XLSX_MIME } from '../../http/send-file';
 import type { App } from '../../http/validation';
 import { requireProject } from '../admin/projects';
 import type { Dependencies } from '../dependencies';
@@ -20,8 +21,6 @@ import { buildTemplate } from './build-template';
 import { IMPORT_REFUSED } from './errors';
 import { ImportError } from './import-error';
 import { applyImport, type ImportRequest, previewImport } from './run-import';
-
-const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 const ImportParamsSchema = v.object({ projectId: UuidSchema, kind: v.picklist(IMPORT_KINDS) });
 const ImportQuerySchema = v.object({ ...ImportOptionsSchema.entries, fileName: v.optional(v.string()) });
@@ -111,12 +110,8 @@ export function registerImportRoutes(app: App, { database }: Dependencies): void
     },
     async ({ caller: { orgId }, params: { projectId, kind }, headers }, reply) => {
       const project = { ...(await requireProject(database, orgId, projectId)), orgId };
-      const template = await buildTemplate(database, {
-        kind,
-        project,
-        locale: resolveLocale(headers['accept-language']),
-      });
-      return reply.type(XLSX_MIME).header('Content-Disposition', `attachment; filename="${kind}.xlsx"`).send(template);
+      const locale = resolveLocale(headers['accept-language']);
+      return sendFile(reply, XLSX_MIME, `${kind}.xlsx`, await buildTemplate(database, { kind, project, locale }));
     },
   );
 }

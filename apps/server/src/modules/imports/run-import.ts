@@ -85,7 +85,7 @@ export async function applyImport(
   return editOrganisation(database, { orgId, userId: actorId }, async (write) => {
     const plan = await IMPORTER_BY_KIND[request.kind].planImport(write.transaction, table, request);
     const recordsToSave = plan.records.filter((record) => getOutcome(record) !== 'unchanged');
-    // Advancing the counter makes every phone sync, so a repeat leaves it alone.
+    // Advancing the counter makes every phone sync, so an import without changes skips it.
     if (recordsToSave.length > 0) {
       const changeSequence = await advanceChangeSequence(write.transaction, projectId);
       await plan.saveRecords({ ...write, projectId, changeSequence }, recordsToSave);

@@ -30,8 +30,9 @@ export function buildRevisionRow(report: CompleteReport): Insertable<Tables['rep
 }
 
 /**
- * Numbers a new report and inserts its rows, in one statement. A step that reads from another runs
- * after it, so the id is locked before the project's counter, as in every other write to a report.
+ * Numbers a new report and inserts its rows, in one statement. A `with` query runs after those that it
+ * selects from: `from id_lock` and `from first_revision` exist to lock the id before the project's
+ * counter, the lock order of every write to a report. Throws a unique violation if the id is stored.
  */
 export async function insertReport(
   database: Database,

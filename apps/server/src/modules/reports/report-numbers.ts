@@ -9,7 +9,7 @@ const PREFIX_BY_TYPE: Record<ReportType, string> = {
   work_log: 'LOG',
 };
 
-export function formatReportNumber(type: ReportType, count: number | undefined): string {
+export function formatReportNumber(type: ReportType, count: number): string {
   return `${PREFIX_BY_TYPE[type]}-${String(count).padStart(4, '0')}`;
 }
 
@@ -35,7 +35,7 @@ export function buildNextReportCounts(type: ReportType): RawBuilder<unknown> {
   return sql`report_counts || jsonb_build_object(${type}::text, ${buildReportCount(type)} + 1)`;
 }
 
-/** `formatReportNumber`, for the count in a row of `project_counters`. */
+/** The SQL equivalent of `formatReportNumber`, for the count in a row of `project_counters`. */
 export function buildLastReportNumber(type: ReportType): RawBuilder<string> {
   return sql`${PREFIX_BY_TYPE[type]} || '-' || to_char(${buildReportCount(type)}, 'FM9999990000')`;
 }

@@ -20,6 +20,7 @@ export function changesOtherRecords(report: ValidReport): boolean {
 export async function storeNewReport(transaction: Database, author: Member, report: CompleteReport): Promise<Receipt> {
   if (!changesOtherRecords(report)) return insertReport(transaction, author, report);
 
+  // The other records get this sequence. `insertReport` advances the counter again for its own row.
   const changeSequence = await advanceChangeSequence(transaction, author.projectId);
   const predecessor = await withdrawPredecessor(transaction, author, report, changeSequence);
   // Like a new revision, a correction leaves a voided report voided.

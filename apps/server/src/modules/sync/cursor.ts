@@ -8,19 +8,19 @@ import type { Member } from '../auth/caller';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-const PositionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const NonNegativeIntegerSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 const CursorSchema = v.object({
   role: v.picklist(ROLES),
   syncEpoch: UuidSchema,
   /** With `id`, the position up to which the phone has every row. */
-  changeSequence: PositionSchema,
+  changeSequence: NonNegativeIntegerSchema,
   id: UuidSchema,
   /** The project's sequence when the first sync began. Only rows up to it are filtered by `fromDate`. */
-  firstSyncSequence: PositionSchema,
+  firstSyncSequence: NonNegativeIntegerSchema,
   fromDate: DateSchema,
-  /** How much the phone has of the next row, when that row arrives in fragments. */
-  fragmentProgress: v.nullable(v.object({ itemHash: v.string(), offset: PositionSchema })),
+  /** The offset that the phone has reached in the JSON of the next item, when that is sent in fragments. */
+  fragmentProgress: v.nullable(v.object({ itemHash: v.string(), offset: NonNegativeIntegerSchema })),
 });
 export type Cursor = v.InferOutput<typeof CursorSchema>;
 

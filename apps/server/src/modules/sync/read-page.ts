@@ -46,6 +46,7 @@ export async function readSyncPage(
   const [firstChange] = loadedChanges;
   if (firstChange && fittingCount === 0 && acceptsFragments) return buildFragmentPage(firstChange, cursor);
 
+  // A client that does not accept fragments gets an oversized item whole.
   const pageChanges = loadedChanges.slice(0, Math.max(fittingCount, 1));
   const nextCursor = moveCursorPast(cursor, pageChanges.at(-1) ?? cursor);
   const hasMore = pageChanges.length < changes.length || changes.length === limit;

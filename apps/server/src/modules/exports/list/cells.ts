@@ -3,9 +3,9 @@ import { getEventType } from '@field-reporting/domain/follow-up/follow-up';
 import { type Injury, INJURY_CLASSES } from '@field-reporting/domain/follow-up/injuries';
 import { LABELS } from '@field-reporting/domain/labels';
 import type { Locale } from '@field-reporting/domain/locale';
-import { formatReportRow } from '@field-reporting/domain/reports/describe-report';
+import { formatNcrCategory, formatReportRow } from '@field-reporting/domain/reports/describe-report';
 import type { InspectionReport, PointResult } from '@field-reporting/domain/reports/inspection-report';
-import { type Ncr, NCR_CATEGORIES } from '@field-reporting/domain/reports/ncr';
+import type { Ncr } from '@field-reporting/domain/reports/ncr';
 import type { QhsseEvent } from '@field-reporting/domain/reports/qhsse-event';
 import type { WorkLog } from '@field-reporting/domain/reports/work-log';
 import type { Cells } from './columns';
@@ -71,12 +71,10 @@ function buildEventCells(event: QhsseEvent, report: ExportedReport, context: Cel
 }
 
 function buildNcrCells(ncr: Ncr, report: ExportedReport, context: CellContext): Cells {
-  const { ncrCategory, ncrSeverity } = LABELS[context.locale];
-  const knownCategory = NCR_CATEGORIES.find((category) => category === ncr.category);
   return {
     title: ncr.title,
-    category: knownCategory ? ncrCategory[knownCategory] : ncr.category,
-    severity: ncrSeverity[ncr.severity],
+    category: formatNcrCategory(ncr.category, context.locale),
+    severity: LABELS[context.locale].ncrSeverity[ncr.severity],
     inspectionPoint: report.labels[ncr.inspectionPointId],
     description: ncr.description,
     proposedCorrection: ncr.proposedCorrection,

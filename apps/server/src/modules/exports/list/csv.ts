@@ -5,7 +5,7 @@ import type { Database } from '../../../database/database';
 import { type CellValue, listColumns } from './columns';
 import { type ListRequest, readRowBatches } from './read-rows';
 
-/** What a spreadsheet would run as a formula. A negative number with a decimal comma is left alone. */
+/** What a spreadsheet would run as a formula. A negative number with a decimal comma is not escaped. */
 const FORMULA_PATTERN = /^(?!-\d+(,\d+)?$)[=+\-@\t\r＝＋－＠]/;
 
 function applyDecimalComma(value: CellValue): CellValue {

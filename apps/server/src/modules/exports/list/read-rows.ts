@@ -30,7 +30,7 @@ export async function* readRowBatches(
 
   const indexByKey = new Map<string, number>(columns.map(({ key }, index) => [key, index]));
 
-  /** Goes through the cells rather than the columns, most of which are empty in a mixed list. */
+  /** Iterates over the cells rather than the columns, most of which are empty in a mixed list. */
   function buildRow(...cellGroups: Cells[]): CellValue[] {
     const row = new Array<CellValue>(columns.length).fill(null);
     for (const cells of cellGroups) {
@@ -53,7 +53,7 @@ export async function* readRowBatches(
   // The stream reads one batch ahead, so the database works while the previous batch is formatted.
   const batches: AsyncIterable<ExportedReport[]> = Readable.from(readReportBatches(database, member, filter));
   for await (const reports of batches) {
-    // Lets that query leave, and other requests take their turn.
+    // Yields to the event loop, which sends that query and serves other requests.
     await setImmediate();
     yield reports.flatMap(buildRows);
   }

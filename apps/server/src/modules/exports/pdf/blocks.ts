@@ -29,8 +29,8 @@ export function buildFieldSection(heading: string, fields: Field[]): Content {
   return buildSection(heading, [0.28, 0.72], rows);
 }
 
-/** A tinted band across the page, with `cells` side by side. */
-export function buildPanel(cells: Content[][], fillColor = COLORS.background): Content {
+/** A full-width table of one row, with a background colour. */
+function buildPanel(cells: Content[][], fillColor = COLORS.background): Content {
   return {
     layout: 'panel',
     marginTop: 10,

@@ -18,7 +18,7 @@ import { COLORS, CONTENT_WIDTH_PT } from './theme';
 export const CHART_GAP_PT = 20;
 const BREAKDOWN_WIDTH_PT = (CONTENT_WIDTH_PT - 2 * CHART_GAP_PT) / 3;
 const MONTH_WIDTH_PT = (CONTENT_WIDTH_PT - CHART_GAP_PT) / 2 / 12;
-/** Only locations can be more. */
+/** Only the breakdown by location can have more rows. */
 const MAX_BREAKDOWN_ROW_COUNT = 7;
 const BAR_INSET_PT = 3;
 const PLOT_HEIGHT_PT = 120;

@@ -41,7 +41,7 @@ export async function loadPhotos({ database, mediaDirectory }: Dependencies, rep
   return photos;
 }
 
-/** Returns blocks that show the photos two abreast within `widthPt`, and then name every other file. */
+/** Returns blocks that show the photos in two columns within `widthPt`, and then name every other file. */
 export function buildAttachmentBlocks(attachments: Attachment[], photos: Photos, widthPt: number): Content[] {
   const photoWidthPt = (widthPt - PHOTO_GAP_PT) / 2;
   const figures = attachments.flatMap(({ id, fileName }) => {

@@ -43,7 +43,7 @@ function buildTitleBlock(report: Report, { locale, timezone }: DisplayOptions): 
   ];
 }
 
-/** Tells the reader when the report no longer stands, or corrects another. */
+/** Returns a notice if `report` is voided, returned or replaced, or replaces another. */
 async function loadNotices(database: Database, report: Report, locale: Locale): Promise<Content[]> {
   const { field } = EXPORT_LABELS[locale];
   const notices: Content[] = [];

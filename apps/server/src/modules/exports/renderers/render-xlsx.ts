@@ -2,6 +2,7 @@
 import { json } from 'node:stream/consumers';
 import writeXlsxFile, { type Cell } from 'write-excel-file/node';
 import type { CellValue, Column, ColumnKind } from '../list/columns';
+import { COLORS } from '../pdf/theme';
 
 export interface XlsxLayout {
   sheetName: string;
@@ -13,7 +14,7 @@ type XlsxInput = [layout: XlsxLayout, ...rowBatches: CellValue[][][]];
 const WIDTH_BY_KIND: Record<ColumnKind, number> = { text: 18, longText: 50, number: 13, date: 12, timestamp: 17 };
 const HEADER_STYLE = {
   fontWeight: 'bold',
-  backgroundColor: '#DDEBFC',
+  backgroundColor: COLORS.primaryLight,
   wrap: true,
   alignVertical: 'top',
   height: 32,

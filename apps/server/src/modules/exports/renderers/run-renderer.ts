@@ -7,18 +7,6 @@ import { promisify } from 'node:util';
 const RENDER_TIMEOUT_MS = 100_000;
 const MAX_OUTPUT_BYTES = 200 * 1024 * 1024;
 
-export type RenderQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
-
-/** Returns a function that runs its tasks one at a time, so that memory holds only one unfinished file. */
-export function createRenderQueue(): RenderQueue {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = lastTask.then(task);
-    lastTask = Promise.allSettled([result]).then(() => undefined);
-    return result;
-  };
-}
-
 /**
  * Runs a script of this directory in a child process, with `inputChunks` as its standard input, and
  * returns its standard output. The PDF and XLSX libraries work synchronously and in memory, so in the

@@ -14,7 +14,7 @@ const WEEKDAY_NAMES = LOCALES.flatMap((locale) => Info.weekdays('long', { locale
 
 const NUMERIC_DATE_PATTERN = /(?<![\d./-])(\d\d?)[./-](\d\d?)[./-]\d\d/;
 const MIDNIGHT_PATTERN = /[t ]0?0:00(:00(\.0+)?)?z?$/;
-const FILLER_PATTERN = /\b(del?|of)\b|(?<=\d)(st|nd|rd|th)\b/g;
+const PREPOSITION_OR_ORDINAL_PATTERN = /\b(del?|of)\b|(?<=\d)(st|nd|rd|th)\b/g;
 
 /** Returns the only order in which a date such as `31/01/2027` can be read, if there is just one. */
 function detectDateOrder(text: string): DateOrder | undefined {
@@ -43,7 +43,7 @@ function isMonthName(word: string): boolean {
 function splitDate(text: string): string[] {
   const dateText = normalizeText(text)
     .replace(MIDNIGHT_PATTERN, '')
-    .replace(FILLER_PATTERN, '')
+    .replace(PREPOSITION_OR_ORDINAL_PATTERN, '')
     .replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');
   const [firstWord = '', ...otherWords] = dateText.split(/[\s,./-]+/).filter(Boolean);
   const startsWithWeekday = otherWords.length === 3 && findNameIndex(WEEKDAY_NAMES, firstWord) >= 0;

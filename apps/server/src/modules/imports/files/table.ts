@@ -45,8 +45,9 @@ function mapColumnIndexes<Key extends string>(headerRow: SheetRow, columns: Reco
   for (const key in columns) {
     const [index, ...otherIndexes] = findColumnIndexes(cellNames, columns[key]);
     if (index === undefined) continue;
-    if (otherIndexes.length > 0)
+    if (otherIndexes.length > 0) {
       throw createImportError(FILE_MESSAGES.repeatedColumn, { column: headerRow.cells[index] });
+    }
     indexByKey.set(key, index);
   }
   return indexByKey;

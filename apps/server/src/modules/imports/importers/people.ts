@@ -96,7 +96,7 @@ export async function loadPeopleDirectory(
       .filter(Boolean);
   }
 
-  /** `rowEmails`, from the e-mail column, tells apart people who have the same name. */
+  /** `rowEmails`, from the e-mail column, distinguishes people who have the same name. */
   function findUserId(person: string, rowEmails: string[]): string {
     const matches = findMembers(person);
     const memberWithEmail = matches.find(({ email }) => email !== null && rowEmails.includes(email));
