@@ -33,7 +33,7 @@ test('keeps browsers from rendering or caching a file', async () => {
   });
 });
 
-test('turns a thumbnail upright', async () => {
+test('applies the EXIF orientation to a thumbnail', async () => {
   const rotatedPhoto = await sharp(buildPhotoBytes()).withMetadata({ orientation: 6 }).toBuffer();
   const { author, attachment } = await submitEventWithFile(rotatedPhoto);
 
@@ -61,9 +61,9 @@ test('has no thumbnail for an image over the pixel limit', async () => {
 
 test("does not serve a file through another project's path", async () => {
   const { author, attachment } = await submitEventWithFile();
-  const outsider = await createMember(await createProject({ orgId: author.orgId }), 'qhsse');
+  const otherProjectMember = await createMember(await createProject({ orgId: author.orgId }), 'qhsse');
 
-  expect((await downloadAttachment(outsider, attachment)).statusCode).toBe(404);
+  expect((await downloadAttachment(otherProjectMember, attachment)).statusCode).toBe(404);
 });
 
 test('does not serve a file that another member uploaded under the id of the report', async () => {

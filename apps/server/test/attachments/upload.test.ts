@@ -1,30 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { MAX_ATTACHMENT_BYTES } from '@field-reporting/domain/attachments';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
+import { XLSX_MIME } from '../../src/http/send-file';
 import { createMember, createProject } from '../support/accounts';
 import { advanceClock } from '../support/clock';
 import { app, database, dependencies } from '../support/test-server';
-import { buildPhotoBytes, buildUploadRequest, postUpload, putBytes } from '../support/uploads';
+import { buildPhotoBytes, postUpload, putBytes, startUpload } from '../support/uploads';
 
-const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const serverUrl = await app.listen({ host: '127.0.0.1', port: 0 });
 
-async function startUpload(bytes = buildPhotoBytes(), values = {}) {
-  const member = await createMember(await createProject(), 'technician');
-  const request = buildUploadRequest(member, randomUUID(), bytes, values);
-  const getProgress = async () => (await postUpload(member, request)).json();
-  const { url, key } = await getProgress();
-  const hasOriginalBytes = () => readFileSync(path.join(dependencies.mediaDirectory, key)).equals(bytes);
-  return { member, request, bytes, url, key, getProgress, hasOriginalBytes };
-}
-
-/** Opens a PUT over a real socket, and resolves once the first `sentBytes` have left. */
+/** Opens a PUT over a real socket, and resolves once the first `sentBytes` are written. */
 async function sendFirstBytes({ url, bytes }, sentBytes) {
   const request = http.request(serverUrl + url, { method: 'PUT', headers: { 'Content-Length': bytes.length } });
   await new Promise((resolve) => request.write(bytes.subarray(0, sentBytes), resolve));
@@ -101,7 +92,7 @@ describe('a whole file', () => {
     expect((await putBytes(upload.url, upload.bytes)).statusCode).toBe(200);
   });
 
-  test('survives parallel duplicates of its request', async () => {
+  test('is stored intact by parallel duplicates of its request', async () => {
     const upload = await startUpload(buildPhotoBytes(500_000));
 
     const responses = await Promise.all(
@@ -141,7 +132,7 @@ describe('a whole file', () => {
     expect(response.status).toBe(413);
   });
 
-  test('starts afresh after damage in transit', async () => {
+  test('restarts at offset 0 after a checksum mismatch', async () => {
     const upload = await startUpload();
 
     const response = await putBytes(upload.url, buildPhotoBytes());
@@ -261,7 +252,7 @@ describe('an upload URL', () => {
     expect((await putBytes(url.replace(request.attachmentId, attachmentId), bytes)).statusCode).toBe(403);
   });
 
-  test('ends with its session', async () => {
+  test('is refused after sign-out', async () => {
     const { member, url, bytes } = await startUpload();
 
     await app.inject({ method: 'POST', url: '/auth/sign-out', payload: { refreshToken: member.refreshToken } });
@@ -269,7 +260,7 @@ describe('an upload URL', () => {
     expect((await putBytes(url, bytes)).json().error.code).toBe('upload_url_expired');
   });
 
-  test('ends with the membership', async () => {
+  test('is refused after the membership is deactivated', async () => {
     const { member, url, bytes } = await startUpload();
 
     await database.updateTable('projectMemberships').set({ isActive: false }).where('userId', '=', member.id).execute();

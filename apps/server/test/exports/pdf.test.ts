@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { extractText } from 'unpdf';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { freezeClock } from '../support/clock';
 import { getExport, SPECIAL_TEXTS } from '../support/exports';
 import { applyChange, buildEntry, putEntry, voidReport } from '../support/follow-up';
 import {
@@ -14,6 +15,8 @@ import {
 } from '../support/reports';
 import { dependencies } from '../support/test-server';
 import { uploadAttachment } from '../support/uploads';
+
+beforeEach(() => freezeClock('2026-03-10T12:00:00Z'));
 
 /** Returns the text of every page on one line. */
 async function readPdfText({ rawPayload }) {
@@ -89,7 +92,7 @@ describe('a report', () => {
 });
 
 describe("a month's statistics", () => {
-  test('give the rates beside what could make them wrong', async () => {
+  test('give the rates with their warnings', async () => {
     const { project, qhsse } = await createStaffedProject();
     await createReport(qhsse, buildDailyReport(project, { hoursWorked: 80_000 }));
     const event = await createReport(qhsse, buildEvent(project, { injury: true }));

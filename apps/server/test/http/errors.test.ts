@@ -1,14 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { createMember, createProject } from '../support/accounts';
+import { createMember, createProject, sendRequest } from '../support/accounts';
 import { buildEvent, putReport } from '../support/reports';
 import { app } from '../support/test-server';
 
 async function getEventError(content, language = 'en') {
-  const { project, accessToken } = await createMember(await createProject(), 'technician');
-  const { id, type, ...payload } = buildEvent(project, content);
-  const headers = { authorization: `Bearer ${accessToken}`, 'accept-language': language };
-  const url = `/projects/${project.id}/reports/${type}/${id}`;
-  return (await app.inject({ method: 'PUT', url, payload, headers })).json().error;
+  const member = await createMember(await createProject(), 'technician');
+  const { id, type, ...payload } = buildEvent(member.project, content);
+  const url = `/projects/${member.project.id}/reports/${type}/${id}`;
+  return (await sendRequest(member, 'PUT', url, payload, { 'accept-language': language })).json().error;
 }
 
 function postText(payload) {
@@ -36,13 +35,13 @@ describe('invalid content', () => {
     expect(userMessage).toBe('Gravedad: Este valor falta o no es válido.');
   });
 
-  test('lists every wrong field', async () => {
+  test('lists every invalid field', async () => {
     const { fields } = await getEventError({ description: '', severity: 9 });
 
     expect(Object.keys(fields).sort()).toEqual(['content.description', 'content.severity']);
   });
 
-  test('gets a short answer when a large body is wrong throughout', async () => {
+  test('lists only the first invalid field of a large body', async () => {
     const member = await createMember(await createProject(), 'technician');
 
     const response = await putReport(member, { ...buildEvent(member.project), attachments: Array(300_000).fill({}) });

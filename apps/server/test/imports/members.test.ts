@@ -64,7 +64,7 @@ test('keeps the admin flag of an account that it renames', async () => {
   expect(await listMembers(project)).toMatchObject([{ displayName: 'New name', isAdmin: true }]);
 });
 
-test('keeps a member whom the file leaves out', async () => {
+test('keeps a member whom the file omits', async () => {
   const project = await createProjectWithAdmin();
   await createMember(project, 'technician');
 
@@ -94,9 +94,9 @@ test('refuses to admit an account by its name alone', async () => {
 
 test("refuses the address of another organisation's account", async () => {
   const project = await createProjectWithAdmin();
-  const { admin: outsider } = await createProjectWithAdmin();
+  const { admin: otherAdmin } = await createProjectWithAdmin();
 
-  const { issues } = await previewFile(project, 'members', `${HEADER}\nOutsider,${outsider.email},technician`);
+  const { issues } = await previewFile(project, 'members', `${HEADER}\nOther admin,${otherAdmin.email},technician`);
 
   expect(issues).toMatchObject([{ rowNumber: 2, column: 'E-mail', message: expect.stringContaining('in use') }]);
 });

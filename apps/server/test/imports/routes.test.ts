@@ -20,7 +20,7 @@ const FILE_BY_KIND = {
   weather: '[{"date":"2027-02-15","tempMinC":-0.0,"windSpeedKmh":30}]',
 };
 
-async function createStaffedProject() {
+async function createProjectWithMember() {
   const project = await createProjectWithAdmin();
   await createMember(project, 'technician');
   return project;
@@ -28,7 +28,7 @@ async function createStaffedProject() {
 
 describe.each(IMPORT_KINDS)('%s', (kind) => {
   test('a repeat counts the record as unchanged', async () => {
-    const project = await createStaffedProject();
+    const project = await createProjectWithMember();
     await importFile(project, kind, FILE_BY_KIND[kind]);
 
     const response = await importFile(project, kind, FILE_BY_KIND[kind]);
@@ -37,7 +37,7 @@ describe.each(IMPORT_KINDS)('%s', (kind) => {
   });
 
   test.each(LOCALES)('the template in %s imports as it is', async (locale) => {
-    const project = await createStaffedProject();
+    const project = await createProjectWithMember();
     const template = await requestImportRoute(project, 'GET', `${kind}/template`, undefined, { locale });
 
     const response = await importFile(project, kind, template.rawPayload);
@@ -46,7 +46,7 @@ describe.each(IMPORT_KINDS)('%s', (kind) => {
   });
 });
 
-test('a repeat leaves the change sequence alone', async () => {
+test('a repeat does not advance the change sequence', async () => {
   const project = await createProjectWithAdmin();
   await importFile(project, 'locations', FILE_BY_KIND.locations);
   const counters = await listStoredRows(project, 'projectCounters');
@@ -57,7 +57,7 @@ test('a repeat leaves the change sequence alone', async () => {
 });
 
 test('an imported record gets a new change sequence', async () => {
-  const project = await createStaffedProject();
+  const project = await createProjectWithMember();
   const [counter] = await listStoredRows(project, 'projectCounters');
 
   await importFile(project, 'manifests', FILE_BY_KIND.manifests);
@@ -67,7 +67,7 @@ test('an imported record gets a new change sequence', async () => {
 });
 
 test('concurrent imports of one file create its record once', async () => {
-  const project = await createStaffedProject();
+  const project = await createProjectWithMember();
 
   await Promise.all(Array.from({ length: 4 }, () => importFile(project, 'manifests', FILE_BY_KIND.manifests)));
 

@@ -47,7 +47,7 @@ describe('manifests', () => {
     ]);
   });
 
-  test('tells apart two members of one name by the e-mail column', async () => {
+  test('distinguishes two members of one name by the e-mail column', async () => {
     const { project } = await createCrew();
     const secondBen = await createMember(project, 'technician', { displayName: 'Ben Carter' });
 

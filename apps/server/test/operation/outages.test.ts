@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import { buildDatabaseUrl } from '../../dev/local-postgres';
@@ -6,9 +5,9 @@ import { buildApp } from '../../src/build-app';
 import { connectDatabase } from '../../src/database/database';
 import { createMember, createProject } from '../support/accounts';
 import { app, dependencies } from '../support/test-server';
-import { buildPhotoBytes, buildUploadRequest, postUpload, putBytes } from '../support/uploads';
+import { putBytes, startUpload } from '../support/uploads';
 
-/** Puts a file in the directory's place, since permissions do not stop a test that runs as root. */
+/** Replaces the directory with a file, since permissions do not stop a test that runs as root. */
 async function sendWithoutMediaDirectory(sendRequest) {
   const { mediaDirectory } = dependencies;
   renameSync(mediaDirectory, `${mediaDirectory}.moved`);
@@ -49,9 +48,7 @@ test('does not refuse a refresh token during a database outage', async () => {
 });
 
 test('fails an upload only for as long as the media directory is unwritable', async () => {
-  const member = await createMember(await createProject(), 'technician');
-  const bytes = buildPhotoBytes();
-  const { url } = (await postUpload(member, buildUploadRequest(member, randomUUID(), bytes))).json();
+  const { url, bytes } = await startUpload();
 
   expect((await sendWithoutMediaDirectory(() => putBytes(url, bytes))).statusCode).toBe(500);
   expect((await putBytes(url, bytes)).statusCode).toBe(200);

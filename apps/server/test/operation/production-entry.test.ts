@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
@@ -7,17 +6,9 @@ import { expect, test } from 'vitest';
 import { createMember, createProject } from '../support/accounts';
 import { createCertificate } from '../support/certificate';
 import { startServerProcess } from '../support/server-process';
-import { buildPhotoBytes, buildUploadRequest, postUpload } from '../support/uploads';
+import { startUpload } from '../support/uploads';
 
 const POLL_OPTIONS = { timeout: 20_000 };
-
-async function startUpload() {
-  const member = await createMember(await createProject(), 'technician');
-  const bytes = buildPhotoBytes();
-  const uploadRequest = buildUploadRequest(member, randomUUID(), bytes);
-  const getProgress = async () => (await postUpload(member, uploadRequest)).json();
-  return { member, bytes, getProgress, url: (await getProgress()).url };
-}
 
 test('signs a user in over TLS with the code that it sent by SMTP', async () => {
   const { certFile, keyFile, cert } = createCertificate();

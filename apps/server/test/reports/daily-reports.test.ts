@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
+import { freezeClock } from '../support/clock';
 import { describeRefusal } from '../support/refusals';
 import {
   buildDailyReport,
@@ -11,6 +12,8 @@ import {
   reviseReport,
 } from '../support/reports';
 import { syncList } from '../support/sync-lists';
+
+beforeEach(() => freezeClock('2026-03-10T12:00:00Z'));
 
 test('refuses a second daily report by one author for one date', async () => {
   const { project, supervisor } = await createStaffedProject();
@@ -82,19 +85,19 @@ test('covers a work log that arrives after its daily report', async () => {
 
 test('does not cover a work log that later arrives in another project', async () => {
   const { project, supervisor } = await createStaffedProject();
-  const { technician: outsider } = await createStaffedProject();
-  const workLog = buildWorkLog(outsider);
+  const { technician: otherProjectMember } = await createStaffedProject();
+  const workLog = buildWorkLog(otherProjectMember);
   await createReport(supervisor, buildDailyReport(project, { workLogIds: [workLog.id] }));
 
-  await createReport(outsider, workLog);
+  await createReport(otherProjectMember, workLog);
 
-  expect((await readReport(outsider, workLog)).dailyReportIds).toEqual([]);
+  expect((await readReport(otherProjectMember, workLog)).dailyReportIds).toEqual([]);
 });
 
 test('refuses a work log of another project', async () => {
   const { project, supervisor } = await createStaffedProject();
-  const { technician: outsider } = await createStaffedProject();
-  const workLog = await createReport(outsider, buildWorkLog(outsider));
+  const { technician: otherProjectMember } = await createStaffedProject();
+  const workLog = await createReport(otherProjectMember, buildWorkLog(otherProjectMember));
 
   const response = await putReport(supervisor, buildDailyReport(project, { workLogIds: [workLog.id] }));
 

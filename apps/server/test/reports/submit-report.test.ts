@@ -59,7 +59,7 @@ test('repeats the receipt of an event whose longitude was rounded to -0.0', asyn
   expect((await app.inject(request)).json()).toEqual({ ...receipt, reportNumber: 'EVT-0001' });
 });
 
-test('makes no phone sync after a repeated PUT', async () => {
+test('does not advance the change sequence for a repeated PUT', async () => {
   const { project, technician } = await createStaffedProject();
   const event = await createReport(technician, buildEvent(project));
   const changeSequence = await readChangeSequence(database, project.id);

@@ -1,8 +1,9 @@
 import { formatReportFilter, SEARCH_PAGE_SIZE } from '@field-reporting/domain/reports/report-filter';
 import { addDays } from '@field-reporting/domain/time';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { insertLocation } from '../../dev/factories/accounts';
 import { createMember, sendRequest } from '../support/accounts';
+import { freezeClock } from '../support/clock';
 import { applyChange, assignAction, returnReport, voidReport } from '../support/follow-up';
 import {
   buildDailyReport,
@@ -14,6 +15,8 @@ import {
   reviseReport,
 } from '../support/reports';
 import { database } from '../support/test-server';
+
+beforeEach(() => freezeClock('2026-03-10T12:00:00Z'));
 
 function getPage(member, query = {}) {
   return sendRequest(member, 'GET', `/projects/${member.project.id}/report-search?${formatReportFilter(query)}`);
@@ -112,7 +115,7 @@ describe('filters', () => {
     expect(await searchIds(qhsse, { status: ['open', 'in_progress'] })).toEqual([started.id, open.id]);
   });
 
-  test('eventType goes by the corrected type', async () => {
+  test('eventType matches the corrected type', async () => {
     const { qhsse } = await createStaffedProject();
     const event = await createEvent(qhsse, { type: 'near_miss' });
     await applyChange(qhsse, event, { type: 'correct_event_type', eventType: 'incident' });
@@ -175,7 +178,7 @@ describe('filters', () => {
     expect(await searchIds(qhsse, { hasOverdueAction: 'true' })).toEqual([event.id]);
   });
 
-  test('coverage', async () => {
+  test.each(['none', 'multiple'])('coverage %s', async (coverage) => {
     const { project, supervisor, qhsse } = await createStaffedProject();
     const uncovered = await createReport(qhsse, buildWorkLog(qhsse));
     const coveredOnce = await createReport(qhsse, buildWorkLog(qhsse));
@@ -183,8 +186,8 @@ describe('filters', () => {
     await createReport(supervisor, buildDailyReport(project, { workLogIds: [coveredOnce.id, coveredTwice.id] }));
     await createReport(qhsse, buildDailyReport(project, { workLogIds: [coveredTwice.id] }));
 
-    expect(await searchIds(qhsse, { coverage: 'none' })).toEqual([uncovered.id]);
-    expect(await searchIds(qhsse, { coverage: 'multiple' })).toEqual([coveredTwice.id]);
+    const expectedWorkLog = { none: uncovered, multiple: coveredTwice }[coverage];
+    expect(await searchIds(qhsse, { coverage })).toEqual([expectedWorkLog.id]);
   });
 });
 

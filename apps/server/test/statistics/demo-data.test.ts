@@ -1,6 +1,6 @@
 import { ReportSchema } from '@field-reporting/domain/reports/report';
 import * as v from 'valibot';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test, vi } from 'vitest';
 import { loadDemoProject } from '../../dev/demo-data/accounts';
 import { seedDemoData } from '../../dev/demo-data/seed-demo-data';
 import { OFFSHORE_SITE } from '../../dev/demo-data/sites';
@@ -10,6 +10,7 @@ import { database, dependencies } from '../support/test-server';
 
 let adviser;
 beforeAll(async () => {
+  vi.setSystemTime('2026-03-10T12:00:00Z');
   await seedDemoData(dependencies);
   adviser = (await loadDemoProject(database, OFFSHORE_SITE)).getMember('qhsse');
 });

@@ -1,6 +1,7 @@
 import { addDays } from '@field-reporting/domain/time';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { sendRequest } from '../support/accounts';
+import { freezeClock } from '../support/clock';
 import { applyChange, assignAction, completeAction, returnReport, voidReport } from '../support/follow-up';
 import {
   buildDailyReport,
@@ -13,6 +14,8 @@ import {
   createStaffedProject,
   getToday,
 } from '../support/reports';
+
+beforeEach(() => freezeClock('2026-03-10T12:00:00Z'));
 
 async function readStatistics(member, month) {
   const query = month ? `?month=${month}` : '';
@@ -52,7 +55,7 @@ describe('rates', () => {
     expect((await readStatistics(qhsse)).periods.month.rates).toEqual({ trir: null, ltif: null });
   });
 
-  test("the first charted month's rolling rate reaches back 11 more months", async () => {
+  test("the first charted month's rolling rate includes the 11 months before it", async () => {
     const { project, qhsse } = await createStaffedProject();
     await createReport(qhsse, buildDailyReport(project, { date: '2024-02-01', hoursWorked: 100_000 }));
     await createAccident(qhsse, ['fatality'], { occurredAt: '2024-02-01T12:00:00Z' });

@@ -30,6 +30,6 @@ export async function createMember(project, role, values = {}) {
   return { ...user, project };
 }
 
-export function sendRequest(user, method, url, payload) {
-  return app.inject({ method, url, payload, headers: { authorization: `Bearer ${user.accessToken}` } });
+export function sendRequest(user, method, url, payload, headers = {}) {
+  return app.inject({ method, url, payload, headers: { authorization: `Bearer ${user.accessToken}`, ...headers } });
 }

@@ -1,5 +1,5 @@
 import { createMember, createProject, createSignedInUser, sendRequest } from './accounts';
-import { buildReport, putReport } from './reports';
+import { buildInspectionReport, putReport } from './reports';
 import { syncList } from './sync-lists';
 
 /** A day that every first sync includes. */
@@ -44,6 +44,5 @@ export async function createSiteWithInspection() {
 }
 
 export function completeInspection(member, inspection) {
-  const points = inspection.points.map(({ id }) => ({ id, result: 'ok', comment: '', attachmentIds: [] }));
-  return putReport(member, buildReport('inspection', { inspectionId: inspection.id, points }));
+  return putReport(member, buildInspectionReport(inspection));
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-const AWKWARD_TEXTS = [
+const SPECIAL_SEQUENCES = [
   '\0',
   '\ud83d',
   '\ude00',
@@ -19,6 +19,6 @@ const AWKWARD_TEXTS = [
 
 /** Any Unicode text, rich in what PostgreSQL, JSON and array literals treat specially. */
 export const anyText = fc.string({
-  unit: fc.oneof(fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }), fc.constantFrom(...AWKWARD_TEXTS)),
+  unit: fc.oneof(fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }), fc.constantFrom(...SPECIAL_SEQUENCES)),
   size: 'medium',
 });

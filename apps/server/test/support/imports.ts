@@ -1,6 +1,6 @@
 import writeXlsxFile from 'write-excel-file/node';
-import { createProject, createSignedInUser } from './accounts';
-import { app, database } from './test-server';
+import { createProject, createSignedInUser, sendRequest } from './accounts';
+import { database } from './test-server';
 
 /** Creates a project in Europe/London with the turbine T1, and an admin of its organisation. */
 export async function createProjectWithAdmin() {
@@ -9,17 +9,9 @@ export async function createProjectWithAdmin() {
 }
 
 export function requestImportRoute(project, method, path, payload, { locale = 'en', ...query } = {}) {
-  return app.inject({
-    method,
-    url: `/admin/projects/${project.id}/imports/${path}`,
-    query,
-    payload,
-    headers: {
-      authorization: `Bearer ${project.admin.accessToken}`,
-      'accept-language': locale,
-      'content-type': 'application/octet-stream',
-    },
-  });
+  const url = `/admin/projects/${project.id}/imports/${path}?${new URLSearchParams(query)}`;
+  const headers = { 'accept-language': locale, 'content-type': 'application/octet-stream' };
+  return sendRequest(project.admin, method, url, payload, headers);
 }
 
 export async function previewFile(project, kind, content, options) {

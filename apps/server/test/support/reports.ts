@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { getProjectDate } from '@field-reporting/domain/time';
 import { insertInspection } from '../../dev/factories/plans';
+import { getCurrentDate } from '../../src/current-date';
 import { createMember, createProject, sendRequest } from './accounts';
 import { database } from './test-server';
 
-export function buildReport(type, content) {
+function buildReport(type, content) {
   return { id: randomUUID(), type, revision: 1, submittedAt: new Date().toISOString(), content, attachments: [] };
 }
 
@@ -48,7 +48,7 @@ export function reviseReport(report, content = {}) {
 }
 
 export function getToday(project) {
-  return getProjectDate(new Date().toISOString(), project.timezone);
+  return getCurrentDate(project.timezone);
 }
 
 export function buildDailyReport(project, content = {}) {

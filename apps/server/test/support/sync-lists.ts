@@ -1,15 +1,12 @@
+import { gunzipSync } from 'node:zlib';
 import { createSyncPageSchema } from '@field-reporting/domain/sync';
 import * as v from 'valibot';
-import { app } from './test-server';
-import { gunzipSync } from 'node:zlib';
+import { sendRequest } from './accounts';
 
 /** Requests one compressed page, and checks it against the schema that phones apply. */
 export async function readPage(member, listName, query = {}) {
-  const { rawPayload, headers } = await app.inject({
-    url: `/projects/${member.project.id}/${listName}`,
-    query,
-    headers: { authorization: `Bearer ${member.accessToken}`, 'accept-encoding': 'gzip' },
-  });
+  const url = `/projects/${member.project.id}/${listName}?${new URLSearchParams(query)}`;
+  const { rawPayload, headers } = await sendRequest(member, 'GET', url, undefined, { 'accept-encoding': 'gzip' });
   const page = JSON.parse(headers['content-encoding'] ? gunzipSync(rawPayload) : rawPayload);
   v.assert(createSyncPageSchema(listName), page);
   return { ...page, transferBytes: rawPayload.length };

@@ -1,7 +1,9 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import sharp from 'sharp';
-import { sendRequest } from './accounts';
-import { app } from './test-server';
+import { createMember, createProject, sendRequest } from './accounts';
+import { app, dependencies } from './test-server';
 
 const PHOTO = await sharp({ create: { width: 800, height: 600, channels: 3, background: 'teal' } })
   .jpeg()
@@ -35,6 +37,16 @@ export function putBytes(url, payload, headers = {}) {
     payload,
     headers: { 'content-type': 'application/octet-stream', ...headers },
   });
+}
+
+/** Declares an upload as a new technician, and sends none of its bytes. */
+export async function startUpload(bytes = buildPhotoBytes(), values = {}) {
+  const member = await createMember(await createProject(), 'technician');
+  const request = buildUploadRequest(member, randomUUID(), bytes, values);
+  const getProgress = async () => (await postUpload(member, request)).json();
+  const { url, key } = await getProgress();
+  const hasOriginalBytes = () => readFileSync(path.join(dependencies.mediaDirectory, key)).equals(bytes);
+  return { member, request, bytes, url, key, getProgress, hasOriginalBytes };
 }
 
 /** Uploads a file for `reportId`, and returns its entry for the `attachments` of a submission. */

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { insertActivity, insertManifest } from '../../dev/factories/plans';
 import { readChangeSequence, writeToProject } from '../../src/database/change-sequence';
 import { decodeCursor } from '../../src/modules/sync/cursor';
+import { freezeClock } from '../support/clock';
 import {
   buildEvent,
   buildInspectionReport,
@@ -33,6 +34,7 @@ test('lists only what changed since the cursor', async () => {
 });
 
 test('limits a first sync to the last 90 days', async () => {
+  freezeClock('2026-03-10T12:00:00Z');
   const { project, technician } = await createStaffedProject();
   await createReport(technician, buildWorkLog(technician, { date: addDays(getToday(project), -91) }));
   const workLog = await createReport(technician, buildWorkLog(technician, { date: addDays(getToday(project), -90) }));
