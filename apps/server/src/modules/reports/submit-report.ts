@@ -14,12 +14,12 @@ import { findStoredReport, isDailyReportConflict, isOwnReport, type StoredReport
 import { changesOtherRecords, storeNewReport, storeNextRevision } from './store-report';
 import { type ReportSubmission, validateSubmission, type ValidReport } from './validate-submission';
 
-function repeatReceipt(stored: StoredReport, { revision, content, attachments }: CompleteReport): Receipt {
-  const isRepeat =
+function getReceiptForRetry(stored: StoredReport, { revision, content, attachments }: CompleteReport): Receipt {
+  const isRetry =
     revision === stored.revision &&
     isDeepStrictEqual(content, stored.content) &&
     isDeepStrictEqual(attachments, stored.attachments);
-  if (!isRepeat) {
+  if (!isRetry) {
     throw new ApiError(REVISION_CONFLICT, `revision ${revision} conflicts with stored revision ${stored.revision}`, {
       currentRevision: stored.revision,
     });
@@ -27,41 +27,36 @@ function repeatReceipt(stored: StoredReport, { revision, content, attachments }:
   return { id: stored.id, revision, reportNumber: stored.reportNumber, receivedAt: stored.receivedAt };
 }
 
-async function storeInTransaction(
+function storeInTransaction(
   { database, mediaDirectory }: Dependencies,
   author: Member,
   validReport: ValidReport,
   submission: ReportSubmission,
 ): Promise<Receipt> {
-  const { id, type, revision, date } = validReport;
-  try {
-    return await database.transaction().execute(async (transaction) => {
-      // The project counter would not serialize two PUTs of one id to different projects.
-      await lockUntilCommit(transaction, id);
-      const stored = await findStoredReport(transaction, id);
-      if (stored && !isOwnReport(stored, author, type)) {
-        throw new ApiError(REPORT_ID_IN_USE, `Report ${id} has another author, project or type`);
-      }
+  const { id, type, revision } = validReport;
+  return database.transaction().execute(async (transaction) => {
+    // The project counter would not serialize two PUTs of one id to different projects.
+    await lockUntilCommit(transaction, id);
+    const stored = await findStoredReport(transaction, id);
+    if (stored && !isOwnReport(stored, author, type)) {
+      throw new ApiError(REPORT_ID_IN_USE, `Report ${id} has another author, project or type`);
+    }
 
-      const storage = { database: transaction, mediaDirectory };
-      const attachments = await claimAttachments(storage, author, id, submission.attachments);
-      const report = { ...validReport, attachments };
-      if (report.type === 'qhsse_event' && isSeriousEvent(report.content)) {
-        await raiseAlert(
-          transaction,
-          { ...report, projectId: author.projectId, authorId: author.userId },
-          report.content,
-        );
-      }
+    const storage = { database: transaction, mediaDirectory };
+    const attachments = await claimAttachments(storage, author, id, submission.attachments);
+    const report = { ...validReport, attachments };
+    if (report.type === 'qhsse_event' && isSeriousEvent(report.content)) {
+      await raiseAlert(
+        transaction,
+        { ...report, projectId: author.projectId, authorId: author.userId },
+        report.content,
+      );
+    }
 
-      if (!stored) return storeNewReport(transaction, author, report);
-      if (revision > stored.revision) return storeNextRevision(transaction, author, report, stored);
-      return repeatReceipt(stored, report);
-    });
-  } catch (error) {
-    if (!isDailyReportConflict(error)) throw error;
-    throw new ApiError(DAILY_REPORT_EXISTS, `User ${author.userId} has another daily report for date ${date}`);
-  }
+    if (!stored) return storeNewReport(transaction, author, report);
+    if (revision > stored.revision) return storeNextRevision(transaction, author, report, stored);
+    return getReceiptForRetry(stored, report);
+  });
 }
 
 /** Whether `insertReport` is all that `storeInTransaction` would write for a new report. */
@@ -82,9 +77,15 @@ export async function submitReport(
       // A statement that commits by itself does not hold the project's counter during a round trip.
       return await insertReport(dependencies.database, author, { ...report, attachments: [] });
     } catch (error) {
-      // The transaction finds out whether a duplicate is a repeat, a revision or a conflict.
+      // The transaction determines whether a duplicate is a retry, a revision or a conflict.
       if (!isUniqueViolation(error)) throw error;
     }
   }
-  return storeInTransaction(dependencies, author, report, submission);
+
+  try {
+    return await storeInTransaction(dependencies, author, report, submission);
+  } catch (error) {
+    if (!isDailyReportConflict(error)) throw error;
+    throw new ApiError(DAILY_REPORT_EXISTS, `User ${author.userId} has another daily report for date ${report.date}`);
+  }
 }
