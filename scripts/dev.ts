@@ -58,9 +58,9 @@ process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren);
 
 startTool('tsx', ['apps/server/dev/main.ts'], '.', ['ignore', 'inherit', 'inherit']);
 if (await waitUntilListening(`http://127.0.0.1:${SERVER_PORT}/health`)) {
-  const errorsOnly: StdioOptions = ['pipe', 'ignore', 'inherit'];
-  startTool('vite', ['--port', CONSOLE_PORT, '--strictPort'], 'apps/console', errorsOnly);
-  startTool('expo', ['start', '--localhost', '--port', PREVIEW_PORT], 'apps/mobile-preview', errorsOnly);
+  const stderrOnly: StdioOptions = ['pipe', 'ignore', 'inherit'];
+  startTool('vite', ['--port', CONSOLE_PORT, '--strictPort'], 'apps/console', stderrOnly);
+  startTool('expo', ['start', '--localhost', '--port', PREVIEW_PORT], 'apps/mobile-preview', stderrOnly);
   // Metro prints its QR code only when it owns the terminal.
   startTool('expo', ['start', '--port', METRO_PORT], 'apps/mobile', 'inherit');
 }

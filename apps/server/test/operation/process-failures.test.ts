@@ -53,7 +53,7 @@ test('stores each acknowledged report once through a killed process and dropped 
   let requestCount = 0;
   const getNextServerUrl = () => servers[requestCount++ % servers.length].url;
   async function killSecondServer() {
-    await servers[1].sendSignal('SIGKILL');
+    await servers[1].stop('SIGKILL');
     servers.pop();
   }
   const faultByReportCount = {

@@ -3,6 +3,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { json } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { findLastSignInCode } from '../../dev/smtp-server';
 import { createMember, createProject } from '../support/accounts';
 import { createCertificate } from '../support/certificate';
 import { startServerProcess } from '../support/server-process';
@@ -21,7 +22,7 @@ test('signs a user in over TLS with the code that it sent by SMTP', async () => 
   }
 
   await postJson('/auth/codes', { email });
-  const [code] = /^\d{6}$/m.exec(server.mails[0].raw);
+  const code = findLastSignInCode(server.smtpServer);
 
   expect(await postJson('/auth/tokens', { email, code })).toMatchObject({ user: { id } });
 });
@@ -33,8 +34,8 @@ test('finishes a running upload before it exits on SIGTERM', async () => {
   request.write(bytes.subarray(0, 5000));
   await expect.poll(getProgress, POLL_OPTIONS).toMatchObject({ offsetBytes: 5000 });
 
-  const exitCode = server.sendSignal('SIGTERM');
-  await expect.poll(() => server.logLines.join(), POLL_OPTIONS).toContain('Shutting down');
+  const exitCode = server.stop('SIGTERM');
+  await expect.poll(server.readLog, POLL_OPTIONS).toContain('Shutting down');
   const [response] = await once(request.end(bytes.subarray(5000)), 'response');
 
   expect(response.resume().statusCode).toBe(200);
@@ -49,10 +50,10 @@ test('logs requests without their credentials', async () => {
 
   await fetch(`${server.url}/auth/refresh`, { method: 'POST', headers, body });
   await fetch(server.url + url, { method: 'PUT', headers: { 'X-Forwarded-For': '192.0.2.7' }, body: bytes });
-  await server.sendSignal('SIGTERM');
+  await server.stop('SIGTERM');
 
   const [uploadPath, signature] = url.split('?signature=');
-  const log = server.logLines.join('\n');
+  const log = server.readLog();
   expect(log).toContain(JSON.stringify({ method: 'PUT', path: uploadPath, ip: '192.0.2.7' }));
   for (const secret of [member.accessToken, member.refreshToken, signature]) expect(log).not.toContain(secret);
 });

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { startSmtpServer } from '../../dev/smtp-server';
 import { createSmtpMailer } from '../../src/mail/smtp-mailer';
 import { createCertificate } from '../support/certificate';
-import { startSmtpServer } from '../support/smtp-server';
 
 const MAIL = { to: 'technician@example.com', subject: 'Subject', text: 'Body' };
 
