@@ -8,7 +8,7 @@ import { MAX_ATTACHMENT_BYTES } from '@field-reporting/domain/attachments';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { XLSX_MIME } from '../../src/http/send-file';
-import { createMember, createProject } from '../support/accounts';
+import { createMember } from '../support/accounts';
 import { advanceClock } from '../support/clock';
 import { app, database, dependencies } from '../support/test-server';
 import { buildPhotoBytes, postUpload, putBytes, startUpload } from '../support/uploads';
