@@ -1,4 +1,3 @@
-import * as v from 'valibot';
 import { findQueueItem, type QueueItem } from '../database/local/queue-items';
 import type { Database } from '../database/user-database';
 import type { UserContext } from './user-context';
