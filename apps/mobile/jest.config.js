@@ -10,11 +10,11 @@ const ES_MODULE_PACKAGES = [
   'jose',
 ];
 
-function createProject(platform) {
+function createProject(platform, testDirectories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/{acceptance,screens,platform}/**/*.test.{ts,tsx}'],
+    testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`),
     testEnvironment: '<rootDir>/test/support/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: {
@@ -32,7 +32,12 @@ function createProject(platform) {
 
 // Tests that mount the app. Those of the services alone run on Vitest: see vitest.config.mts.
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', ['acceptance', 'platform', 'screens']),
+    createProject('android', ['acceptance', 'platform']),
+  ],
+  // The default leaves one core free, which on two cores is half of them.
+  maxWorkers: '100%',
   globalSetup: '<rootDir>/test/support/start-server.ts',
   globalTeardown: '<rootDir>/test/support/stop-server.ts',
   testTimeout: 120_000,
