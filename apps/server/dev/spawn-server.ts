@@ -41,7 +41,7 @@ export async function spawnServer(variables: Record<string, string>): Promise<Se
     env: { ...process.env, ...DEFAULT_VARIABLES, ...variables },
   });
   const exit = once(child, 'close');
-  async function stop(signalName: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+  async function stopServer(signalName: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
     child.kill(signalName);
     await exit;
     return child.exitCode;
@@ -49,5 +49,5 @@ export async function spawnServer(variables: Record<string, string>): Promise<Se
 
   const url = await readListeningUrl(child.stdout);
   if (!url || !child.pid) throw new Error('The server exited before it listened');
-  return { url, pid: child.pid, log: child.stdout.resume(), stop };
+  return { url, pid: child.pid, log: child.stdout.resume(), stop: stopServer };
 }

@@ -31,7 +31,7 @@ export async function buildApp(
   const app: App = fastify(options).withTypeProvider();
   registerValidation(app);
   registerErrorHandler(app);
-  await registerSecurityHeaders(app);
+  registerSecurityHeaders(app);
   await registerRateLimit(app);
   await app.register(compress, { globalDecompression: false });
   await registerOpenApi(app, dependencies.publicUrl);

@@ -1,8 +1,9 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { App } from './validation';
 
-export async function registerSecurityHeaders(app: App): Promise<void> {
-  await app.register(helmet, {
+export function registerSecurityHeaders(app: App): void {
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         // Mantine writes inline styles, and the console shows attachments from blob: URLs.
@@ -17,8 +18,8 @@ export async function registerSecurityHeaders(app: App): Promise<void> {
   });
 
   // Reports hold health data, which must not stay in a proxy's or a shared browser's cache.
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('Cache-Control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }
