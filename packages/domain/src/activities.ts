@@ -1,4 +1,5 @@
 import type { PlannedActivity } from './plans';
+import { crossesMidnight } from './reports/work-log';
 import { addDays, getProjectDate, getProjectTime } from './time';
 
 /** True for today's activities, and for yesterday's night shift until it ends. */
@@ -8,6 +9,6 @@ export function isCurrentActivity(
   timezone: string,
 ): boolean {
   const today = getProjectDate(now, timezone);
-  const endsToday = endTime <= startTime && addDays(date, 1) === today;
+  const endsToday = crossesMidnight({ startTime, endTime }) && addDays(date, 1) === today;
   return date === today || (endsToday && getProjectTime(now, timezone) < endTime);
 }

@@ -1,5 +1,6 @@
 import type { User } from '@field-reporting/domain/auth';
 import type { Locale } from '@field-reporting/domain/locale';
+import type { WindUnit } from '@field-reporting/domain/weather/wind';
 import type { Kysely } from 'kysely';
 import type { SqliteConnection } from '../platform/service-adapters';
 import { type Json, parseJson } from './json-column';
@@ -9,7 +10,7 @@ export interface Preferences {
   /** Null follows the device language. */
   locale: Locale | null;
   theme: 'system' | 'light' | 'dark';
-  windUnit: 'mps' | 'knots' | 'kmh';
+  windUnit: WindUnit;
 }
 
 interface DeviceTables {
